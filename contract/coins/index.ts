@@ -1,0 +1,5 @@
+import type { ErrorDefinitions } from '../core';
+
+export const coinRoutes = {};
+
+export const coinErrors = {} as const satisfies ErrorDefinitions;

@@ -1,0 +1,4 @@
+export * from './errors';
+export * from './interests';
+export * from './route';
+export * from './schemas';

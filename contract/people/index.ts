@@ -1,0 +1,5 @@
+import type { ErrorDefinitions } from '../core';
+
+export const peopleRoutes = {};
+
+export const peopleErrors = {} as const satisfies ErrorDefinitions;

@@ -1,0 +1,5 @@
+import type { ErrorDefinitions } from '../core';
+
+export const privacyRoutes = {};
+
+export const privacyErrors = {} as const satisfies ErrorDefinitions;
