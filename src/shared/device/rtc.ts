@@ -69,7 +69,7 @@ export interface RtcTransceiver {
 export interface RtcTransceiverOptions {
   direction?: 'sendonly' | 'recvonly' | 'sendrecv' | 'inactive' | 'stopped';
   streams?: RtcStream[];
-  sendEncodings?: (RtcEncoding & { rid?: string })[];
+  sendEncodings?: { active?: boolean; maxBitrate?: number; maxFramerate?: number }[];
 }
 
 export interface RtcDescription {
