@@ -1,0 +1,3 @@
+import type { AppFeature } from '#shared/feature';
+
+export const coinsFeature: AppFeature = {};

@@ -1,0 +1,4 @@
+export * from './apiClient';
+export * from './appApi';
+export * from './backoff';
+export * from './errors';

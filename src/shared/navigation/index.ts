@@ -1,0 +1,4 @@
+export * from './links';
+export * from './rootNavigation';
+export type * from './routes';
+export * from './useAppNavigation';

@@ -1,0 +1,9 @@
+export type AccountsParams = {
+  Welcome: undefined;
+  EmailEntry: undefined;
+  CodeEntry: { email: string; googleIdentityToken?: string };
+  Onboarding: undefined;
+  AccountSuspended: undefined;
+  AccountDeleted: undefined;
+  Legal: { document: 'terms' | 'privacy' | 'safety' };
+};

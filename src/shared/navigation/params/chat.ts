@@ -1,0 +1,4 @@
+export type ChatParams = {
+  Conversations: undefined;
+  DirectChat: { userId: string; storyId?: string };
+};

@@ -1,0 +1,3 @@
+export type CoinsParams = {
+  Wallet: undefined;
+};

@@ -1,0 +1,3 @@
+export type CompanionParams = {
+  Companion: undefined;
+};

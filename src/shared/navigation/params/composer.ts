@@ -1,0 +1,4 @@
+export type ComposerParams = {
+  CreateMenu: undefined;
+  Composer: { kind: 'reel' | 'post' | 'story' | 'voice' };
+};

@@ -1,0 +1,4 @@
+export type HubsParams = {
+  HubChat: { hubId: string; messageId?: string };
+  HubInfo: { hubId: string };
+};

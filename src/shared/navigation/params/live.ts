@@ -1,0 +1,4 @@
+export type LiveParams = {
+  GoLive: { hubId?: string } | undefined;
+  LiveRoom: { sessionId: string };
+};

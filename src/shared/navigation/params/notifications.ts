@@ -1,0 +1,3 @@
+export type NotificationsParams = {
+  Notifications: undefined;
+};

@@ -1,0 +1,4 @@
+export type PeopleParams = {
+  FollowRequests: undefined;
+  BlockedUsers: undefined;
+};

@@ -1,0 +1,4 @@
+export type PostsParams = {
+  PostDetail: { postId: string };
+  TagPosts: { tag: string };
+};

@@ -1,0 +1,3 @@
+export type ProfileParams = {
+  UserProfile: { userId: string } | { handle: string };
+};

@@ -1,0 +1,4 @@
+export type StoriesParams = {
+  StoryViewer: { authorId: string; storyId?: string };
+  StoryArchive: undefined;
+};

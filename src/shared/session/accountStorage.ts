@@ -1,0 +1,35 @@
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface DeviceStorage extends KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+export interface AccountStorage extends KeyValueStorage {
+  /** Drops later writes, so that a debounced save cannot recreate data after sign-out. */
+  close(): void;
+  removeAll(): Promise<void>;
+}
+
+export function createAccountStorage(storage: DeviceStorage, userId: string): AccountStorage {
+  const keyPrefix = `account:${userId}:`;
+  let isClosed = false;
+
+  return {
+    getItem: key => storage.getItem(keyPrefix + key),
+    removeItem: key => storage.removeItem(keyPrefix + key),
+    async setItem(key, value) {
+      if (!isClosed) await storage.setItem(keyPrefix + key, value);
+    },
+    close() {
+      isClosed = true;
+    },
+    async removeAll() {
+      const keys = (await storage.getAllKeys()).filter(key => key.startsWith(keyPrefix));
+      await Promise.all(keys.map(key => storage.removeItem(key)));
+    },
+  };
+}

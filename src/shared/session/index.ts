@@ -1,0 +1,3 @@
+export type { KeyValueStorage } from './accountStorage';
+export * from './session';
+export * from './sessionStore';

@@ -1,0 +1,3 @@
+export * from './socketClient';
+export type * from './types';
+export * from './useChannel';
