@@ -1,0 +1,9 @@
+/** Returns the first letter or digit of the first two words that have one. */
+export function getInitials(name: string): string {
+  return name
+    .split(/\s+/)
+    .flatMap(word => word.match(/[\p{L}\p{N}]\p{M}?/u) ?? [])
+    .slice(0, 2)
+    .join('')
+    .toUpperCase();
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDevice } from '#shared/device';
+import { gradients } from '#shared/theme';
+
+const DIRECTIONS = {
+  diagonal: { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } },
+  right: { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } },
+  down: { start: { x: 0, y: 0 }, end: { x: 0, y: 1 } },
+  up: { start: { x: 0, y: 1 }, end: { x: 0, y: 0 } },
+};
+
+interface GradientProps {
+  colors?: readonly string[];
+  direction?: keyof typeof DIRECTIONS;
+}
+
+/** Fills its parent as a background. A rounded parent needs `overflow-hidden`. */
+export function Gradient({ colors = gradients.accent, direction = 'diagonal' }: GradientProps): ReactElement {
+  const { GradientView } = useDevice();
+  return (
+    <View className="pointer-events-none absolute inset-0">
+      <GradientView colors={[...colors]} style={StyleSheet.absoluteFill} {...DIRECTIONS[direction]} />
+    </View>
+  );
+}
