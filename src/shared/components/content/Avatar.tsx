@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { createImageSource } from '#shared/device';
 import { getIdentityGradient, gradients } from '#shared/theme';
 import { Gradient } from '../primitives/Gradient';
 import { Icon } from '../primitives/Icon';
@@ -21,7 +22,10 @@ export interface AvatarProps {
 export function Avatar({ user, size = 44, ring }: AvatarProps): ReactElement {
   if (ring) {
     return (
-      <View className={clsx('overflow-hidden rounded-full p-0.5', RING_CLASSES[ring])} style={{ width: size, height: size }}>
+      <View
+        className={clsx('overflow-hidden rounded-full p-0.5', RING_CLASSES[ring])}
+        style={{ width: size, height: size }}
+      >
         {ring === 'accent' && <Gradient colors={gradients.brand} />}
         <View className="rounded-full bg-background p-0.5">
           <Avatar user={user} size={size - 2 * RING_INSET} />
@@ -32,16 +36,31 @@ export function Avatar({ user, size = 44, ring }: AvatarProps): ReactElement {
 
   const initials = getInitials(user.displayName ?? '');
   return (
-    <View aria-hidden className="items-center justify-center overflow-hidden rounded-full bg-accent" style={{ width: size, height: size }}>
+    <View
+      aria-hidden
+      className="items-center justify-center overflow-hidden rounded-full bg-accent"
+      style={{ width: size, height: size }}
+    >
       <Gradient colors={getIdentityGradient(user.id)} />
       {initials ? (
-        <Text variant="heading" color="onAccent" allowFontScaling={false} style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}>
+        <Text
+          variant="heading"
+          color="onAccent"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
+        >
           {initials}
         </Text>
       ) : (
         <Icon name="person" size={size * 0.45} color="onAccent" />
       )}
-      {user.avatarUrl ? <Image accessibilityIgnoresInvertColors source={{ uri: user.avatarUrl }} style={StyleSheet.absoluteFill} /> : null}
+      {user.avatarUrl ? (
+        <Image
+          accessibilityIgnoresInvertColors
+          source={createImageSource(user.avatarUrl)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
     </View>
   );
 }

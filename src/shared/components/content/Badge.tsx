@@ -14,7 +14,13 @@ interface BadgeProps {
 export function Badge({ count, isMuted = false, className }: BadgeProps): ReactElement | null {
   if (count <= 0) return null;
   return (
-    <View className={clsx('min-h-5 min-w-5 items-center justify-center rounded-full px-1.5', isMuted ? 'bg-surface-highest' : 'bg-accent', className)}>
+    <View
+      className={clsx(
+        'min-h-5 min-w-5 items-center justify-center rounded-full px-1.5',
+        isMuted ? 'bg-surface-highest' : 'bg-accent',
+        className,
+      )}
+    >
       <Text variant="small" color={isMuted ? 'secondary' : 'onAccent'} maxFontSizeMultiplier={1.3}>
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>

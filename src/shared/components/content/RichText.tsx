@@ -6,9 +6,17 @@ import ParsedText from 'react-native-parsed-text';
 import { colors, fonts } from '#shared/theme';
 import { showErrorToast } from '../overlays/toastStore';
 import { Text, type TextProps } from '../primitives/Text';
-import { LITERAL_PREFIX_PATTERN, MENTION_PATTERN, TAG_PATTERN, URL_PATTERN } from './richTextPatterns';
+import {
+  LITERAL_PREFIX_PATTERN,
+  MENTION_PATTERN,
+  TAG_PATTERN,
+  URL_PATTERN,
+} from './richTextPatterns';
 
-const LINK_PROPS = { role: 'link', style: { color: colors.accent, fontFamily: fonts.bodyStrong } } as const;
+const LINK_PROPS = {
+  role: 'link',
+  style: { color: colors.accent, fontFamily: fonts.bodyStrong },
+} as const;
 
 interface RichTextProps extends TextProps {
   children: string;
@@ -27,7 +35,9 @@ export function RichText({ children, onNavigate, ...textProps }: RichTextProps):
 
   function openMention(mention: string): void {
     onNavigate?.();
-    navigation.dispatch(StackActions.push('UserProfile', { handle: mention.slice(1).toLowerCase() }));
+    navigation.dispatch(
+      StackActions.push('UserProfile', { handle: mention.slice(1).toLowerCase() }),
+    );
   }
 
   function openUrl(url: string): void {

@@ -18,20 +18,40 @@ interface UserRowProps {
   onPress?: () => void;
 }
 
-export function UserRow({ user, description, trailing, className, onPress }: UserRowProps): ReactElement {
+export function UserRow({
+  user,
+  description,
+  trailing,
+  className,
+  onPress,
+}: UserRowProps): ReactElement {
   const content = (
     <>
       <Avatar user={user} size={48} />
       <View className="flex-1">
-        <Text variant="bodyStrong" numberOfLines={1} className="text-left">{user.displayName}</Text>
-        <Text variant="caption" color="muted" numberOfLines={1}>@{user.handle}</Text>
-        {description ? <Text variant="caption" color="secondary" numberOfLines={1}>{description}</Text> : null}
+        <Text variant="bodyStrong" numberOfLines={1} className="text-left">
+          {user.displayName}
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          @{user.handle}
+        </Text>
+        {description ? (
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {description}
+          </Text>
+        ) : null}
       </View>
     </>
   );
   return (
     <View className={clsx('flex-row items-center gap-2', className)}>
-      {onPress ? <Touchable onPress={() => onPress()} className={CONTENT_CLASS_NAME}>{content}</Touchable> : <View className={CONTENT_CLASS_NAME}>{content}</View>}
+      {onPress ? (
+        <Touchable onPress={() => onPress()} className={CONTENT_CLASS_NAME}>
+          {content}
+        </Touchable>
+      ) : (
+        <View className={CONTENT_CLASS_NAME}>{content}</View>
+      )}
       {trailing}
     </View>
   );

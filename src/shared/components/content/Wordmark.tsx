@@ -10,7 +10,11 @@ export function Wordmark({ size = 22 }: { size?: number }): ReactElement {
   return (
     <View className="flex-row items-center gap-2">
       <Logo size={size * 1.25} />
-      <Text variant="title" allowFontScaling={false} style={{ fontSize: size, lineHeight: size * 1.35 }}>
+      <Text
+        variant="title"
+        allowFontScaling={false}
+        style={{ fontSize: size, lineHeight: size * 1.35 }}
+      >
         {t('appName')}
       </Text>
     </View>

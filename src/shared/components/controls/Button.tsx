@@ -18,16 +18,43 @@ export interface ButtonProps extends Omit<PressableProps, 'children'> {
   isLoading?: boolean;
 }
 
-export function Button({ label, variant = 'gradient', size = 'medium', icon, isLoading = false, disabled, className, ...props }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  variant = 'gradient',
+  size = 'medium',
+  icon,
+  isLoading = false,
+  disabled,
+  className,
+  ...props
+}: ButtonProps): ReactElement {
   const { className: variantClassName, contentColor } = BUTTON_VARIANTS[variant];
   const isSmall = size === 'small';
   return (
-    <Touchable aria-label={label} aria-busy={isLoading} disabled={disabled || isLoading} className={clsx('justify-center rounded-full', className)} {...props}>
-      <View className={clsx('justify-center overflow-hidden rounded-full py-1', SIZE_CLASSES[size], variantClassName)}>
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      className={clsx('justify-center rounded-full', className)}
+      {...props}
+    >
+      <View
+        className={clsx(
+          'justify-center overflow-hidden rounded-full py-1',
+          SIZE_CLASSES[size],
+          variantClassName,
+        )}
+      >
         {variant === 'gradient' && <Gradient />}
-        <View className={clsx('flex-row items-center justify-center gap-2', isLoading && 'opacity-0')}>
+        <View
+          className={clsx('flex-row items-center justify-center gap-2', isLoading && 'opacity-0')}
+        >
           {icon && <Icon name={icon} size={isSmall ? 16 : 20} color={contentColor} />}
-          <Text variant={isSmall ? 'label' : 'bodyStrong'} color={contentColor} className="shrink text-center">
+          <Text
+            variant={isSmall ? 'label' : 'bodyStrong'}
+            color={contentColor}
+            className="shrink text-center"
+          >
             {label}
           </Text>
         </View>

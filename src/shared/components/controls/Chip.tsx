@@ -16,16 +16,33 @@ interface ChipProps extends Omit<PressableProps, 'children'> {
 export function Chip({ label, icon, isSelected, className, ...props }: ChipProps): ReactElement {
   const color = isSelected ? 'onAccent' : 'secondary';
   const content = (
-    <View className={clsx('flex-row items-center gap-1.5 rounded-full', props.onPress ? 'min-h-9 px-4' : 'min-h-7 px-3', isSelected ? 'bg-accent' : 'bg-glass')}>
+    <View
+      className={clsx(
+        'flex-row items-center gap-1.5 rounded-full',
+        props.onPress ? 'min-h-9 px-4' : 'min-h-7 px-3',
+        isSelected ? 'bg-accent' : 'bg-glass',
+      )}
+    >
       {icon && <Icon name={icon} size={15} color={isSelected ? 'onAccent' : 'accent'} />}
-      <Text variant={props.onPress ? 'label' : 'small'} color={color} numberOfLines={1} className="shrink">
+      <Text
+        variant={props.onPress ? 'label' : 'small'}
+        color={color}
+        numberOfLines={1}
+        className="shrink"
+      >
         {label}
       </Text>
     </View>
   );
   if (!props.onPress) return <View className={className}>{content}</View>;
   return (
-    <Touchable role={isSelected === undefined ? 'button' : 'checkbox'} aria-label={label} aria-checked={isSelected} className={clsx('max-w-full justify-center rounded-full', className)} {...props}>
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-label={label}
+      aria-checked={isSelected}
+      className={clsx('max-w-full justify-center rounded-full', className)}
+      {...props}
+    >
       {content}
     </Touchable>
   );

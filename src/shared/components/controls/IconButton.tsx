@@ -27,7 +27,18 @@ export interface IconButtonProps extends Omit<PressableProps, 'children'> {
   isLoading?: boolean;
 }
 
-export function IconButton({ icon, label, variant = 'plain', size = 'medium', color, badgeCount = 0, isLoading = false, disabled, className, ...props }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  variant = 'plain',
+  size = 'medium',
+  color,
+  badgeCount = 0,
+  isLoading = false,
+  disabled,
+  className,
+  ...props
+}: IconButtonProps): ReactElement {
   const { t } = useTranslation();
   const { className: variantClassName, contentColor } = BUTTON_VARIANTS[variant];
   const iconColor = color ?? (variant === 'plain' ? 'foreground' : contentColor);
@@ -39,9 +50,20 @@ export function IconButton({ icon, label, variant = 'plain', size = 'medium', co
       className={clsx('items-center justify-center rounded-full', className)}
       {...props}
     >
-      <View aria-hidden className={clsx('items-center justify-center overflow-hidden rounded-full', SIZES[size].className, variantClassName)}>
+      <View
+        aria-hidden
+        className={clsx(
+          'items-center justify-center overflow-hidden rounded-full',
+          SIZES[size].className,
+          variantClassName,
+        )}
+      >
         {variant === 'gradient' && <Gradient />}
-        {isLoading ? <Spinner color={iconColor} /> : <Icon name={icon} size={SIZES[size].iconSize} color={iconColor} />}
+        {isLoading ? (
+          <Spinner color={iconColor} />
+        ) : (
+          <Icon name={icon} size={SIZES[size].iconSize} color={iconColor} />
+        )}
       </View>
       <Badge count={badgeCount} className="absolute right-0 top-0" />
     </Touchable>

@@ -13,12 +13,22 @@ interface ListRowProps extends RowLabelProps {
   onPress?: () => void;
 }
 
-export function ListRow({ value, trailing, disabled, onPress, ...labelProps }: ListRowProps): ReactElement {
+export function ListRow({
+  value,
+  trailing,
+  disabled,
+  onPress,
+  ...labelProps
+}: ListRowProps): ReactElement {
   const hasChevron = onPress !== undefined && trailing === undefined;
   const content = (
     <>
       <RowLabel {...labelProps} />
-      {value ? <Text color="secondary" numberOfLines={1} className="max-w-[45%]">{value}</Text> : null}
+      {value ? (
+        <Text color="secondary" numberOfLines={1} className="max-w-[45%]">
+          {value}
+        </Text>
+      ) : null}
       {hasChevron ? <Icon name="chevron-forward" size={16} color="muted" /> : trailing}
     </>
   );

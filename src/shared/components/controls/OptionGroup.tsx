@@ -11,11 +11,21 @@ interface OptionGroupProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-export function OptionGroup<Value extends string>({ label, options, value: selectedValue, onChange }: OptionGroupProps<Value>): ReactElement {
+export function OptionGroup<Value extends string>({
+  label,
+  options,
+  value: selectedValue,
+  onChange,
+}: OptionGroupProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label}>
       {options.map(({ value, ...rowProps }) => (
-        <OptionRow key={value} isSelected={value === selectedValue} onPress={() => onChange(value)} {...rowProps} />
+        <OptionRow
+          key={value}
+          isSelected={value === selectedValue}
+          onPress={() => onChange(value)}
+          {...rowProps}
+        />
       ))}
     </View>
   );

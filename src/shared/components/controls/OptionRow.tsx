@@ -9,11 +9,26 @@ interface OptionRowProps extends RowLabelProps {
   onPress: () => void;
 }
 
-export function OptionRow({ isSelected, disabled, onPress, ...labelProps }: OptionRowProps): ReactElement {
+export function OptionRow({
+  isSelected,
+  disabled,
+  onPress,
+  ...labelProps
+}: OptionRowProps): ReactElement {
   return (
-    <Touchable role="radio" aria-checked={isSelected} disabled={disabled} onPress={() => onPress()} className={ROW_CLASS_NAME}>
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={ROW_CLASS_NAME}
+    >
       <RowLabel {...labelProps} />
-      <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={24} color={isSelected ? 'accent' : 'muted'} />
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={24}
+        color={isSelected ? 'accent' : 'muted'}
+      />
     </Touchable>
   );
 }

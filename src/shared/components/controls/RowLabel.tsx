@@ -17,13 +17,24 @@ export function RowLabel({ label, description, icon, isDestructive }: RowLabelPr
   return (
     <>
       {icon && (
-        <View className={clsx('h-9 w-9 items-center justify-center rounded-field', isDestructive ? 'bg-danger-soft' : 'bg-accent-soft')}>
+        <View
+          className={clsx(
+            'h-9 w-9 items-center justify-center rounded-field',
+            isDestructive ? 'bg-danger-soft' : 'bg-accent-soft',
+          )}
+        >
           <Icon name={icon} size={18} color={isDestructive ? 'danger' : 'accent'} />
         </View>
       )}
       <View className="min-h-8 flex-1 justify-center">
-        <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'foreground'}>{label}</Text>
-        {description ? <Text variant="caption" color="muted">{description}</Text> : null}
+        <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'foreground'}>
+          {label}
+        </Text>
+        {description ? (
+          <Text variant="caption" color="muted">
+            {description}
+          </Text>
+        ) : null}
       </View>
     </>
   );

@@ -17,14 +17,31 @@ interface SwitchRowProps extends RowLabelProps {
   onValueChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ value, disabled, onValueChange, ...labelProps }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  value,
+  disabled,
+  onValueChange,
+  ...labelProps
+}: SwitchRowProps): ReactElement {
   return (
     <View className="flex-row items-center gap-3">
       {/* Extends the touch target. Screen readers use the switch itself. */}
-      <Pressable accessible={false} tabIndex={-1} disabled={disabled} onPress={() => onValueChange(!value)} className={clsx(ROW_CLASS_NAME, 'flex-1 active:opacity-70')}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onValueChange(!value)}
+        className={clsx(ROW_CLASS_NAME, 'flex-1 active:opacity-70')}
+      >
         <RowLabel {...labelProps} />
       </Pressable>
-      <Switch aria-label={labelProps.label} value={value} disabled={disabled} onValueChange={onValueChange} {...SWITCH_COLORS} />
+      <Switch
+        aria-label={labelProps.label}
+        value={value}
+        disabled={disabled}
+        onValueChange={onValueChange}
+        {...SWITCH_COLORS}
+      />
     </View>
   );
 }

@@ -8,5 +8,9 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
   }, [message]);
 
   if (!message) return null;
-  return <Text role="alert" variant="caption" color="danger">{message}</Text>;
+  return (
+    <Text role="alert" variant="caption" color="danger">
+      {message}
+    </Text>
+  );
 }

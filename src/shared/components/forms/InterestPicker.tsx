@@ -16,13 +16,21 @@ export function InterestPicker({ value, onChange }: InterestPickerProps): ReactE
 
   function toggleInterest(interest: Interest): void {
     triggerHaptic('selection');
-    onChange(value.includes(interest) ? value.filter(item => item !== interest) : [...value, interest]);
+    onChange(
+      value.includes(interest) ? value.filter(item => item !== interest) : [...value, interest],
+    );
   }
 
   return (
     <View className="flex-row flex-wrap gap-x-2">
       {INTERESTS.map(interest => (
-        <Chip key={interest} label={t(`interests.${interest}`)} icon={INTEREST_ICONS[interest]} isSelected={value.includes(interest)} onPress={() => toggleInterest(interest)} />
+        <Chip
+          key={interest}
+          label={t(`interests.${interest}`)}
+          icon={INTEREST_ICONS[interest]}
+          isSelected={value.includes(interest)}
+          onPress={() => toggleInterest(interest)}
+        />
       ))}
     </View>
   );

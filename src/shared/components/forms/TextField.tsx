@@ -16,15 +16,37 @@ export interface TextFieldProps extends TextInputProps {
   maxCharacters?: number;
 }
 
-export function TextField({ label, hint, error, prefix, trailing, maxCharacters, className, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  hint,
+  error,
+  prefix,
+  trailing,
+  maxCharacters,
+  className,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const focusClassName = isFocused ? 'border-accent' : 'border-glass-strong';
   const hasFooter = Boolean(error || hint || maxCharacters);
   return (
     <View className={clsx('gap-2', className)}>
-      <Text variant="overline" color="secondary">{label}</Text>
-      <View className={clsx('flex-row items-center gap-1 rounded-field border bg-glass px-4', error ? 'border-danger' : focusClassName)}>
-        {prefix ? <Text variant="bodyStrong" color="accent">{prefix}</Text> : null}
+      <Text variant="overline" color="secondary">
+        {label}
+      </Text>
+      <View
+        className={clsx(
+          'flex-row items-center gap-1 rounded-field border bg-glass px-4',
+          error ? 'border-danger' : focusClassName,
+        )}
+      >
+        {prefix ? (
+          <Text variant="bodyStrong" color="accent">
+            {prefix}
+          </Text>
+        ) : null}
         <TextInput
           aria-label={label}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
@@ -44,9 +66,17 @@ export function TextField({ label, hint, error, prefix, trailing, maxCharacters,
       {hasFooter && (
         <View className="flex-row gap-3">
           <View className="flex-1">
-            {error ? <FieldError message={error} /> : <Text variant="caption" color="muted">{hint}</Text>}
+            {error ? (
+              <FieldError message={error} />
+            ) : (
+              <Text variant="caption" color="muted">
+                {hint}
+              </Text>
+            )}
           </View>
-          {maxCharacters !== undefined && <CharacterCounter text={inputProps.value ?? ''} maxCharacters={maxCharacters} />}
+          {maxCharacters !== undefined && (
+            <CharacterCounter text={inputProps.value ?? ''} maxCharacters={maxCharacters} />
+          )}
         </View>
       )}
     </View>

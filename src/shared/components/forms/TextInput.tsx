@@ -1,6 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactElement, Ref } from 'react';
-import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
+import {
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+} from 'react-native';
 import { colors } from '#shared/theme';
 import { MAX_FONT_SCALE } from '../primitives/Text';
 
@@ -16,7 +19,10 @@ export function TextInput({ className, ...props }: TextInputProps): ReactElement
       placeholderTextColor={colors.muted}
       selectionColor={colors.accentStrong}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={clsx('min-h-touch min-w-0 font-body text-[16px] text-foreground web:outline-none', className)}
+      className={clsx(
+        'min-h-touch min-w-0 font-body text-[16px] text-foreground web:outline-none',
+        className,
+      )}
       {...props}
     />
   );

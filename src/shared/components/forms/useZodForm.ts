@@ -6,5 +6,9 @@ export function useZodForm<Input extends FieldValues, Output extends FieldValues
   schema: z.ZodType<Output, Input>,
   options: Omit<UseFormProps<NoInfer<Input>, unknown, NoInfer<Output>>, 'resolver'>,
 ): UseFormReturn<Input, unknown, Output> {
-  return useForm<Input, unknown, Output>({ mode: 'onTouched', resolver: zodResolver(schema), ...options });
+  return useForm<Input, unknown, Output>({
+    mode: 'onTouched',
+    resolver: zodResolver(schema),
+    ...options,
+  });
 }

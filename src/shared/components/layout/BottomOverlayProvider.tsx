@@ -9,7 +9,10 @@ interface BottomOverlayProviderProps {
   children: ReactNode;
 }
 
-export function BottomOverlayProvider({ height, children }: BottomOverlayProviderProps): ReactElement {
+export function BottomOverlayProvider({
+  height,
+  children,
+}: BottomOverlayProviderProps): ReactElement {
   return <BottomOverlayContext value={height}>{children}</BottomOverlayContext>;
 }
 

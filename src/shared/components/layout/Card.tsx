@@ -11,8 +11,17 @@ interface CardProps extends ViewProps {
   onPress?: () => void;
 }
 
-export function Card({ padding = 'normal', className, onPress, ...props }: CardProps): ReactElement {
-  const cardClassName = clsx('overflow-hidden rounded-card bg-glass', PADDING_CLASSES[padding], className);
+export function Card({
+  padding = 'normal',
+  className,
+  onPress,
+  ...props
+}: CardProps): ReactElement {
+  const cardClassName = clsx(
+    'overflow-hidden rounded-card bg-glass',
+    PADDING_CLASSES[padding],
+    className,
+  );
   if (!onPress) return <View className={cardClassName} {...props} />;
   return <Touchable className={cardClassName} onPress={() => onPress()} {...props} />;
 }

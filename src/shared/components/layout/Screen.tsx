@@ -20,7 +20,15 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-export function Screen({ header, footer, isScrollable = false, hasGutter = isScrollable, isFullBleed = false, onRefresh, children }: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  footer,
+  isScrollable = false,
+  hasGutter = isScrollable,
+  isFullBleed = false,
+  onRefresh,
+  children,
+}: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
@@ -28,16 +36,29 @@ export function Screen({ header, footer, isScrollable = false, hasGutter = isScr
   const paddingBottom = layout.gutter + (footer ? 0 : bottomInset);
 
   return (
-    <View className="flex-1 bg-background" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingLeft: insets.left, paddingRight: insets.right }}
+    >
       {/* The keyboard covers the bottom inset, so the negative offset cancels the footer's padding. */}
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={footer ? -bottomInset : 0} style={{ flex: 1, paddingTop: isFullBleed ? 0 : insets.top }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={footer ? -bottomInset : 0}
+        style={{ flex: 1, paddingTop: isFullBleed ? 0 : insets.top }}
+      >
         {header}
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl} contentContainerStyle={{ flexGrow: 1, paddingHorizontal, paddingBottom }}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={{ flexGrow: 1, paddingHorizontal, paddingBottom }}
+          >
             {children}
           </ScrollView>
         ) : (
-          <View className="flex-1" style={{ paddingHorizontal }}>{children}</View>
+          <View className="flex-1" style={{ paddingHorizontal }}>
+            {children}
+          </View>
         )}
         {footer ? (
           <View style={{ paddingHorizontal, paddingBottom: bottomInset }}>

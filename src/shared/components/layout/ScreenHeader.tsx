@@ -19,17 +19,50 @@ interface ScreenHeaderProps {
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, isLarge = false, leading = isLarge ? 'none' : 'back', onBack, actions, children }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  subtitle,
+  isLarge = false,
+  leading = isLarge ? 'none' : 'back',
+  onBack,
+  actions,
+  children,
+}: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = onBack ?? navigation.goBack;
   return (
-    <View className={clsx('min-h-14 flex-row items-center gap-1 pr-3', leading === 'none' ? 'pl-gutter' : 'pl-3', isLarge && 'pb-3 pt-4')}>
-      {leading !== 'none' && <IconButton icon={leading === 'back' ? 'arrow-back' : 'close'} label={t(`actions.${leading}`)} onPress={() => goBack()} />}
+    <View
+      className={clsx(
+        'min-h-14 flex-row items-center gap-1 pr-3',
+        leading === 'none' ? 'pl-gutter' : 'pl-3',
+        isLarge && 'pb-3 pt-4',
+      )}
+    >
+      {leading !== 'none' && (
+        <IconButton
+          icon={leading === 'back' ? 'arrow-back' : 'close'}
+          label={t(`actions.${leading}`)}
+          onPress={() => goBack()}
+        />
+      )}
       <View className="flex-1">
         {children}
-        {title ? <Text role="heading" variant={isLarge ? 'display' : 'heading'} numberOfLines={1} className="text-left">{title}</Text> : null}
-        {subtitle ? <Text variant="caption" color="muted" numberOfLines={1} className="text-left">{subtitle}</Text> : null}
+        {title ? (
+          <Text
+            role="heading"
+            variant={isLarge ? 'display' : 'heading'}
+            numberOfLines={1}
+            className="text-left"
+          >
+            {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text variant="caption" color="muted" numberOfLines={1} className="text-left">
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {actions}
     </View>

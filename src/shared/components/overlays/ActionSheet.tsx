@@ -18,12 +18,27 @@ export interface ActionSheetOptions {
   renderHeader?: (sheet: SheetController) => ReactNode;
 }
 
-export function ActionSheet({ title, actions, renderHeader, onClosed }: ActionSheetOptions & { onClosed: () => void }): ReactElement {
+export function ActionSheet({
+  title,
+  actions,
+  renderHeader,
+  onClosed,
+}: ActionSheetOptions & { onClosed: () => void }): ReactElement {
   const sheet = useSheet({ isInitiallyVisible: true, onClosed });
   return (
     <SheetModal title={title} {...sheet.props}>
       {renderHeader?.(sheet)}
-      {actions.map(action => action && <ListRow key={action.label} {...action} trailing={null} onPress={() => sheet.closeAndRun(action.onPress)} />)}
+      {actions.map(
+        action =>
+          action && (
+            <ListRow
+              key={action.label}
+              {...action}
+              trailing={null}
+              onPress={() => sheet.closeAndRun(action.onPress)}
+            />
+          ),
+      )}
     </SheetModal>
   );
 }

@@ -17,15 +17,35 @@ interface ConfirmDialogProps extends ConfirmOptions {
   onClosed: (isConfirmed: boolean) => void;
 }
 
-export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, isDestructive = false, onClosed }: ConfirmDialogProps): ReactElement {
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  onClosed,
+}: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const [status, setStatus] = useState<'open' | 'confirmed' | 'cancelled'>('open');
   return (
-    <SheetModal title={title} isVisible={status === 'open'} onClose={() => setStatus('cancelled')} onClosed={() => onClosed(status === 'confirmed')}>
+    <SheetModal
+      title={title}
+      isVisible={status === 'open'}
+      onClose={() => setStatus('cancelled')}
+      onClosed={() => onClosed(status === 'confirmed')}
+    >
       {message ? <Text color="secondary">{message}</Text> : null}
       <View className="gap-3 pt-6">
-        <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'gradient'} onPress={() => setStatus('confirmed')} />
-        <Button label={cancelLabel ?? t('actions.cancel')} variant="glass" onPress={() => setStatus('cancelled')} />
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'gradient'}
+          onPress={() => setStatus('confirmed')}
+        />
+        <Button
+          label={cancelLabel ?? t('actions.cancel')}
+          variant="glass"
+          onPress={() => setStatus('cancelled')}
+        />
       </View>
     </SheetModal>
   );

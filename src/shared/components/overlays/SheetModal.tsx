@@ -1,7 +1,14 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -34,7 +41,16 @@ const styles = StyleSheet.create({
   scrollContent: { paddingHorizontal: layout.gutter, paddingBottom: 12 },
 });
 
-export function SheetModal({ isVisible, onClose, onClosed, title, size = 'content', footer, children, overlay }: SheetProps & { overlay?: ReactNode }): ReactElement {
+export function SheetModal({
+  isVisible,
+  onClose,
+  onClosed,
+  title,
+  size = 'content',
+  footer,
+  children,
+  overlay,
+}: SheetProps & { overlay?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -59,19 +75,41 @@ export function SheetModal({ isVisible, onClose, onClosed, title, size = 'conten
       style={styles.modal}
       {...closedHandler}
     >
-      <GestureHandlerRootView style={[styles.fill, { pointerEvents: isVisible ? "auto" : "none" }]}>
-        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
-          <Pressable accessible={false} tabIndex={-1} onPress={() => onClose()} style={{ flexGrow: 1, minHeight: insets.top + layout.gutter }} />
+      <GestureHandlerRootView style={[styles.fill, { pointerEvents: isVisible ? 'auto' : 'none' }]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.fill}
+        >
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => onClose()}
+            style={{ flexGrow: 1, minHeight: insets.top + layout.gutter }}
+          />
           <Animated.View style={[styles[size], drag.style]}>
-            <View onAccessibilityEscape={() => onClose()} className="shrink grow rounded-t-sheet bg-surface" style={{ paddingBottom: insets.bottom + 12 }}>
+            <View
+              onAccessibilityEscape={() => onClose()}
+              className="shrink grow rounded-t-sheet bg-surface"
+              style={{ paddingBottom: insets.bottom + 12 }}
+            >
               <GestureDetector gesture={drag.gesture}>
                 <View collapsable={false} className="select-none pt-2">
                   <View className="h-1 w-10 self-center rounded-full bg-outline" />
                   <View className="flex-row items-center gap-2 py-1 pl-gutter pr-3">
                     <View className="flex-1">
-                      {title ? <Text role="heading" variant="heading" className="py-2">{title}</Text> : null}
+                      {title ? (
+                        <Text role="heading" variant="heading" className="py-2">
+                          {title}
+                        </Text>
+                      ) : null}
                     </View>
-                    <IconButton icon="close" color="muted" label={t('actions.close')} onPress={() => onClose()} />
+                    <IconButton
+                      icon="close"
+                      color="muted"
+                      label={t('actions.close')}
+                      onPress={() => onClose()}
+                    />
                   </View>
                 </View>
               </GestureDetector>
@@ -79,12 +117,20 @@ export function SheetModal({ isVisible, onClose, onClosed, title, size = 'conten
                 {size === 'tall' ? (
                   <View className="flex-1">{children}</View>
                 ) : (
-                  <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+                  <ScrollView
+                    alwaysBounceVertical={false}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.scrollContent}
+                  >
                     {children}
                   </ScrollView>
                 )}
               </BottomOverlayProvider>
-              {footer ? <View className={clsx('gap-2 pt-2', size === 'tall' ? 'px-4' : 'px-gutter')}>{footer}</View> : null}
+              {footer ? (
+                <View className={clsx('gap-2 pt-2', size === 'tall' ? 'px-4' : 'px-gutter')}>
+                  {footer}
+                </View>
+              ) : null}
             </View>
           </Animated.View>
         </KeyboardAvoidingView>

@@ -22,9 +22,14 @@ const TOAST_ICONS = {
 function renderToast({ props }: ToastConfigParams<ToastMessage>): ReactElement {
   const { message, kind = 'success', action } = props;
   return (
-    <View role="alert" className="mx-4 min-h-12 max-w-[92%] flex-row items-center gap-3 rounded-card border border-glass-strong bg-surface-highest px-4">
+    <View
+      role="alert"
+      className="mx-4 min-h-12 max-w-[92%] flex-row items-center gap-3 rounded-card border border-glass-strong bg-surface-highest px-4"
+    >
       <Icon size={20} {...TOAST_ICONS[kind]} />
-      <Text variant="label" className="shrink py-3">{message}</Text>
+      <Text variant="label" className="shrink py-3">
+        {message}
+      </Text>
       {action && (
         <Touchable
           className="items-center justify-center"
@@ -33,7 +38,9 @@ function renderToast({ props }: ToastConfigParams<ToastMessage>): ReactElement {
             action.onPress();
           }}
         >
-          <Text variant="label" color="accent">{action.label}</Text>
+          <Text variant="label" color="accent">
+            {action.label}
+          </Text>
         </Touchable>
       )}
     </View>
@@ -50,7 +57,8 @@ export function ToastPresenter({ toast }: { toast: ToastMessage }): ReactElement
     Toast.show({
       type: 'message',
       props: toast,
-      visibilityTime: toast.action || toast.kind === 'error' ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
+      visibilityTime:
+        toast.action || toast.kind === 'error' ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
       onHide: () => setTimeout(() => removeToast(toast), durations.slow),
     });
   }, [toast]);

@@ -26,7 +26,9 @@ export function confirmAction(options: ConfirmOptions): Promise<boolean> {
       removeDialog();
       resolve(isConfirmed);
     }
-    const isOpened = openDialog(<ConfirmDialog key={nextDialogKey++} {...options} onClosed={handleClosed} />);
+    const isOpened = openDialog(
+      <ConfirmDialog key={nextDialogKey++} {...options} onClosed={handleClosed} />,
+    );
     if (!isOpened) resolve(false);
   });
 }

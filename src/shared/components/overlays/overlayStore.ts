@@ -12,5 +12,6 @@ export const useOverlayStore = create<OverlayState>(() => ({ hostIds: [], dialog
 /** Returns the function that unregisters the host. */
 export function registerHost(hostId: string): () => void {
   useOverlayStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
-  return () => useOverlayStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter(id => id !== hostId) }));
+  return () =>
+    useOverlayStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter(id => id !== hostId) }));
 }

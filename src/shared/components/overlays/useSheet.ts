@@ -14,7 +14,10 @@ interface SheetOptions {
   onClosed?: () => void;
 }
 
-export function useSheet({ isInitiallyVisible = false, onClosed }: SheetOptions = {}): SheetController {
+export function useSheet({
+  isInitiallyVisible = false,
+  onClosed,
+}: SheetOptions = {}): SheetController {
   const [isVisible, setIsVisible] = useState(isInitiallyVisible);
   const pendingActionRef = useRef<(() => void) | null>(null);
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '#shared/device';
+import { getDevice } from '#shared/device';
 import { gradients } from '#shared/theme';
 
 const DIRECTIONS = {
@@ -16,11 +16,14 @@ interface GradientProps {
 }
 
 /** Fills its parent as a background. A rounded parent needs `overflow-hidden`. */
-export function Gradient({ colors = gradients.accent, direction = 'diagonal' }: GradientProps): ReactElement {
-  const { GradientView } = useDevice();
+export function Gradient({
+  colors = gradients.accent,
+  direction = 'diagonal',
+}: GradientProps): ReactElement {
+  const { GradientView } = getDevice();
   return (
     <View className="pointer-events-none absolute inset-0">
-      <GradientView colors={[...colors]} style={StyleSheet.absoluteFill} {...DIRECTIONS[direction]} />
+      <GradientView colors={colors} style={StyleSheet.absoluteFill} {...DIRECTIONS[direction]} />
     </View>
   );
 }

@@ -10,7 +10,12 @@ export interface TextProps extends NativeTextProps {
 export const MAX_FONT_SCALE = 2;
 const MAX_TITLE_FONT_SCALE = 1.3;
 
-export function Text({ variant = 'body', color = 'foreground', style, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color = 'foreground',
+  style,
+  ...props
+}: TextProps): ReactElement {
   const isTitle = variant === 'display' || variant === 'title';
   return (
     <NativeText

@@ -17,12 +17,30 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ illustration, title, message, action, isCompact = false, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  isCompact = false,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
-    <View className={clsx('items-center justify-center gap-2 px-gutter', isCompact ? 'py-4' : 'grow py-10')}>
+    <View
+      className={clsx(
+        'items-center justify-center gap-2 px-gutter',
+        isCompact ? 'py-4' : 'grow py-10',
+      )}
+    >
       <Illustration name={illustration} width={isCompact ? 104 : 160} />
-      <Text role="heading" aria-level={2} variant="heading" className="pt-2 text-center">{title}</Text>
-      {message ? <Text color="muted" className="w-full max-w-80 text-center">{message}</Text> : null}
+      <Text role="heading" aria-level={2} variant="heading" className="pt-2 text-center">
+        {title}
+      </Text>
+      {message ? (
+        <Text color="muted" className="w-full max-w-80 text-center">
+          {message}
+        </Text>
+      ) : null}
       {action && <Button size={isCompact ? 'small' : 'medium'} className="mt-3" {...action} />}
       {children}
     </View>

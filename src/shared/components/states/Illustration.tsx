@@ -4,7 +4,8 @@ import { colors, LOGO_GRADIENT_STOPS } from '#shared/theme';
 import { ILLUSTRATIONS, type IllustrationLayers, type IllustrationName } from './illustrationPaths';
 
 const REFLECTION_PATH = 'M48 106h64M62 114h36M74 122h12';
-const STARS_PATH = 'M24 30q0 6 6 6-6 0-6 6 0-6-6-6 6 0 6-6ZM134 16q0 4 4 4-4 0-4 4 0-4-4-4 4 0 4-4ZM141 70q0 3 3 3-3 0-3 3 0-3-3-3 3 0 3-3Z';
+const STARS_PATH =
+  'M24 30q0 6 6 6-6 0-6 6 0-6-6-6 6 0 6-6ZM134 16q0 4 4 4-4 0-4 4 0-4-4-4 4 0 4-4ZM141 70q0 3 3 3-3 0-3 3 0-3-3-3 3 0 3-3Z';
 
 interface IllustrationProps {
   name: IllustrationName;
@@ -19,7 +20,9 @@ export function Illustration({ name, width = 160 }: IllustrationProps): ReactEle
     <Svg aria-hidden width={width} height={width * 0.8} viewBox="0 0 160 128">
       <Defs>
         <LinearGradient id={fillId} x1="0" y1="0" x2="0.4" y2="1">
-          {LOGO_GRADIENT_STOPS.map(({ color, offset }) => <Stop key={offset} offset={offset} stopColor={color} />)}
+          {LOGO_GRADIENT_STOPS.map(({ color, offset }) => (
+            <Stop key={offset} offset={offset} stopColor={color} />
+          ))}
         </LinearGradient>
         <RadialGradient id={glowId}>
           <Stop offset={0} stopColor={colors.accentStrong} stopOpacity={0.4} />

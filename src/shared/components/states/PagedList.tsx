@@ -28,14 +28,37 @@ export interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' 
 
 function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }): ReactElement {
   const { t } = useTranslation();
-  if (query.isPaused) return <Text variant="caption" color="muted" className="text-center">{t('states.offlineMore')}</Text>;
+  if (query.isPaused)
+    return (
+      <Text variant="caption" color="muted" className="text-center">
+        {t('states.offlineMore')}
+      </Text>
+    );
   if (query.isFetching) return <Spinner />;
-  return <Button label={t(query.isError ? 'actions.retry' : 'actions.showMore')} variant="glass" size="small" onPress={() => query.fetchNextPage()} />;
+  return (
+    <Button
+      label={t(query.isError ? 'actions.retry' : 'actions.showMore')}
+      variant="glass"
+      size="small"
+      onPress={() => query.fetchNextPage()}
+    />
+  );
 }
 
-export function PagedList<Item>({ query, keyExtractor, empty, skeleton = <SkeletonRows />, hasGutter = true, onRefresh, contentContainerStyle, ...listProps }: PagedListProps<Item>): ReactElement {
+export function PagedList<Item>({
+  query,
+  keyExtractor,
+  empty,
+  skeleton = <SkeletonRows />,
+  hasGutter = true,
+  onRefresh,
+  contentContainerStyle,
+  ...listProps
+}: PagedListProps<Item>): ReactElement {
   const bottomInset = useBottomInset();
-  const refreshControl = useRefreshControl(() => Promise.all([query.refetch({ throwOnError: true }), onRefresh?.()]));
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([query.refetch({ throwOnError: true }), onRefresh?.()]),
+  );
   const pages = getAccessibleData(query)?.pages;
 
   // An item that moves between two page requests can arrive in both.
@@ -62,8 +85,20 @@ export function PagedList<Item>({ query, keyExtractor, empty, skeleton = <Skelet
       onEndReached={loadNextPage}
       onEndReachedThreshold={1.5}
       ListEmptyComponent={hasNextPage ? null : placeholder}
-      ListFooterComponent={hasNextPage ? <View className="h-20 items-center justify-center"><NextPageStatus query={query} /></View> : null}
-      contentContainerStyle={[{ paddingHorizontal: hasGutter ? layout.gutter : 0, paddingBottom: bottomInset + layout.gutter }, contentContainerStyle]}
+      ListFooterComponent={
+        hasNextPage ? (
+          <View className="h-20 items-center justify-center">
+            <NextPageStatus query={query} />
+          </View>
+        ) : null
+      }
+      contentContainerStyle={[
+        {
+          paddingHorizontal: hasGutter ? layout.gutter : 0,
+          paddingBottom: bottomInset + layout.gutter,
+        },
+        contentContainerStyle,
+      ]}
       {...listProps}
     />
   );

@@ -7,7 +7,11 @@ import { Pulse } from '../primitives/Pulse';
 const SHAPE_CLASSES = { line: 'h-3 rounded-full', circle: 'rounded-full', block: 'rounded-card' };
 
 /** One placeholder shape, sized by `className`. Render it inside a SkeletonGroup. */
-export function Skeleton({ shape = 'block', className, ...props }: ViewProps & { shape?: keyof typeof SHAPE_CLASSES }): ReactElement {
+export function Skeleton({
+  shape = 'block',
+  className,
+  ...props
+}: ViewProps & { shape?: keyof typeof SHAPE_CLASSES }): ReactElement {
   return <View className={clsx('bg-glass-strong', SHAPE_CLASSES[shape], className)} {...props} />;
 }
 
@@ -22,7 +26,13 @@ export function SkeletonGroup(props: ViewProps): ReactElement {
 }
 
 /** The placeholder for a list of rows with an avatar and two lines. */
-export function SkeletonRows({ count = 6, className }: { count?: number; className?: string }): ReactElement {
+export function SkeletonRows({
+  count = 6,
+  className,
+}: {
+  count?: number;
+  className?: string;
+}): ReactElement {
   return (
     <SkeletonGroup className={className}>
       {Array.from({ length: count }, (_, index) => (

@@ -50,7 +50,8 @@ export const ILLUSTRATIONS = {
     detail: 'M54 41q7 8 14 0M101 72v14M94 79h14',
   },
   live: {
-    outline: 'M54 42a31 31 0 0 0 0 34M106 42a31 31 0 0 1 0 34M42 32a47 47 0 0 0 0 54M118 32a47 47 0 0 1 0 54',
+    outline:
+      'M54 42a31 31 0 0 0 0 34M106 42a31 31 0 0 1 0 34M42 32a47 47 0 0 0 0 54M118 32a47 47 0 0 1 0 54',
     foreground: createCirclePath(80, 59, 20),
     detail: 'M76 52l11 7-11 7Z',
   },

@@ -18,4 +18,24 @@ import settings from './settings.json';
 import shell from './shell.json';
 import stories from './stories.json';
 
-export const fr = { accounts,chat,coins,common,companion,composer,discover,home,hubs,live,media,moderation,notifications,people,posts,profile,settings,shell,stories };
+export const fr = {
+  accounts,
+  chat,
+  coins,
+  common,
+  companion,
+  composer,
+  discover,
+  home,
+  hubs,
+  live,
+  media,
+  moderation,
+  notifications,
+  people,
+  posts,
+  profile,
+  settings,
+  shell,
+  stories,
+};
