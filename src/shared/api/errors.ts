@@ -21,7 +21,7 @@ export class ApiError extends Error {
 /** No answer arrived from the server. The request may or may not have been applied. */
 export class UnreachableError extends Error {
   override readonly name = 'UnreachableError';
-  readonly code = 'unreachable';
+  readonly code = 'network_error';
 
   constructor(message = 'The server is unreachable.') {
     super(message);

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '#shared/session';
+import type { AccountStorage } from '#shared/session';
 import type { OutboxItem } from './types';
 
 const OUTBOX_STORAGE_KEY = 'outbox';
@@ -9,7 +9,7 @@ interface StoredOutbox {
 }
 
 export interface OutboxRepositoryOptions {
-  storage: KeyValueStorage;
+  storage: AccountStorage;
   /** Deletes expendable data after a failed write, which is then repeated once. */
   freeStorage?: () => Promise<void>;
   /** The repeated write failed too. The items stay in memory and are still sent. */

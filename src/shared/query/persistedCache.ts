@@ -4,7 +4,7 @@ import {
   persistQueryClientSubscribe,
   removeOldestQuery,
 } from '@tanstack/react-query-persist-client';
-import type { KeyValueStorage } from '#shared/session';
+import type { AccountStorage } from '#shared/session';
 import { serializeCache } from './cacheSerialization';
 import { queryClient } from './queryClient';
 
@@ -23,7 +23,7 @@ export interface PersistedCache {
   close(): Promise<void>;
 }
 
-export async function openPersistedCache(storage: KeyValueStorage): Promise<PersistedCache> {
+export async function openPersistedCache(storage: AccountStorage): Promise<PersistedCache> {
   let isClosed = false;
   const persister = createAsyncStoragePersister({
     key: CACHE_STORAGE_KEY,

@@ -1,20 +1,17 @@
-export interface KeyValueStorage {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
+import type { KeyValueStorage } from '#shared/device';
 
-export interface DeviceStorage extends KeyValueStorage {
-  getAllKeys(): Promise<readonly string[]>;
-}
+export type AccountStorage = Omit<KeyValueStorage, 'getAllKeys'>;
 
-export interface AccountStorage extends KeyValueStorage {
+export interface ClosableAccountStorage extends AccountStorage {
   /** Drops later writes, so that a debounced save cannot recreate data after sign-out. */
   close(): void;
   removeAll(): Promise<void>;
 }
 
-export function createAccountStorage(storage: DeviceStorage, userId: string): AccountStorage {
+export function createAccountStorage(
+  storage: KeyValueStorage,
+  userId: string,
+): ClosableAccountStorage {
   const keyPrefix = `account:${userId}:`;
   let isClosed = false;
 

@@ -1,3 +1,3 @@
-export type { KeyValueStorage } from './accountStorage';
+export type { AccountStorage } from './accountStorage';
 export * from './session';
 export * from './sessionStore';

@@ -1,52 +1,47 @@
 import { accountRoutes, type SignInResult, type User } from '@afterglow/contract/accounts';
 import { callApi, isApiError, type ApiError } from '#shared/api';
+import { getDevice } from '#shared/device';
 import {
   createAccountStorage,
   type AccountStorage,
-  type DeviceStorage,
-  type KeyValueStorage,
+  type ClosableAccountStorage,
 } from './accountStorage';
 import { sessionStore } from './sessionStore';
 
+const TOKEN_KEYCHAIN_KEY = 'session:token';
 const USER_STORAGE_KEY = 'session:user';
 
 export type SessionEndReason = 'signedOut' | 'expired';
 
-export interface SessionDependencies {
-  keychain: {
-    getToken(): Promise<string | null>;
-    setToken(token: string): Promise<void>;
-    clearToken(): Promise<void>;
-  };
-  storage: DeviceStorage;
+export interface AccountLifecycle {
   /** Loads the account's persisted state. The session is published after it resolves. */
-  openAccount(storage: KeyValueStorage): Promise<void>;
+  openAccount(storage: AccountStorage): Promise<void>;
   closeAccount(reason: SessionEndReason): Promise<void>;
 }
 
 type SessionReset = (reason: SessionEndReason) => unknown;
 
 const sessionResets = new Set<SessionReset>();
-let dependencies: SessionDependencies;
-let accountStorage: AccountStorage | undefined;
+let lifecycle: AccountLifecycle;
+let accountStorage: ClosableAccountStorage | undefined;
 let pendingCleanup: Promise<unknown> = Promise.resolve();
 
 async function openSession({ token, user }: SignInResult): Promise<void> {
-  accountStorage = createAccountStorage(dependencies.storage, user.id);
-  await dependencies.openAccount(accountStorage);
+  accountStorage = createAccountStorage(getDevice().storage, user.id);
+  await lifecycle.openAccount(accountStorage);
   sessionStore.setState({ token, user, isExpired: false });
 }
 
 async function cacheUser(user: User): Promise<void> {
-  await dependencies.storage.setItem(USER_STORAGE_KEY, JSON.stringify(user));
+  await getDevice().storage.setItem(USER_STORAGE_KEY, JSON.stringify(user));
 }
 
 async function removeSessionData(reason: SessionEndReason): Promise<void> {
   // One failing step must not leave the data of the other steps behind.
   await Promise.allSettled([
-    dependencies.keychain.clearToken(),
-    dependencies.storage.removeItem(USER_STORAGE_KEY),
-    dependencies.closeAccount(reason),
+    getDevice().keychain.removeSecret(TOKEN_KEYCHAIN_KEY),
+    getDevice().storage.removeItem(USER_STORAGE_KEY),
+    lifecycle.closeAccount(reason),
     ...[...sessionResets].map(async reset => reset(reason)),
   ]);
   accountStorage?.close();
@@ -62,26 +57,30 @@ async function endSession(reason: SessionEndReason): Promise<void> {
 }
 
 /** Opens the stored session without a request, so that the app starts offline. */
-export async function restoreSession(sessionDependencies: SessionDependencies): Promise<void> {
-  dependencies = sessionDependencies;
+export async function restoreSession(accountLifecycle: AccountLifecycle): Promise<void> {
+  lifecycle = accountLifecycle;
   const [token, serializedUser] = await Promise.all([
-    dependencies.keychain.getToken(),
-    dependencies.storage.getItem(USER_STORAGE_KEY),
+    getDevice().keychain.getSecret(TOKEN_KEYCHAIN_KEY),
+    getDevice().storage.getItem(USER_STORAGE_KEY),
   ]);
   if (token === null) return;
   // The iOS keychain survives an uninstall. A token without a cached user is from that install.
-  if (serializedUser === null) return dependencies.keychain.clearToken();
+  if (serializedUser === null) return getDevice().keychain.removeSecret(TOKEN_KEYCHAIN_KEY);
   await openSession({ token, user: JSON.parse(serializedUser) as User });
 }
 
 export async function startSession(result: SignInResult): Promise<void> {
   await pendingCleanup;
-  await Promise.all([dependencies.keychain.setToken(result.token), cacheUser(result.user)]);
+  await Promise.all([
+    getDevice().keychain.setSecret(TOKEN_KEYCHAIN_KEY, result.token),
+    cacheUser(result.user),
+  ]);
   await openSession(result);
 }
 
 /** Removes the account from this device, unsent writes included. Screens use `confirmSignOut`. */
 export async function signOut(): Promise<void> {
+  if (sessionStore.getState().token === null) return;
   // Signing out works offline: the token is deleted here even when it cannot be revoked.
   callApi(accountRoutes.signOut).catch(() => undefined);
   await endSession('signedOut');
@@ -114,7 +113,7 @@ export function registerSessionReset(reset: SessionReset): void {
 }
 
 /** Storage private to the account. It survives an expired token and is erased on sign-out. */
-export function getAccountStorage(): KeyValueStorage {
+export function getAccountStorage(): AccountStorage {
   if (!accountStorage) throw new Error('Account storage requires a session.');
   return accountStorage;
 }

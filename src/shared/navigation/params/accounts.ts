@@ -1,3 +1,5 @@
+import type { LegalDocumentName } from '@afterglow/contract/legal';
+
 export type AccountsParams = {
   Welcome: undefined;
   EmailEntry: undefined;
@@ -5,5 +7,5 @@ export type AccountsParams = {
   Onboarding: undefined;
   AccountSuspended: undefined;
   AccountDeleted: undefined;
-  Legal: { document: 'terms' | 'privacy' | 'safety' };
+  Legal: { document: LegalDocumentName };
 };
