@@ -1,8 +1,8 @@
 import { normalizeTag } from '@afterglow/contract/text';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import ParsedText from 'react-native-parsed-text';
+import { getDevice } from '#shared/device';
 import { colors, fonts } from '#shared/theme';
 import { showErrorToast } from '../overlays/toastStore';
 import { Text, type TextProps } from '../primitives/Text';
@@ -41,7 +41,7 @@ export function RichText({ children, onNavigate, ...textProps }: RichTextProps):
   }
 
   function openUrl(url: string): void {
-    Linking.openURL(url).catch(showErrorToast);
+    getDevice().links.openUrl(url).catch(showErrorToast);
   }
 
   return (

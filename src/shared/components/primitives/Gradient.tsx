@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { getDevice } from '#shared/device';
 import { gradients } from '#shared/theme';
 
@@ -21,9 +20,5 @@ export function Gradient({
   direction = 'diagonal',
 }: GradientProps): ReactElement {
   const { GradientView } = getDevice();
-  return (
-    <View className="pointer-events-none absolute inset-0">
-      <GradientView colors={colors} style={StyleSheet.absoluteFill} {...DIRECTIONS[direction]} />
-    </View>
-  );
+  return <GradientView colors={colors} {...DIRECTIONS[direction]} />;
 }
