@@ -69,7 +69,7 @@ export interface RtcTransceiver {
 export interface RtcTransceiverOptions {
   direction?: 'sendonly' | 'recvonly' | 'sendrecv' | 'inactive' | 'stopped';
   streams?: RtcStream[];
-  sendEncodings?: { active?: boolean; maxBitrate?: number; maxFramerate?: number }[];
+  sendEncodings?: RtcEncoding[];
 }
 
 export interface RtcDescription {
@@ -81,7 +81,7 @@ export interface RtcPeerConnection {
   readonly connectionState: RtcConnectionState;
   readonly iceGatheringState: 'new' | 'gathering' | 'complete';
   readonly localDescription: { readonly sdp: string } | null;
-  addTransceiver(source: RtcTrack | string, options: RtcTransceiverOptions): RtcTransceiver;
+  addTransceiver(source: RtcTrack | string, options?: RtcTransceiverOptions): RtcTransceiver;
   getTransceivers(): RtcTransceiver[];
   createOffer(): Promise<RtcDescription>;
   setLocalDescription(description: RtcDescription): Promise<void>;

@@ -1,0 +1,2 @@
+export { createNativeDevice } from './nativeDevice';
+export { registerApp } from './registerApp';
