@@ -73,7 +73,7 @@ export interface RtcTransceiverOptions {
 }
 
 export interface RtcDescription {
-  readonly type: string | null;
+  readonly type: 'offer' | 'answer' | 'pranswer' | 'rollback';
   readonly sdp?: string;
 }
 
