@@ -1,5 +1,5 @@
 <layer-list xmlns:android="http://schemas.android.com/apk/res/android">
-    <item android:drawable="@color/page" />
+    <item android:drawable="@color/background" />
     <item>
         <bitmap android:gravity="center" android:src="@drawable/launch_logo" />
     </item>

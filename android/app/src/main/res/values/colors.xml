@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#0c112e</color>
+    <color name="accent">#b0c6ff</color>
+</resources>
