@@ -73,7 +73,7 @@ export interface RtcTransceiverOptions {
 }
 
 export interface RtcDescription {
-  readonly type: 'offer' | 'answer' | 'pranswer' | 'rollback';
+  readonly type?: string | null;
   readonly sdp?: string;
 }
 
