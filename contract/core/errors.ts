@@ -9,6 +9,10 @@ export const coreErrors = {
   unauthorized: { status: 401, message: 'The session token is missing, expired or revoked.' },
   forbidden: { status: 403, message: 'This account may not perform this action.' },
   not_found: { status: 404, message: 'The resource does not exist.' },
+  channel_not_joined: {
+    status: 409,
+    message: 'The socket has not joined this topic. Rejoin and retry.',
+  },
   body_too_large: { status: 413, message: 'The JSON body exceeds the limit of 256 KB.' },
   rate_limited: { status: 429, message: 'Too many requests. Retry later.' },
   internal_error: { status: 500, message: 'The server failed to process the request.' },

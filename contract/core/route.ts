@@ -8,6 +8,8 @@ import type { z } from 'zod';
  */
 export type AccessLevel = 'public' | 'account' | 'member' | 'staff';
 
+export const STAFF_COOKIE_NAME = 'afterglow_staff';
+
 export interface Route {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   /** Express syntax, for example `/posts/:id`. */

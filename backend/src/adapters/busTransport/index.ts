@@ -1,0 +1,3 @@
+export type { BusTransport } from './busTransport';
+export { PostgresTransport } from './postgresTransport';
+export { RedisTransport } from './redisTransport';

@@ -1,0 +1,52 @@
+import { MemoryStore, type Store } from 'express-rate-limit';
+import { Redis } from 'ioredis';
+import { RedisStore, type RedisReply } from 'rate-limit-redis';
+import { ConfigurationError, type Settings } from '../config';
+import type { Logger } from '../logger';
+import { PostgresTransport, RedisTransport, type BusTransport } from './busTransport';
+
+const REDIS_COMMAND_TIMEOUT_MS = 2000;
+const REDIS_RECONNECT_DELAY_MS = 500;
+
+/** What server processes share besides the database. */
+export interface Coordination {
+  busTransport: BusTransport;
+  createRateLimitStore(limitName: string): Store;
+  close(): void;
+}
+
+export async function connectCoordination(
+  settings: Settings,
+  logger: Logger,
+): Promise<Coordination> {
+  if (!settings.REDIS_URL) {
+    return {
+      busTransport: new PostgresTransport(settings.DATABASE_URL, logger),
+      createRateLimitStore: () => new MemoryStore(),
+      close: () => {},
+    };
+  }
+
+  const redis = new Redis(settings.REDIS_URL, {
+    lazyConnect: true,
+    // While Redis is down, commands fail at once instead of delaying every request.
+    enableOfflineQueue: false,
+    commandTimeout: REDIS_COMMAND_TIMEOUT_MS,
+    retryStrategy: () => REDIS_RECONNECT_DELAY_MS,
+  });
+  redis.on('error', error => logger.warn('Redis connection failed', { error }));
+  await redis.connect().catch(() => {
+    redis.disconnect();
+    throw new ConfigurationError('Cannot connect to Redis: check REDIS_URL.');
+  });
+  return {
+    busTransport: new RedisTransport(redis, logger),
+    createRateLimitStore: limitName =>
+      new RedisStore({
+        prefix: `afterglow:limit:${limitName}:`,
+        sendCommand: (command: string, ...commandArguments) =>
+          redis.call(command, ...commandArguments) as Promise<RedisReply>,
+      }),
+    close: () => redis.disconnect(),
+  };
+}

@@ -1,0 +1,2 @@
+export { parseSettings, readSettingGroup, type Settings } from './settings';
+export { ConfigurationError } from './settingTypes';

@@ -1,0 +1,12 @@
+export { default as sql, empty as emptySql, type Sql } from 'sql-template-tag';
+export { Database, type Queryable, type Transaction } from './database';
+export { isUniqueViolation } from './databaseErrors';
+export { escapeLikePattern } from './likePattern';
+export { migrateDatabase, type DatabaseEnvironment } from './migrate';
+export {
+  buildBeforeCursorCondition,
+  buildPage,
+  decodeCursor,
+  encodeCursor,
+  mapPage,
+} from './pagination';

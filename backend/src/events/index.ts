@@ -1,0 +1,2 @@
+export { defineDomainEvent, DomainEvents } from './domainEvents';
+export { busGapEvent, defineBusEvent, EventBus } from './eventBus';

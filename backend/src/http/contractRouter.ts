@@ -1,0 +1,57 @@
+import { MAX_JSON_BODY_BYTES, type AccessLevel } from '@afterglow/contract/core';
+import express, { Router, type Request, type RequestHandler } from 'express';
+import { parseInput } from '../errors';
+import type { RateLimiters } from '../middlewares/rateLimits';
+import type { Identity, RouteHandler } from './routeHandler';
+
+/** Each function throws an AppError unless the request has that access level. */
+export type Authenticators = Record<
+  Exclude<AccessLevel, 'public'>,
+  (request: Request) => Promise<Identity>
+>;
+
+function createAuthenticationMiddleware(
+  authenticate: (request: Request) => Promise<Identity>,
+): RequestHandler {
+  return async (request, response, next) => {
+    response.locals.identity = await authenticate(request);
+    next();
+  };
+}
+
+function createResponder({ route, handle }: RouteHandler): RequestHandler {
+  return async (request, response) => {
+    const result = await handle({
+      ...(response.locals.identity as Identity | undefined),
+      params: route.params && parseInput(route.params, request.params),
+      query: route.query && parseInput(route.query, request.query),
+      body: route.body && parseInput(route.body, request.body ?? {}),
+      request,
+      response,
+    });
+    response.setHeader('Cache-Control', 'no-store');
+    if (route.response) response.json(result);
+    else response.status(204).end();
+  };
+}
+
+export function createContractRouter(
+  handlers: RouteHandler[],
+  authenticators: Authenticators,
+  rateLimiters: RateLimiters,
+): Router {
+  const router = Router();
+  const parseJsonBody = express.json({ limit: MAX_JSON_BODY_BYTES });
+
+  for (const handler of handlers) {
+    const { access, body, method, path, rateLimit } = handler.route;
+    const middlewares: RequestHandler[] = [];
+    if (rateLimit) middlewares.push(rateLimiters[rateLimit]);
+    if (access !== 'public')
+      middlewares.push(createAuthenticationMiddleware(authenticators[access]));
+    if (access !== 'public' && method !== 'get') middlewares.push(rateLimiters.writes);
+    if (body) middlewares.push(parseJsonBody);
+    router[method](path, ...middlewares, createResponder(handler));
+  }
+  return router;
+}

@@ -1,0 +1,59 @@
+import type { RequestHandler } from 'express';
+import { rateLimit, type Options } from 'express-rate-limit';
+import { MINUTE_MS } from '../clock';
+import type { ServerContext } from '../context';
+import { AppError } from '../errors';
+import type { Identity } from '../http';
+
+export interface RateLimits {
+  requestsPerMinutePerIp: number;
+  signInRequestsPerTenMinutesPerIp: number;
+  writesPerMinutePerUser: number;
+  framesPerSecondPerSocket: number;
+}
+
+// Mobile carriers put many subscribers behind one address, so the general limit is generous.
+export const PRODUCTION_RATE_LIMITS: RateLimits = {
+  requestsPerMinutePerIp: 6000,
+  signInRequestsPerTenMinutesPerIp: 40,
+  writesPerMinutePerUser: 300,
+  framesPerSecondPerSocket: 30,
+};
+
+export type RateLimiters = Record<'requests' | 'signIn' | 'writes', RequestHandler>;
+
+export function createRateLimiters(
+  { adapters, logger }: ServerContext,
+  limits: RateLimits,
+): RateLimiters {
+  function createLimiter(limitName: string, options: Partial<Options>): RequestHandler {
+    const logFailure = (error: unknown): unknown =>
+      logger.warn('Rate limiter failed', { limitName, error });
+    return rateLimit({
+      store: adapters.coordination.createRateLimitStore(limitName),
+      // A Redis outage must not stop the API. The limits on sign-in codes are in PostgreSQL.
+      passOnStoreError: true,
+      standardHeaders: true,
+      legacyHeaders: false,
+      logger: { warn: logFailure, error: logFailure },
+      handler: (_request, _response, next) => next(new AppError('rate_limited')),
+      ...options,
+    });
+  }
+
+  return {
+    requests: createLimiter('requests', {
+      windowMs: MINUTE_MS,
+      limit: limits.requestsPerMinutePerIp,
+    }),
+    signIn: createLimiter('signIn', {
+      windowMs: 10 * MINUTE_MS,
+      limit: limits.signInRequestsPerTenMinutesPerIp,
+    }),
+    writes: createLimiter('writes', {
+      windowMs: MINUTE_MS,
+      limit: limits.writesPerMinutePerUser,
+      keyGenerator: (_request, response) => (response.locals.identity as Identity).userId,
+    }),
+  };
+}

@@ -1,0 +1,22 @@
+export class TokenBucket {
+  private tokenCount: number;
+  private refilledAtMs = performance.now();
+
+  constructor(
+    private readonly capacity: number,
+    private readonly tokensPerSecond: number,
+  ) {
+    this.tokenCount = capacity;
+  }
+
+  /** Returns false when the bucket is empty. */
+  takeToken(): boolean {
+    const nowMs = performance.now();
+    const refillCount = ((nowMs - this.refilledAtMs) / 1000) * this.tokensPerSecond;
+    this.tokenCount = Math.min(this.capacity, this.tokenCount + refillCount);
+    this.refilledAtMs = nowMs;
+    if (this.tokenCount < 1) return false;
+    this.tokenCount--;
+    return true;
+  }
+}

@@ -1,0 +1,1 @@
+export const SAMPLE_ACCOUNTS: { email: string; handle: string; displayName: string }[] = [];
