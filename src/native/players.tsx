@@ -26,8 +26,7 @@ export function VideoView({
   const isAudioSessionTaken = useAudioSessionStore(
     state => state.isCallActive || state.isRecording,
   );
-  // A tolerance of 0 ms makes iOS land on the exact frame, which trimming needs.
-  useImperativeHandle(ref, () => ({ seek: positionSec => videoRef.current?.seek(positionSec, 0) }));
+  useImperativeHandle(ref, () => ({ seek: positionSec => videoRef.current?.seek(positionSec) }));
 
   return (
     <View pointerEvents="none" style={style} testID={testID}>

@@ -84,7 +84,7 @@ export interface RtcPeerConnection {
   addTransceiver(source: RtcTrack | string, options?: RtcTransceiverOptions): RtcTransceiver;
   getTransceivers(): RtcTransceiver[];
   createOffer(): Promise<RtcDescription>;
-  setLocalDescription(description: RtcDescription): Promise<void>;
+  setLocalDescription(description?: RtcDescription): Promise<void>;
   setRemoteDescription(description: RtcDescription): Promise<void>;
   getStats(): Promise<RtcStatsReport>;
   addEventListener(type: RtcEventType, listener: () => void): void;

@@ -1,0 +1,2 @@
+// Only Metro compiles global.css. test/bundles checks its output.
+export {};

@@ -1,0 +1,7 @@
+import { Platform } from 'react-native';
+
+function declareNothing() {}
+
+/** These declare a test in one platform's run only, so that the other reports no skips. */
+export const testOnIos = Platform.OS === 'ios' ? test : declareNothing;
+export const testOnAndroid = Platform.OS === 'android' ? test : declareNothing;

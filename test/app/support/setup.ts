@@ -1,0 +1,30 @@
+import { NativeModules, Platform } from 'react-native';
+import { nativeModules } from './nativeModules';
+
+Object.assign(NativeModules, nativeModules);
+if (Platform.OS === 'android') delete NativeModules.RNAppleAuthModule;
+
+jest.mock('react-native-nitro-modules', () => ({
+  NitroModules: {
+    createHybridObject: name => jest.requireActual('./nativeModules').nativeModules[name],
+  },
+}));
+
+// react-native-webrtc logs every call.
+jest.mock('react-native-webrtc/src/Logger');
+
+// The libraries' own mocks.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-clipboard/clipboard', () =>
+  jest.requireActual('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-localize', () => jest.requireActual('react-native-localize/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
