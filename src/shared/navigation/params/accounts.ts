@@ -4,7 +4,9 @@ export type AccountsParams = {
   Welcome: undefined;
   EmailEntry: undefined;
   CodeEntry: { email: string; googleIdentityToken?: string };
-  Onboarding: undefined;
+  OnboardingIdentity: undefined;
+  OnboardingInterests: undefined;
+  OnboardingPreferences: undefined;
   AccountSuspended: undefined;
   AccountDeleted: undefined;
   Legal: { document: LegalDocumentName };

@@ -1,0 +1,3 @@
+export const accountKeys = {
+  handleAvailability: (handle: string) => ['accounts', 'handleAvailability', handle] as const,
+};
