@@ -29,7 +29,6 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
           message={i18n.t('shell:crash.message')}
           action={{
             label: i18n.t('actions.retry'),
-            testID: 'error-boundary-retry',
             onPress: () => this.setState({ hasError: false }),
           }}
         >
