@@ -31,6 +31,5 @@ export const streamingErrors = {
   },
   stream_access_denied: { status: 403, message: 'This account has no access to the room.' },
   stream_replaced: { status: 409, message: 'A newer connection replaced this session.' },
-  offer_too_large: { status: 413, message: 'The SDP offer exceeds the limit of 64 KB.' },
   room_full: { status: 503, message: 'This room is full.' },
 } as const satisfies ErrorDefinitions;

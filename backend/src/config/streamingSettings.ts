@@ -1,18 +1,14 @@
 import { availableParallelism } from 'node:os';
 import { z } from 'zod';
+import { httpUrlSetting, listSetting } from './settingTypes';
 
 const MAX_DEFAULT_RELAY_PROCESS_COUNT = 8;
 
 function createListSchema(itemSchema: z.ZodType<string, string>) {
-  return z
-    .string()
-    .transform(value => value.split(/[\s,]+/).filter(item => item !== ''))
-    .pipe(z.array(itemSchema))
-    .default([]);
+  return listSetting.pipe(z.array(itemSchema)).default([]);
 }
 
-const portSchema = z.coerce.number().int().min(0).max(65_535);
-const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const portSchema = z.coerce.number().int().min(1).max(65_535);
 
 /** The settings that a relay process reads. A server passes them on to its child relays. */
 export const relaySettingsShape = {
@@ -38,14 +34,12 @@ export const streamingSettingsShape = {
     .min(1)
     .default(Math.min(Math.ceil(availableParallelism() / 2), MAX_DEFAULT_RELAY_PROCESS_COUNT)),
   /** Control URLs of standalone relays. When set, the server starts no child relay. */
-  RELAY_URLS: createListSchema(httpUrlSchema),
+  RELAY_URLS: createListSchema(httpUrlSetting),
   /** WebRTC URLs of MediaMTX edges, with credentials: `http://user:password@host:8889`. */
-  EDGE_URLS: createListSchema(httpUrlSchema),
+  EDGE_URLS: createListSchema(httpUrlSetting),
   EDGE_API_PORT: portSchema.default(9997),
   EDGE_MAX_VIEWERS: z.coerce.number().int().min(1).default(500),
   TURN_URLS: createListSchema(z.string().regex(/^turns?:\S+$/, 'Expected a turn: or turns: URL')),
   /** coturn's `static-auth-secret`. */
   TURN_SECRET: z.string().min(16).optional(),
 };
-
-export type StreamingSettings = z.output<z.ZodObject<typeof streamingSettingsShape>>;

@@ -1,0 +1,48 @@
+import { setImmediate } from 'node:timers/promises';
+import type { MediaPacket } from '../ingress/inboundStream';
+import type { Viewer } from './viewer';
+
+const SENDS_PER_SLICE = 100;
+// Over a second of video. A relay that falls further behind drops packets instead of adding delay.
+const MAX_QUEUE_LENGTH = 400;
+
+interface QueuedPacket {
+  packet: MediaPacket;
+  excludedUserId: string | undefined;
+}
+
+/**
+ * Sends a room's packets to its viewers in slices of about a millisecond. Inbound packets are
+ * timestamped between slices; otherwise publishers would mistake fan-out time for congestion.
+ */
+export class FanOut {
+  private queue: QueuedPacket[] = [];
+  private isDraining = false;
+
+  constructor(private readonly viewers: ReadonlySet<Viewer>) {}
+
+  enqueuePacket(packet: MediaPacket, excludedUserId: string | undefined): void {
+    if (this.queue.length < MAX_QUEUE_LENGTH) this.queue.push({ packet, excludedUserId });
+    if (!this.isDraining) void this.drainQueue();
+  }
+
+  private async drainQueue(): Promise<void> {
+    this.isDraining = true;
+    let sendCount = 0;
+    while (this.queue.length > 0) {
+      const batch = this.queue;
+      this.queue = [];
+      for (const viewer of this.viewers) {
+        for (const { packet, excludedUserId } of batch) {
+          if (viewer.userId !== excludedUserId) viewer.forwardPacket(packet);
+        }
+        sendCount += batch.length;
+        if (sendCount >= SENDS_PER_SLICE) {
+          sendCount = 0;
+          await setImmediate();
+        }
+      }
+    }
+    this.isDraining = false;
+  }
+}

@@ -1,0 +1,96 @@
+import type { StreamGrant } from '@afterglow/contract/streaming';
+import type { RtcPeerConnection } from '../device/rtc';
+import { type ConnectionStats, readConnectionStats } from './connectionStats';
+import { deleteSession, postOffer } from './signaling';
+import { StallDetector, STATS_INTERVAL_MS } from './stallDetector';
+import type { StreamRtc } from './types';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+const SILENCE_TIMEOUT_MS = 2000;
+
+/** What publishing and playing do differently on one peer connection. */
+export interface MediaHandler {
+  handleAnswer(): Promise<void> | void;
+  /** Returns whether media is flowing, or undefined while that is not yet known. */
+  handleStats(stats: ConnectionStats): boolean | undefined;
+  handleClose(): void;
+}
+
+/** Adds the transceivers to a new peer connection. */
+export type AttachMedia = (peerConnection: RtcPeerConnection) => MediaHandler;
+
+export function sleep(durationMs: number): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, durationMs));
+}
+
+/** One WHIP or WHEP session, from its offer to its loss. */
+export class StreamSession {
+  private readonly peerConnection: RtcPeerConnection;
+  private media: MediaHandler | undefined;
+  private url: string | undefined;
+  private isClosed = false;
+
+  constructor(
+    rtc: StreamRtc,
+    private readonly grant: StreamGrant,
+  ) {
+    this.peerConnection = rtc.createPeerConnection({
+      iceServers: grant.iceServers,
+      bundlePolicy: 'max-bundle',
+    });
+  }
+
+  /** Resolves when the connection is lost or closed. Rejects if signaling fails. */
+  async run(attachMedia: AttachMedia, onFlowSample: (isFlowing: boolean) => void): Promise<void> {
+    const { peerConnection } = this;
+    const media = attachMedia(peerConnection);
+    this.media = media;
+
+    // The relay learns the client's addresses from its ICE checks, so gathering is not awaited.
+    const offer = await peerConnection.createOffer();
+    await peerConnection.setLocalDescription(offer);
+    const { answer, url } = await postOffer(this.grant, offer.sdp ?? '');
+    this.url = url;
+    if (this.isClosed) return;
+    await peerConnection.setRemoteDescription({ type: 'answer', sdp: answer });
+    if (this.isClosed) return;
+    await media.handleAnswer();
+    await this.monitorConnection(media, onFlowSample);
+  }
+
+  /** A second call deletes a session whose answer arrived after the first. */
+  async close(): Promise<{ wasReplaced: boolean }> {
+    if (!this.isClosed) {
+      this.isClosed = true;
+      this.peerConnection.close();
+      this.media?.handleClose();
+    }
+    const { url } = this;
+    this.url = undefined;
+    return url ? deleteSession(url) : { wasReplaced: false };
+  }
+
+  // ICE takes over five seconds to report a dead peer, so the received bytes are watched instead.
+  private async monitorConnection(
+    media: MediaHandler,
+    onFlowSample: (isFlowing: boolean) => void,
+  ): Promise<void> {
+    const silence = new StallDetector();
+    await sleep(STATS_INTERVAL_MS);
+    while (!this.isClosed && this.peerConnection.connectionState !== 'failed') {
+      const stats = await readConnectionStats(this.peerConnection);
+      const isConnected = stats.receivedByteCount > 0;
+      const timeoutMs = isConnected ? SILENCE_TIMEOUT_MS : CONNECT_TIMEOUT_MS;
+      if (
+        this.isClosed ||
+        stats.isClosedByPeer ||
+        silence.recordSample(stats.receivedByteCount) >= timeoutMs
+      )
+        return;
+
+      const isFlowing = isConnected ? media.handleStats(stats) : undefined;
+      if (isFlowing !== undefined) onFlowSample(isFlowing);
+      await sleep(STATS_INTERVAL_MS);
+    }
+  }
+}
