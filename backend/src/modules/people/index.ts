@@ -1,5 +1,15 @@
 import type { ServerContext, ServerModule } from '../../context';
+import { privacyChangedEvent } from '../accounts';
+import { acceptAllFollowRequests } from './follows.service';
+import { createPeopleRoutes } from './people.router';
 
-export function createPeopleModule(_context: ServerContext): ServerModule {
-  return {};
+export { followChangedEvent, userBlockedEvent, type FollowChange } from './people.events';
+export { selectFollowState, selectPersonColumns, toPerson, type PersonRow } from './person';
+export { buildDmPolicyCondition } from './profiles.queries';
+
+export function createPeopleModule(context: ServerContext): ServerModule {
+  context.events.subscribe(privacyChangedEvent, async (transaction, { userId, isPrivate }) => {
+    if (!isPrivate) await acceptAllFollowRequests(context, transaction, userId);
+  });
+  return { routes: createPeopleRoutes(context) };
 }

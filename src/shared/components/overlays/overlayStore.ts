@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { create } from 'zustand';
+import { registerSessionReset } from '#shared/session';
 
 interface OverlayState {
   /** The mounted hosts, from the app's root to the topmost sheet. */
@@ -8,6 +9,7 @@ interface OverlayState {
 }
 
 export const useOverlayStore = create<OverlayState>(() => ({ hostIds: [], dialog: null }));
+registerSessionReset(() => useOverlayStore.setState({ dialog: null }));
 
 /** Returns the function that unregisters the host. */
 export function registerHost(hostId: string): () => void {

@@ -1,6 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { translateError } from '#shared/i18n';
+import { registerSessionReset } from '#shared/session';
 
 export interface ToastOptions {
   kind?: 'success' | 'info' | 'error';
@@ -13,6 +14,7 @@ export interface ToastMessage extends ToastOptions {
 
 // The message is kept outside the toast component so that it outlives a sheet that closes.
 export const useToastStore = create<{ toast: ToastMessage | null }>(() => ({ toast: null }));
+registerSessionReset(() => useToastStore.setState({ toast: null }));
 
 export function showToast(message: string, options: ToastOptions = {}): void {
   useToastStore.setState({ toast: { message, ...options } });

@@ -1,4 +1,5 @@
 export type PeopleParams = {
+  FollowList: { userId: string; list: 'followers' | 'following' };
   FollowRequests: undefined;
   BlockedUsers: undefined;
 };

@@ -1,3 +1,4 @@
 export type ProfileParams = {
   UserProfile: { userId: string } | { handle: string };
+  EditProfile: undefined;
 };
