@@ -4,9 +4,6 @@ import type { Transaction } from '../../db';
 import { defineDomainEvent } from '../../events';
 import { publishUserEvent } from '../accounts';
 
-// Keeps each event within the size limit of a NOTIFY payload.
-const MAX_USER_IDS_PER_EVENT = 100;
-
 export interface FollowChange {
   /** `removed` covers an unfollow, a removed follower, a withdrawn or declined request and a block. */
   change: 'requested' | 'followed' | 'accepted' | 'removed';
@@ -23,16 +20,11 @@ export interface BlockPair {
 
 export const userBlockedEvent = defineDomainEvent<BlockPair>('user.blocked');
 
-export async function publishRelationshipsChanged(
+export function publishRelationshipsChanged(
   context: ServerContext,
   transaction: Transaction,
   userIds: string[],
 ): Promise<void> {
-  for (let offset = 0; offset < userIds.length; offset += MAX_USER_IDS_PER_EVENT) {
-    await publishUserEvent(context, transaction, {
-      userIds: userIds.slice(offset, offset + MAX_USER_IDS_PER_EVENT),
-      event: 'relationships:changed' satisfies keyof PeopleUserEvents,
-      payload: {},
-    });
-  }
+  const event: keyof PeopleUserEvents = 'relationships:changed';
+  return publishUserEvent(context, transaction, { userIds, event, payload: {} });
 }
