@@ -1,5 +1,3 @@
-import type { ErrorDefinitions } from '../core';
-
-export const chatRoutes = {};
-
-export const chatErrors = {} as const satisfies ErrorDefinitions;
+export * from './events';
+export * from './records';
+export * from './routes';

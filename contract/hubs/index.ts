@@ -1,5 +1,2 @@
-import type { ErrorDefinitions } from '../core';
-
-export const hubRoutes = {};
-
-export const hubErrors = {} as const satisfies ErrorDefinitions;
+export * from './records';
+export * from './routes';
