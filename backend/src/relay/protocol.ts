@@ -51,7 +51,7 @@ export interface CommandResults {
   removeUser: void;
   closeRoom: void;
   listPublishers: { userIds: string[] };
-  getLoad: RelayLoad;
+  getLoad: RelayLoad & { pid: number };
 }
 
 export type CommandHandlers = {

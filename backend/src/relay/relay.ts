@@ -1,12 +1,6 @@
 import { LoadMonitor } from './loadMonitor';
 import type { MediaEndpoint } from './mediaEndpoint';
-import type {
-  CommandHandlers,
-  CommandInput,
-  CommandResults,
-  OpenSessionResult,
-  RelayLoad,
-} from './protocol';
+import type { CommandHandlers, CommandInput, CommandResults, OpenSessionResult } from './protocol';
 import { type OpenedSession, Room } from './room';
 import { InvalidOfferError, type Offer, parseOffer } from './sdp/offer';
 
@@ -95,9 +89,13 @@ export class Relay implements CommandHandlers {
     };
   }
 
-  getLoad(): RelayLoad {
+  getLoad(): CommandResults['getLoad'] {
     const sessions = [...this.roomsById.values()].flatMap(room => room.listSessions());
-    return { sessionCount: sessions.length, isOverloaded: this.loadMonitor.isOverloaded };
+    return {
+      sessionCount: sessions.length,
+      isOverloaded: this.loadMonitor.isOverloaded,
+      pid: process.pid,
+    };
   }
 
   private isFull(): boolean {

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Settings } from '../config';
 import { AppError } from '../errors';
 import type { Logger } from '../logger';
@@ -7,6 +8,7 @@ import type { RelayClient } from './relayClient';
 
 // A dead machine must not delay the choice among the standalone relays that answer.
 const STANDALONE_LOAD_TIMEOUT_MS = 1000;
+const CHILD_EXIT_DELAY_MS = 1000;
 
 type Candidate = RelayLoad & { getUrl(): Promise<string> | string };
 
@@ -77,7 +79,12 @@ export class RelayPool {
   }
 
   private async queryChildCandidate(child: ChildRelay): Promise<Candidate> {
-    if (child.isStarted) return this.queryCandidate(await child.start());
-    return { sessionCount: 0, isOverloaded: false, getUrl: () => child.start() };
+    if (!child.isStarted)
+      return { sessionCount: 0, isOverloaded: false, getUrl: () => child.start() };
+    return this.queryCandidate(await child.start()).catch(async () => {
+      // A crashed child closes its sockets a moment before its exit triggers the restart.
+      await sleep(CHILD_EXIT_DELAY_MS);
+      return this.queryCandidate(await child.start());
+    });
   }
 }
