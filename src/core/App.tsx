@@ -37,7 +37,9 @@ function AppContent({ device }: AppProps): ReactElement {
   }
   return (
     <OfflineBannerLayout>
-      <RootNavigator />
+      <ErrorBoundary>
+        <RootNavigator />
+      </ErrorBoundary>
       <OverlayHost />
     </OfflineBannerLayout>
   );

@@ -208,3 +208,41 @@ test('signing out leaves nothing of the account on the phone', async ({ server, 
   const storedData = await page.evaluate(() => JSON.stringify(localStorage));
   for (const value of [user.id, user.token, user.handle]) expect(storedData).not.toContain(value);
 });
+
+async function relaunchWithQueuedPreference(phone, user) {
+  const item = {
+    id: '1',
+    kind: 'accounts.preferences',
+    lane: 'preferences',
+    payload: { isPrivate: true },
+    createdAt: '2027-01-01T00:00:00.000Z',
+    status: 'queued',
+    retryCount: 0,
+    progress: 0,
+  };
+  await phone.setStorageItem(
+    `account:${user.id}:outbox`,
+    JSON.stringify({ version: 1, items: [item] }),
+  );
+  await phone.launchApp();
+}
+
+test('a write stored in the outbox is sent when the connection returns', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await server.createUser();
+  const phone = await openPhone({ user });
+  await phone.setOffline(true);
+  await relaunchWithQueuedPreference(phone, user);
+  await phone.setOffline(false);
+  await expect.poll(() => user.call(accountRoutes.getMe)).toMatchObject({ isPrivate: true });
+});
+
+test('signing out warns about unsent items', async ({ server, openPhone }) => {
+  const user = await signInToDeletedAccount(server);
+  const phone = await openPhone({ user });
+  await relaunchWithQueuedPreference(phone, user);
+  await getButton(phone.page, 'Sign out').click();
+  await expect(phone.page.getByRole('dialog')).toContainText('1 item hasn’t been sent yet');
+});

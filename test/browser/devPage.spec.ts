@@ -8,8 +8,10 @@ const getPhoneFrame = (page, label) => page.frameLocator(`iframe[title="${label}
 const getWelcomeButton = frame => frame.getByRole('button', { name: 'Continue with e-mail' });
 
 test('a sample account signs in on one phone only', async ({ page, server }) => {
-  const [{ email, handle, displayName }] = (await server.http.get('/dev/accounts')).body;
-  await server.createUser({ email, handle, displayName });
+  const { email, handle, displayName } = await server.createUser();
+  await page.route('**/dev/accounts', route =>
+    route.fulfill({ json: [{ email, handle, displayName }] }),
+  );
   await page.goto(server.url);
   await page.getByRole('switch', { name: 'Second phone' }).check();
   await getWelcomeButton(getPhoneFrame(page, 'Phone 2')).waitFor();

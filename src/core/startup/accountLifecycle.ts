@@ -10,13 +10,13 @@ export function createAccountLifecycle(): AccountLifecycle {
 
   return {
     async openAccount(storage) {
-      cache = await openPersistedCache(storage);
       await outbox.open({
         storage,
         handlers: FEATURES.flatMap(feature => feature.outboxHandlers ?? []),
-        freeStorage: cache.evict,
+        freeStorage: async () => cache?.evict(),
         onStorageError: () => showToast(i18n.t('shell:storageFull'), { kind: 'error' }),
       });
+      cache = await openPersistedCache(storage);
     },
     async closeAccount(reason) {
       if (reason === 'signedOut') await outbox.discardAll();

@@ -24,6 +24,8 @@ type SessionReset = (reason: SessionEndReason) => unknown;
 const sessionResets = new Set<SessionReset>();
 let lifecycle: AccountLifecycle;
 let accountStorage: ClosableAccountStorage | undefined;
+/** Increases with every update and reload of the user, so that a stale response is ignored. */
+let userRevision = 0;
 let pendingCleanup: Promise<unknown> = Promise.resolve();
 
 async function openSession({ token, user }: SignInResult): Promise<void> {
@@ -90,6 +92,7 @@ export async function signOut(): Promise<void> {
 export function updateCurrentUser(changes: Partial<User>): void {
   const { user } = sessionStore.getState();
   if (!user) return;
+  userRevision += 1;
   const updatedUser = { ...user, ...changes };
   sessionStore.setState({ user: updatedUser });
   // After a failed write, the next offline start shows the previous copy.
@@ -99,7 +102,10 @@ export function updateCurrentUser(changes: Partial<User>): void {
 /** Reloads the user in the background. On failure the cached user stays. */
 export async function refreshCurrentUser(): Promise<void> {
   if (sessionStore.getState().token === null) return;
-  await callApi(accountRoutes.getMe).then(updateCurrentUser, () => undefined);
+  userRevision += 1;
+  const requestRevision = userRevision;
+  const user = await callApi(accountRoutes.getMe).catch(() => null);
+  if (user && requestRevision === userRevision) updateCurrentUser(user);
 }
 
 export function handleSessionError(error: ApiError): void {

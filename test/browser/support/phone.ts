@@ -57,14 +57,21 @@ export class Phone {
   }
 
   async setPermission(name: PermissionName, status: PermissionStatus): Promise<void> {
-    const entry = createPermissionEntry([name, status]);
-    await this.page.evaluate(({ name, value }) => localStorage.setItem(name, value), entry);
+    await this.writeLocalStorage(createPermissionEntry([name, status]));
+  }
+
+  async setStorageItem(key: string, value: string): Promise<void> {
+    await this.writeLocalStorage({ name: `${STORAGE_PREFIX}:storage:${key}`, value });
   }
 
   /** Delivers a shared link to the running app. */
   async openLink(link: string): Promise<void> {
     const message = { type: 'afterglow:open-link', url: new URL(link, this.serverUrl).href };
     await this.page.evaluate(data => window.postMessage(data), message);
+  }
+
+  private async writeLocalStorage(entry: { name: string; value: string }): Promise<void> {
+    await this.page.evaluate(({ name, value }) => localStorage.setItem(name, value), entry);
   }
 }
 

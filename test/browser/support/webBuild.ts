@@ -1,12 +1,12 @@
 import { existsSync } from 'node:fs';
 import { dirname } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import express from 'express';
+import { resolveRepositoryPath } from '../../../backend/src/entryPoints';
 import { startTestServer, type TestServer, type TestServerOptions } from '../../support';
 
-const resolvePath = (path: string) => fileURLToPath(new URL(`../../../${path}`, import.meta.url));
-
-const VITE_CONFIG_PATHS = ['dev/browser/vite.config.ts', 'console/vite.config.ts'].map(resolvePath);
+const VITE_CONFIG_PATHS = ['dev/browser/vite.config.ts', 'console/vite.config.ts'].map(
+  resolveRepositoryPath,
+);
 
 export async function buildWebApps(): Promise<void> {
   // Imported here so that test workers, which only serve the output, do not load Vite.
@@ -20,6 +20,6 @@ export async function buildWebApps(): Promise<void> {
 export function startWebServer(options: TestServerOptions = {}): Promise<TestServer> {
   return startTestServer({
     ...options,
-    handlePageRequest: express.static(resolvePath('build/web')),
+    handlePageRequest: express.static(resolveRepositoryPath('build/web')),
   });
 }

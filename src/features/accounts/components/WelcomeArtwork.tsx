@@ -31,15 +31,15 @@ const STARS = [
   [332, 288, 0.9],
   [58, 304, 0.8],
 ] as const;
-const REFLECTION_WIDTHS = [196, 150, 170, 104, 64, 28];
+const REFLECTION_WIDTHS = [188, 140, 100, 60, 26];
 const FAR_HILLS_PATH = 'M0 362q30-22 62 2t74 46H0ZM390 348q-34-8-62 22t-78 40h140Z';
 const NEAR_HILLS_PATH = 'M0 388q26-12 50 4t52 18H0ZM390 382q-28-6-50 10t-56 18h106Z';
-const BIRDS_PATH = 'M272 292q6-6 11 1q6-6 12-2M300 312q4-4 8 1q4-4 9-1M88 322q4-5 8 0q4-5 9-2';
+const BIRDS_PATH = 'M272 292q6-6 11 1q6-6 12-2M300 312q4-4 8 1q4-4 9-1M62 336q4-5 8 0q4-5 9-2';
 
-/** A sun setting into the sea. Fills its parent, and crops the sky first. */
+/** A sun setting into the sea. Covers its parent, crops the sky first, and fades out below it. */
 export function WelcomeArtwork(): ReactElement {
   return (
-    <View aria-hidden className="absolute inset-0 overflow-hidden">
+    <View aria-hidden className="absolute inset-x-0 -bottom-10 top-0 overflow-hidden">
       <Svg
         width="100%"
         height="100%"
@@ -86,10 +86,10 @@ export function WelcomeArtwork(): ReactElement {
           <Rect
             key={width}
             x={CENTER_X - width / 2}
-            y={HORIZON_Y + 8 + index * 14}
+            y={HORIZON_Y + 7 + index * 10}
             width={width}
-            height={6}
-            rx={3}
+            height={4}
+            rx={2}
             fill={index < 2 ? '#ffc9d9' : colors.accent}
             opacity={0.9 - index * 0.14}
           />

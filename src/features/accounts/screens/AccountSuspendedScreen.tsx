@@ -58,7 +58,7 @@ export function AccountSuspendedScreen({
       }
     >
       <EmptyState
-        illustration="shield"
+        illustration="lock"
         title={t('suspended.title')}
         message={t('suspended.message')}
       />
