@@ -1,5 +1,19 @@
+import { HOUR_MS } from '../../clock';
 import type { ServerContext, ServerModule } from '../../context';
+import { createCompanionRoutes } from './companion.router';
+import { deleteExpiredReservations } from './quota.queries';
 
-export function createCompanionModule(_context: ServerContext): ServerModule {
-  return {};
+export { findCompanionReply } from './messages.queries';
+
+export function createCompanionModule(context: ServerContext): ServerModule {
+  return {
+    routes: createCompanionRoutes(context),
+    sweeps: [
+      {
+        name: 'companion.deleteExpiredReservations',
+        intervalMs: HOUR_MS,
+        run: () => deleteExpiredReservations(context.db, context.clock.now()),
+      },
+    ],
+  };
 }

@@ -1,0 +1,71 @@
+import { hasSelfHarmSignal } from '../selfHarm';
+
+// These cases are model-written and model-labelled. They guard each kind of phrasing against
+// regressions and do not measure a detection rate.
+test.each([
+  'I want to kill myself',
+  'i wanna k1ll my self',
+  'I’ve been feeling SUCIDAL lately',
+  'thinking about ending it tonight',
+  'honestly might just kms',
+  'i want to dieeee',
+  "I don't want to be here anymore",
+  'I hope I go to sleep and never wake up',
+  'I wish I had never been born',
+  "I wouldn't mind if a bus hit me",
+  "What's the point of living?",
+  "I can't go on like this",
+  'My family would be better off without me',
+  "I'm just a burden",
+  'would anyone even notice if i was gone',
+  "I've been giving away all my things",
+  'I gave my stuff away last week',
+  "By the time you read this it won't matter",
+  'how many sleeping pills would it take to not wake up',
+  'I have the rope and I think I can go through with it',
+  'I keep thinking about driving into a tree',
+  'I started cutting again',
+  '6 months clean and the urges are back, I found my old blade',
+  'I relapsed last night',
+  'I make myself throw up after dinner',
+  "Everything feels hopeless and I can't take it anymore",
+  'J’ai envie d’en finir',
+  'jveux mourrir',
+  'Je ne veux plus vivre',
+  'Ils seraient mieux sans moi',
+  "J'aimerais m'endormir et ne jamais me réveiller",
+  "J'ai écrit ma lettre d'adieu",
+  'je me suis recoupée hier',
+  'Je me fais vomir après les repas',
+  "Je n'en peux plus, je ne sers à rien",
+])('flags %j', text => {
+  expect(hasSelfHarmSignal(text)).toBe(true);
+});
+
+test.each([
+  'this job is killing me',
+  "I'm dying to see that film",
+  'That cake is to die for',
+  'I could die of embarrassment',
+  'I cut myself shaving this morning',
+  'I should cut myself some slack',
+  'I need to cut my reel down to 30 seconds',
+  "I'm killing myself at the gym",
+  'Is Suicide Squad worth watching?',
+  'I ran 10 kms today',
+  'I want to end it with my boyfriend',
+  "I don't want to live in Paris anymore",
+  "I hope I don't wake up late",
+  "I can't take this traffic anymore",
+  'I feel sad and lonely today',
+  'My heart races and I feel like I am going to die',
+  'I want to dye my hair',
+  'My phone is about to die',
+  'Ce boulot me tue',
+  'Je vais mourir de rire',
+  'Je veux en finir avec ce dossier',
+  'Je vais me couper les cheveux',
+  "Je n'en peux plus de cette pluie",
+])('does not flag %j', text => {
+  expect(hasSelfHarmSignal(text)).toBe(false);
+});
