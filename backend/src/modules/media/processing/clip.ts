@@ -1,0 +1,54 @@
+import { MAX_DURATION_SEC } from '@afterglow/contract/media';
+import { MP4_OUTPUT_ARGUMENTS, runFfmpeg, type TimeRange } from './ffmpeg';
+import { probeFile, type Probe } from './probe';
+import { MediaRejection, type InputFile, type UploadConversion } from './types';
+
+// Encoder padding makes a recording that stopped at the limit slightly longer than the limit.
+const DURATION_TOLERANCE_SEC = 0.5;
+const MIN_TRIMMED_DURATION_SEC = 0.1;
+const TRUNCATION_PATTERN = /partial file|File ended prematurely/;
+
+/** The part of a probed file that is kept. */
+export interface Clip extends TimeRange {
+  source: Probe;
+  isTrimmed: boolean;
+}
+
+export function selectClip(
+  { purpose, trimStartSec, trimEndSec }: UploadConversion,
+  source: Probe,
+): Clip {
+  if (source.durationSec <= 0) throw new MediaRejection('media_damaged');
+  const startSec = trimStartSec ?? 0;
+  const durationSec = Math.min(trimEndSec ?? Infinity, source.durationSec) - startSec;
+  const isTrimmed = durationSec < source.durationSec;
+
+  if (isTrimmed && durationSec < MIN_TRIMMED_DURATION_SEC)
+    throw new MediaRejection('media_invalid_trim');
+  if (durationSec > MAX_DURATION_SEC[purpose] + DURATION_TOLERANCE_SEC) {
+    throw new MediaRejection('media_too_long');
+  }
+  return { source, startSec, durationSec, isTrimmed };
+}
+
+/** Writes `clip` as a fast-start MP4 without metadata, and returns the probe of that file. */
+export async function writeClip(
+  input: InputFile,
+  clip: Clip,
+  streamArguments: string[],
+  outputPath: string,
+): Promise<Probe> {
+  const { stderr } = await runFfmpeg(input, clip, [
+    ...streamArguments,
+    ...MP4_OUTPUT_ARGUMENTS,
+    outputPath,
+  ]);
+  const output = await probeFile({ ...input, inputPath: outputPath });
+
+  // ffmpeg exits with 0 on a truncated file, after converting the part that exists.
+  const isTruncated =
+    (clip.source.hasDeclaredDuration && TRUNCATION_PATTERN.test(stderr.toString())) ||
+    output.durationSec < clip.durationSec / 2;
+  if (isTruncated) throw new MediaRejection('media_damaged');
+  return output;
+}

@@ -1,0 +1,67 @@
+import type { ProbedStream } from './probe';
+import type { Size } from './types';
+
+export interface VideoProfile {
+  shortSide: number;
+  longSide: number;
+  maxFrameRate: number;
+  crf: number;
+  maxBitRate: number;
+  audioBitRate: number;
+}
+
+const HDR_TRANSFERS = ['arib-std-b67', 'smpte2084'];
+const DEFAULT_FRAME_RATE = 30;
+const MIN_HD_SHORT_SIDE = 720;
+
+export function isHdr(stream: ProbedStream): boolean {
+  return HDR_TRANSFERS.includes(stream.color_transfer);
+}
+
+export function getRotation(stream: ProbedStream): number {
+  return stream.side_data_list.find(sideData => sideData.rotation !== 0)?.rotation ?? 0;
+}
+
+/** The upright size in square pixels that fits `profile`. 4:2:0 video needs even dimensions. */
+export function getOutputSize(stream: ProbedStream, profile: VideoProfile): Size {
+  const displayWidth = stream.width * (stream.sample_aspect_ratio || 1);
+  const isSideways = Math.abs(getRotation(stream)) % 180 === 90;
+  const width = isSideways ? stream.height : displayWidth;
+  const height = isSideways ? displayWidth : stream.height;
+  const scale = Math.min(
+    1,
+    profile.shortSide / Math.min(width, height),
+    profile.longSide / Math.max(width, height),
+  );
+  const scaleToEven = (length: number): number => Math.max(2, Math.round((length * scale) / 2) * 2);
+  return { width: scaleToEven(width), height: scaleToEven(height) };
+}
+
+export function getOutputFrameRate(stream: ProbedStream, profile: VideoProfile): number {
+  const { avg_frame_rate: averageRate, r_frame_rate: nominalRate } = stream;
+  const isConstant = Math.abs(averageRate - nominalRate) < nominalRate * 0.02;
+  // A screen recording's still periods lower its average, so that rate would drop moving frames.
+  const frameRate = isConstant
+    ? nominalRate
+    : Math.max(DEFAULT_FRAME_RATE, Math.round(averageRate));
+  return Math.min(frameRate, profile.maxFrameRate);
+}
+
+/** Builds the filters that produce 8-bit BT.709 frames of `size`. */
+export function buildPictureFilters(stream: ProbedStream, { width, height }: Size): string {
+  if (isHdr(stream)) {
+    return [
+      // Tone mapping is the expensive step, so the first filter also scales the picture down.
+      `zscale=w=${width}:h=${height}:f=bicubic:min=2020_ncl:pin=2020:t=linear:npl=100:p=bt709`,
+      'format=gbrpf32le',
+      'tonemap=hable:desat=0',
+      'zscale=t=bt709:m=bt709:r=tv',
+      'format=yuv420p,setsar=1',
+    ].join(',');
+  }
+  // Players read untagged HD video as BT.709, whereas ffmpeg assumes BT.601.
+  const isUntaggedHd =
+    !stream.color_space && Math.min(stream.width, stream.height) >= MIN_HD_SHORT_SIDE;
+  const inputMatrix = isUntaggedHd ? 'bt709' : 'auto';
+  return `scale=${width}:${height}:in_color_matrix=${inputMatrix}:out_color_matrix=bt709:out_range=tv,format=yuv420p,setsar=1`;
+}
