@@ -1,0 +1,47 @@
+import type { LiveSession } from '@afterglow/contract/live';
+import type { StreamMode } from '@afterglow/contract/streaming';
+import { sql, type Queryable, type Sql } from '../../db';
+
+export interface ParticipantKey {
+  sessionId: string;
+  userId: string;
+}
+
+export interface LiveAccessRow {
+  hostId: string;
+  mode: StreamMode;
+  state: LiveSession['state'];
+  isRemoved: boolean;
+}
+
+/**
+ * A subquery that returns `(id, host_id, mode)` if the user may take part in the running session,
+ * and no row otherwise. It locks nothing. Each argument is a value or a column reference.
+ */
+export function selectJoinableLive(sessionId: string | Sql, userId: string | Sql): Sql {
+  return sql`
+    SELECT live.id, live.host_id, live.mode FROM visible_lives(${userId}) AS live
+    WHERE live.id = ${sessionId} AND live.state = 'live' AND NOT ${buildRemovedCondition(userId)}`;
+}
+
+function buildRemovedCondition(userId: string | Sql): Sql {
+  return sql`EXISTS (
+    SELECT FROM live_participants AS removed
+    WHERE removed.session_id = live.id AND removed.user_id = ${userId} AND removed.is_removed)`;
+}
+
+export function findLiveAccess(
+  db: Queryable,
+  { sessionId, userId }: ParticipantKey,
+): Promise<LiveAccessRow | null> {
+  return db.queryOptional(sql`
+    SELECT live.host_id, live.mode, live.state, ${buildRemovedCondition(userId)} AS is_removed
+    FROM visible_lives(${userId}) AS live WHERE live.id = ${sessionId}`);
+}
+
+export async function listBlockedUserIds(db: Queryable, userId: string): Promise<string[]> {
+  const rows = await db.queryRows<{ userId: string }>(
+    sql`SELECT user_id FROM blocked_user_ids(${userId})`,
+  );
+  return rows.map(row => row.userId);
+}

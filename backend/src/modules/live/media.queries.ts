@@ -1,0 +1,47 @@
+import { emptySql, sql, type Queryable } from '../../db';
+import type { StreamAccess, StreamIdentity, StreamRoomStore } from '../../streaming';
+import { selectJoinableLive } from './access.queries';
+
+export function findStreamAccess(
+  db: Queryable,
+  { roomId, userId, role }: StreamIdentity,
+): Promise<StreamAccess | null> {
+  const selectObserver = sql`
+    SELECT live.mode, NULL, false FROM live_observers AS observer
+    JOIN live_sessions AS live ON live.id = observer.session_id AND live.state = 'live'
+    WHERE observer.session_id = ${roomId} AND observer.id = ${userId}`;
+  return db.queryOptional(sql`
+    SELECT joinable.mode, participant.seat, participant.is_muted_by_host AS is_muted
+    FROM (${selectJoinableLive(roomId, userId)}) AS joinable
+    JOIN live_participants AS participant ON participant.session_id = joinable.id
+    WHERE participant.user_id = ${userId} AND participant.is_admitted
+      ${role === 'publisher' ? sql`AND participant.seat IS NOT NULL` : emptySql}
+    ${role === 'viewer' ? sql`UNION ALL ${selectObserver}` : emptySql}`);
+}
+
+/** Returns null unless the session is running. */
+export async function insertObserver(db: Queryable, sessionId: string): Promise<string | null> {
+  const observer = await db.queryOptional<{ id: string }>(sql`
+    INSERT INTO live_observers (session_id)
+    SELECT id FROM live_sessions WHERE id = ${sessionId} AND state = 'live'
+    RETURNING id`);
+  return observer?.id ?? null;
+}
+
+export function createStreamRoomStore(db: Queryable): StreamRoomStore {
+  return {
+    findAccess: identity => findStreamAccess(db, identity),
+
+    async findRelayUrl(roomId) {
+      const session = await db.queryOptional<{ relayUrl: string | null }>(
+        sql`SELECT relay_url FROM live_sessions WHERE id = ${roomId}`,
+      );
+      return session?.relayUrl ?? null;
+    },
+
+    replaceRelayUrl: (roomId, expectedUrl, nextUrl) =>
+      db.execute(sql`
+        UPDATE live_sessions SET relay_url = ${nextUrl}
+        WHERE id = ${roomId} AND relay_url IS NOT DISTINCT FROM ${expectedUrl}`),
+  };
+}

@@ -1,0 +1,193 @@
+import { z } from 'zod';
+import { createPageSchema, defineRoute, idParamsSchema, idSchema, pageQuerySchema } from '../core';
+import { liveViewerSchema, participationSchema } from './room';
+import { liveConnectionSchema, liveSessionSchema, liveSetupSchema } from './session';
+
+const participantParamsSchema = idParamsSchema.extend({ userId: idSchema });
+const viewerPageSchema = createPageSchema(liveViewerSchema);
+
+const liveListQuerySchema = pageQuerySchema.extend({
+  state: z.enum(['live', 'scheduled']).default('live'),
+  hubId: idSchema.optional(),
+  hostId: idSchema.optional(),
+});
+export type LiveListQuery = z.output<typeof liveListQuerySchema>;
+
+export const liveRoutes = {
+  startLive: defineRoute({
+    method: 'post',
+    path: '/live/start',
+    summary: 'Start a live session and get its WHIP address',
+    access: 'member',
+    body: liveSetupSchema,
+    response: liveConnectionSchema,
+  }),
+  scheduleLive: defineRoute({
+    method: 'post',
+    path: '/live/schedule',
+    summary: 'Schedule a live session',
+    access: 'member',
+    body: liveSetupSchema.extend({ scheduledAt: z.iso.datetime({ offset: true }) }),
+    response: liveSessionSchema,
+  }),
+  listLives: defineRoute({
+    method: 'get',
+    path: '/live',
+    summary: 'List running sessions, newest first, or scheduled ones, soonest first',
+    access: 'member',
+    query: liveListQuerySchema,
+    response: createPageSchema(liveSessionSchema),
+  }),
+  getLive: defineRoute({
+    method: 'get',
+    path: '/live/:id',
+    summary: 'Get a live session',
+    access: 'member',
+    params: idParamsSchema,
+    response: liveSessionSchema,
+  }),
+  startScheduledLive: defineRoute({
+    method: 'post',
+    path: '/live/:id/start',
+    summary: 'Start a scheduled session and get its WHIP address',
+    access: 'member',
+    params: idParamsSchema,
+    response: liveConnectionSchema,
+  }),
+  joinLive: defineRoute({
+    method: 'post',
+    path: '/live/:id/join',
+    summary: 'Get the WHEP address of a running session',
+    access: 'member',
+    params: idParamsSchema,
+    response: liveConnectionSchema,
+  }),
+  publishLive: defineRoute({
+    method: 'post',
+    path: '/live/:id/publish',
+    summary: 'Get a new WHIP address, as the host or a speaker',
+    access: 'member',
+    params: idParamsSchema,
+    response: liveConnectionSchema,
+  }),
+  endLive: defineRoute({
+    method: 'post',
+    path: '/live/:id/end',
+    summary: 'End a running session, or cancel a scheduled one',
+    access: 'member',
+    params: idParamsSchema,
+    response: liveSessionSchema,
+  }),
+  listViewers: defineRoute({
+    method: 'get',
+    path: '/live/:id/viewers',
+    summary: 'List the connected viewers, newest first',
+    access: 'member',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: viewerPageSchema,
+  }),
+  getParticipation: defineRoute({
+    method: 'get',
+    path: '/live/:id/viewers/:userId',
+    summary: "Get a viewer's status, as the host",
+    access: 'member',
+    params: participantParamsSchema,
+    response: participationSchema,
+  }),
+  removeViewer: defineRoute({
+    method: 'delete',
+    path: '/live/:id/viewers/:userId',
+    summary: 'Remove a viewer for the rest of the session',
+    access: 'member',
+    params: participantParamsSchema,
+  }),
+  muteCommenter: defineRoute({
+    method: 'put',
+    path: '/live/:id/viewers/:userId/mute',
+    summary: 'Stop a viewer from commenting',
+    access: 'member',
+    params: participantParamsSchema,
+  }),
+  unmuteCommenter: defineRoute({
+    method: 'delete',
+    path: '/live/:id/viewers/:userId/mute',
+    summary: 'Let a viewer comment again',
+    access: 'member',
+    params: participantParamsSchema,
+  }),
+  listRaisedHands: defineRoute({
+    method: 'get',
+    path: '/live/:id/hands',
+    summary: 'List the listeners who asked to speak, oldest first',
+    access: 'member',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: viewerPageSchema,
+  }),
+  raiseHand: defineRoute({
+    method: 'put',
+    path: '/live/:id/hand',
+    summary: 'Ask to speak in an audio session',
+    access: 'member',
+    params: idParamsSchema,
+  }),
+  lowerHand: defineRoute({
+    method: 'delete',
+    path: '/live/:id/hand',
+    summary: 'Withdraw a request to speak',
+    access: 'member',
+    params: idParamsSchema,
+  }),
+  takeSeat: defineRoute({
+    method: 'put',
+    path: '/live/:id/seat',
+    summary: 'Accept an invitation to speak',
+    access: 'member',
+    params: idParamsSchema,
+    response: participationSchema,
+  }),
+  setSelfMuted: defineRoute({
+    method: 'patch',
+    path: '/live/:id/seat',
+    summary: "Show the room whether the caller's microphone is off",
+    access: 'member',
+    params: idParamsSchema,
+    body: z.object({ isSelfMuted: z.boolean() }),
+  }),
+  leaveStage: defineRoute({
+    method: 'delete',
+    path: '/live/:id/seat',
+    summary: 'Step down from the stage, or decline an invitation',
+    access: 'member',
+    params: idParamsSchema,
+  }),
+  inviteSpeaker: defineRoute({
+    method: 'put',
+    path: '/live/:id/speakers/:userId',
+    summary: 'Invite a listener to speak',
+    access: 'member',
+    params: participantParamsSchema,
+  }),
+  removeSpeaker: defineRoute({
+    method: 'delete',
+    path: '/live/:id/speakers/:userId',
+    summary: 'Move a speaker to the audience, withdraw an invitation or dismiss a raised hand',
+    access: 'member',
+    params: participantParamsSchema,
+  }),
+  muteSpeaker: defineRoute({
+    method: 'put',
+    path: '/live/:id/speakers/:userId/mute',
+    summary: "Stop relaying a speaker's sound",
+    access: 'member',
+    params: participantParamsSchema,
+  }),
+  unmuteSpeaker: defineRoute({
+    method: 'delete',
+    path: '/live/:id/speakers/:userId/mute',
+    summary: "Relay a speaker's sound again",
+    access: 'member',
+    params: participantParamsSchema,
+  }),
+};
