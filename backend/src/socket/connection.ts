@@ -29,6 +29,7 @@ export class Connection {
   private lastTask: Promise<void> = Promise.resolve();
   private queuedTaskCount = 0;
   private consecutiveRejectionCount = 0;
+  private pongListener: (() => void) | null = null;
 
   constructor(
     readonly socket: WebSocket,
@@ -42,6 +43,18 @@ export class Connection {
     // A slow reader is dropped; it catches up over HTTP after reconnecting.
     if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) this.socket.terminate();
     else if (this.isOpen) this.socket.send(frame, { binary: false });
+  }
+
+  /** `onPong` replaces the listener of an earlier ping that is still unanswered. */
+  ping(onPong: () => void): void {
+    this.pongListener = onPong;
+    if (this.isOpen) this.socket.ping();
+  }
+
+  receivePong(): void {
+    this.isAlive = true;
+    this.pongListener?.();
+    this.pongListener = null;
   }
 
   enqueueTask(task: () => Promise<void>): void {

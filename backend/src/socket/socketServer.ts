@@ -119,7 +119,7 @@ export class SocketServer {
     this.connectionsByUserId.set(identity.userId, userConnections.concat(connection));
 
     socket.on('message', data => connection.receiveText(data.toString()));
-    socket.on('pong', () => (connection.isAlive = true));
+    socket.on('pong', () => connection.receivePong());
     socket.on('error', ignoreSocketError);
     socket.on('close', () => void this.removeConnection(connection));
   }

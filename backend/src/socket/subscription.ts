@@ -6,6 +6,8 @@ import { encodeEvent, encodeFrame, encodeReply, type Frame, type Reference } fro
 export class Subscription<State> {
   /** The latest result of the channel's `authorize`. */
   state!: State;
+  /** On the `performance.now()` timeline. */
+  readonly createdAtMs = performance.now();
   isAuthorized = false;
   private isEnded = false;
   // While authorization is pending, deliveries wait, so that nothing is sent under stale access.
@@ -30,6 +32,10 @@ export class Subscription<State> {
 
   push(event: string, payload: object): void {
     this.deliver(() => encodeEvent(this.topic, event, payload));
+  }
+
+  ping(onPong: () => void): void {
+    this.connection.ping(onPong);
   }
 
   deliver(selectFrame: (subscription: Subscription<State>) => Buffer | null): void {

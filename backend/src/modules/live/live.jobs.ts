@@ -20,7 +20,10 @@ function cancelOverdueSessions(context: ServerContext): Promise<void> {
 }
 
 function deleteExpiredComments({ db, clock }: ServerContext): Promise<void> {
-  return deleteCommentsBefore(db, addMilliseconds(clock.now(), -LIVE_COMMENT_RETENTION_DAYS * DAY_MS));
+  return deleteCommentsBefore(
+    db,
+    addMilliseconds(clock.now(), -LIVE_COMMENT_RETENTION_DAYS * DAY_MS),
+  );
 }
 
 export function createLiveJobs(context: ServerContext): JobHandler[] {
@@ -30,7 +33,15 @@ export function createLiveJobs(context: ServerContext): JobHandler[] {
 export function createLiveSweeps(context: ServerContext): Sweep[] {
   return [
     { name: 'live.presence', intervalMs: HEARTBEAT_INTERVAL_MS, run: () => sweepPresence(context) },
-    { name: 'live.overdueSessions', intervalMs: MINUTE_MS, run: () => cancelOverdueSessions(context) },
-    { name: 'live.expiredComments', intervalMs: MINUTE_MS, run: () => deleteExpiredComments(context) },
+    {
+      name: 'live.overdueSessions',
+      intervalMs: MINUTE_MS,
+      run: () => cancelOverdueSessions(context),
+    },
+    {
+      name: 'live.expiredComments',
+      intervalMs: MINUTE_MS,
+      run: () => deleteExpiredComments(context),
+    },
   ];
 }

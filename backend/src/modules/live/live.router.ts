@@ -12,7 +12,13 @@ import {
   setCommentMuted,
 } from './participants.service';
 import { getVisibleLive, listVisibleLives } from './sessions.service';
-import { inviteSpeaker, leaveStage, setHandRaised, setSpeakerMuted, takeSeat } from './stage.service';
+import {
+  inviteSpeaker,
+  leaveStage,
+  setHandRaised,
+  setSpeakerMuted,
+  takeSeat,
+} from './stage.service';
 
 interface SessionRequest<Params = unknown> {
   userId: string;
@@ -29,8 +35,12 @@ function createSessionRoutes(context: ServerContext): RouteHandler[] {
     handleRoute(liveRoutes.scheduleLive, ({ userId, body }) =>
       scheduleLive(context, userId, body, new Date(body.scheduledAt)),
     ),
-    handleRoute(liveRoutes.listLives, ({ userId, query }) => listVisibleLives(context, userId, query)),
-    handleRoute(liveRoutes.getLive, ({ userId, params }) => getVisibleLive(context, userId, params.id)),
+    handleRoute(liveRoutes.listLives, ({ userId, query }) =>
+      listVisibleLives(context, userId, query),
+    ),
+    handleRoute(liveRoutes.getLive, ({ userId, params }) =>
+      getVisibleLive(context, userId, params.id),
+    ),
     handleRoute(liveRoutes.startScheduledLive, ({ userId, params }) =>
       startScheduledLive(context, userId, params.id),
     ),
@@ -68,17 +78,45 @@ function createHostRoutes(context: ServerContext): RouteHandler[] {
   }
 
   return [
-    handleRoute(liveRoutes.getParticipation, createHostHandler(target => getParticipation(context.db, target))),
-    handleRoute(liveRoutes.removeViewer, createHostHandler(target => removeViewer(context, target))),
-    handleRoute(liveRoutes.muteCommenter, createHostHandler(target => setCommentMuted(context, target, true))),
-    handleRoute(liveRoutes.unmuteCommenter, createHostHandler(target => setCommentMuted(context, target, false))),
-    handleRoute(liveRoutes.inviteSpeaker, createHostHandler(target => inviteSpeaker(context, target))),
-    handleRoute(liveRoutes.removeSpeaker, createHostHandler(target => leaveStage(context, target))),
-    handleRoute(liveRoutes.muteSpeaker, createHostHandler(target => setSpeakerMuted(context, target, 'isMutedByHost', true))),
-    handleRoute(liveRoutes.unmuteSpeaker, createHostHandler(target => setSpeakerMuted(context, target, 'isMutedByHost', false))),
+    handleRoute(
+      liveRoutes.getParticipation,
+      createHostHandler(target => getParticipation(context.db, target)),
+    ),
+    handleRoute(
+      liveRoutes.removeViewer,
+      createHostHandler(target => removeViewer(context, target)),
+    ),
+    handleRoute(
+      liveRoutes.muteCommenter,
+      createHostHandler(target => setCommentMuted(context, target, true)),
+    ),
+    handleRoute(
+      liveRoutes.unmuteCommenter,
+      createHostHandler(target => setCommentMuted(context, target, false)),
+    ),
+    handleRoute(
+      liveRoutes.inviteSpeaker,
+      createHostHandler(target => inviteSpeaker(context, target)),
+    ),
+    handleRoute(
+      liveRoutes.removeSpeaker,
+      createHostHandler(target => leaveStage(context, target)),
+    ),
+    handleRoute(
+      liveRoutes.muteSpeaker,
+      createHostHandler(target => setSpeakerMuted(context, target, 'isMutedByHost', true)),
+    ),
+    handleRoute(
+      liveRoutes.unmuteSpeaker,
+      createHostHandler(target => setSpeakerMuted(context, target, 'isMutedByHost', false)),
+    ),
   ];
 }
 
 export function createLiveRoutes(context: ServerContext): RouteHandler[] {
-  return [...createSessionRoutes(context), ...createParticipantRoutes(context), ...createHostRoutes(context)];
+  return [
+    ...createSessionRoutes(context),
+    ...createParticipantRoutes(context),
+    ...createHostRoutes(context),
+  ];
 }

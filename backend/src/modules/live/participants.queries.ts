@@ -1,15 +1,9 @@
 import type { PageQuery } from '@afterglow/contract/core';
 import type { Participation } from '@afterglow/contract/live';
 import { HOST_SEAT } from '@afterglow/contract/streaming';
-import {
-  buildAfterCursorCondition,
-  buildBeforeCursorCondition,
-  emptySql,
-  sql,
-  type Queryable,
-  type Sql,
-} from '../../db';
+import { buildBeforeCursorCondition, emptySql, sql, type Queryable, type Sql } from '../../db';
 import { selectUserSummary, type UserSummaryRow } from '../accounts';
+import { buildAfterCursorCondition } from './afterCursor';
 import { selectJoinableLive, type ParticipantKey } from './access.queries';
 
 export interface ViewerRow {
@@ -94,7 +88,11 @@ export function updateHandRaisedAt(
   return updateParticipant(db, participant, sql`hand_raised_at = ${raisedAt}`);
 }
 
-export function assignSeat(db: Queryable, participant: ParticipantKey, seat: number): Promise<void> {
+export function assignSeat(
+  db: Queryable,
+  participant: ParticipantKey,
+  seat: number,
+): Promise<void> {
   const assignments = sql`seat = ${seat}, hand_raised_at = NULL, is_invited = false`;
   return updateParticipant(db, participant, assignments);
 }

@@ -73,7 +73,11 @@ export async function recountViewers(transaction: Transaction, sessionId: string
     WHERE id = ${sessionId}`);
 }
 
-export async function recordHostSeen(db: Queryable, sessionId: string, seenAt: Date): Promise<void> {
+export async function recordHostSeen(
+  db: Queryable,
+  sessionId: string,
+  seenAt: Date,
+): Promise<void> {
   await db.execute(sql`
     UPDATE live_sessions SET host_seen_at = greatest(host_seen_at, ${seenAt})
     WHERE id = ${sessionId} AND state = 'live'`);

@@ -33,7 +33,10 @@ async function waitForOverdueHeartbeats(
   hostCutoff: Date,
 ): Promise<void> {
   const deadlineMs = performance.now() + HEARTBEAT_GRACE_MS;
-  while (performance.now() < deadlineMs && (await hasOverdueHeartbeat(db, leaseCutoff, hostCutoff))) {
+  while (
+    performance.now() < deadlineMs &&
+    (await hasOverdueHeartbeat(db, leaseCutoff, hostCutoff))
+  ) {
     await sleep(HEARTBEAT_POLL_INTERVAL_MS);
   }
 }

@@ -5,7 +5,6 @@ import type {
   LiveSetup,
 } from '@afterglow/contract/live';
 import {
-  buildAfterCursorCondition,
   buildBeforeCursorCondition,
   emptySql,
   sql,
@@ -14,6 +13,7 @@ import {
   type Transaction,
 } from '../../db';
 import { selectUserSummary, type UserSummaryRow } from '../accounts';
+import { buildAfterCursorCondition } from './afterCursor';
 
 export type LiveSessionRow = Omit<LiveSession, 'host' | 'roomName'> & { host: UserSummaryRow };
 
@@ -23,7 +23,7 @@ function selectSessions(source: Sql): Sql {
       live.viewer_peak, live.comment_count, live.scheduled_at, live.started_at, live.ended_at,
       live.end_reason,
       (SELECT ${selectUserSummary(sql`users`)} FROM users WHERE id = live.host_id) AS host,
-      (SELECT name FROM hubs WHERE id = live.hub_id) AS hub_name
+      (SELECT name FROM hubs WHERE id = live.hub_id AND closed_at IS NULL) AS hub_name
     FROM ${source} AS live`;
 }
 
@@ -92,9 +92,9 @@ export async function lockRunningSession(
 }
 
 export async function isHubMember(db: Queryable, hubId: string, userId: string): Promise<boolean> {
-  const rowCount = await db.execute(
-    sql`SELECT FROM hub_members WHERE hub_id = ${hubId} AND user_id = ${userId}`,
-  );
+  const rowCount = await db.execute(sql`
+    SELECT FROM hub_members JOIN hubs ON hubs.id = hub_id
+    WHERE hub_id = ${hubId} AND user_id = ${userId} AND closed_at IS NULL`);
   return rowCount > 0;
 }
 

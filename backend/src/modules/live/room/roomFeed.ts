@@ -45,7 +45,10 @@ export class RoomFeed {
     this.reactionCounts = null;
 
     for (const event of ROOM_ITEM_EVENTS) {
-      this.broadcastItems(event, items.filter(item => item.event === event));
+      this.broadcastItems(
+        event,
+        items.filter(item => item.event === event),
+      );
     }
     if (reactionCounts) {
       this.channel.broadcast(this.sessionId, 'live:reaction', { counts: reactionCounts });

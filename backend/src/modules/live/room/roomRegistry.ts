@@ -51,7 +51,11 @@ export class RoomRegistry {
 
     const rooms = this.listRooms().filter(room => room.presence.isLeaseStored);
     if (rooms.length === 0) return;
-    const leases = await renewLeases(db, rooms.map(room => room.presence.lease.id), now);
+    const leases = await renewLeases(
+      db,
+      rooms.map(room => room.presence.lease.id),
+      now,
+    );
     const viewerCountByLeaseId = new Map(leases.map(lease => [lease.id, lease.viewerCount]));
     for (const room of rooms) {
       const viewerCount = viewerCountByLeaseId.get(room.presence.lease.id);
