@@ -36,7 +36,7 @@ export function useCompanionStatus(): CompanionStatus | undefined {
   }).data;
 }
 
-export function useClearCompanionHistory(): UseMutationResult<void, Error, void> {
+export function useClearCompanionHistory(): UseMutationResult<void, unknown, void> {
   return useMutation({
     mutationFn: () => callApi(companionRoutes.clearMessages),
     onSuccess: () => queryClient.resetQueries({ queryKey: companionKeys.all }),

@@ -10,7 +10,7 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 import { v4 as generateUuid } from 'uuid';
 import { ApiError, callApi } from '#shared/api';
 import { showErrorToast } from '#shared/components';
-import { prependPagedItem, queryClient, removePagedItems } from '#shared/query';
+import { prependPagedItem, queryClient } from '#shared/query';
 import { useDraftStore } from '../store/draftStore';
 import { companionKeys } from './useCompanion';
 
@@ -25,10 +25,7 @@ export interface OutgoingMessage {
 }
 
 function storeReply({ messages, status }: AiReply): void {
-  for (const message of messages) {
-    removePagedItems<AiMessage>(companionKeys.messages, item => item.id === message.id);
-    prependPagedItem(companionKeys.messages, message);
-  }
+  for (const message of messages) prependPagedItem(companionKeys.messages, message);
   queryClient.setQueryData(companionKeys.status, status);
 }
 

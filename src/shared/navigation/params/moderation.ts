@@ -1,6 +1,6 @@
 export type ModerationParams = {
   Report: {
-    targetType: 'post' | 'comment' | 'message' | 'user' | 'session';
+    targetType: 'post' | 'comment' | 'message' | 'user' | 'hub' | 'session' | 'aiMessage';
     targetId: string;
     authorId?: string;
   };
