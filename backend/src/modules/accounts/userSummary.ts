@@ -1,6 +1,7 @@
 import type { UserSummary } from '@afterglow/contract/accounts';
 import type { ServerContext } from '../../context';
 import { sql, type Sql } from '../../db';
+import { buildMediaUrl } from '../media';
 
 export type UserSummaryRow = Omit<UserSummary, 'avatarUrl'> & { avatarMediaId: string | null };
 
@@ -12,10 +13,10 @@ export function selectUserSummary(alias: Sql): Sql {
 }
 
 export function buildAvatarUrl(
-  _context: ServerContext,
-  _avatarMediaId: string | null,
+  context: ServerContext,
+  avatarMediaId: string | null,
 ): string | null {
-  return null;
+  return avatarMediaId && buildMediaUrl(context, avatarMediaId, 'thumbnail');
 }
 
 export function toUserSummary(context: ServerContext, row: UserSummaryRow): UserSummary {

@@ -2,6 +2,7 @@ import type { User, UserUpdate } from '@afterglow/contract/accounts';
 import type { ServerContext } from '../../context';
 import { isUniqueViolation, type Queryable, type Transaction } from '../../db';
 import { AppError } from '../../errors';
+import { attachMedia, deleteMedia } from '../media';
 import { publishMeChanged } from './accounts.channel';
 import { accessChangedEvent, privacyChangedEvent, textPostedEvent } from './accounts.events';
 import { consumeEmailCode } from './emailCodes.service';
@@ -27,6 +28,18 @@ export async function getLockedUser(transaction: Transaction, userId: string): P
   const row = await lockUser(transaction, userId);
   if (!row) throw new AppError('not_found');
   return row;
+}
+
+async function replaceAvatarMedia(
+  context: ServerContext,
+  transaction: Transaction,
+  user: UserRow,
+  mediaId: string | null | undefined,
+): Promise<void> {
+  if (mediaId === undefined || mediaId === user.avatarMediaId) return;
+  if (mediaId)
+    await attachMedia(transaction, { ownerId: user.id, mediaIds: [mediaId], purpose: 'avatar' });
+  if (user.avatarMediaId) await deleteMedia(context, transaction, [user.avatarMediaId]);
 }
 
 function getProfileText({ handle, displayName, bio }: UserRow): string {
@@ -66,6 +79,7 @@ export async function updateUser(
     return await context.db.runTransaction(async transaction => {
       const previous = await getLockedUser(transaction, userId);
       assertActiveStatus(previous.status);
+      await replaceAvatarMedia(context, transaction, previous, update.avatarMediaId);
       const updated = await updateUserRow(transaction, userId, update, context.clock.now());
       await announceUserUpdate(context, transaction, previous, updated);
       return toUser(context, updated);
