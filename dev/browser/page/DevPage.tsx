@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Logo } from '#shared/components';
+import { LOGO_SVG } from '#shared/theme';
 import { ClockCard } from './ClockCard';
 import { InboxCard } from './InboxCard';
 import { PhoneFrame } from './PhoneFrame';
@@ -8,6 +8,7 @@ import { PhoneSettingsCard } from './PhoneSettingsCard';
 import { SampleAccountsCard } from './SampleAccountsCard';
 import { SwitchField } from './SwitchField';
 
+const LOGO_URL = `data:image/svg+xml,${encodeURIComponent(LOGO_SVG)}`;
 const SECOND_PHONE_STORAGE_KEY = 'afterglow-dev:hasSecondPhone';
 
 export function DevPage() {
@@ -23,9 +24,10 @@ export function DevPage() {
 
   return (
     <div className="dev-page">
+      <link rel="icon" href={LOGO_URL} />
       <aside className="sidebar" aria-label="Accounts and mail">
         <header className="brand">
-          <Logo size={44} />
+          <img src={LOGO_URL} alt="" width={44} />
           <div>
             <h1>Afterglow</h1>
             <p className="hint">Local development</p>
