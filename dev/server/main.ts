@@ -16,7 +16,7 @@ await runProcess(async () => {
   const vite = await createViteServer({
     configFile: resolveRepositoryPath('dev/browser/vite.config.ts'),
     logLevel: 'warn',
-    server: { middlewareMode: true, hmr: { server: reloadServer } },
+    server: { middlewareMode: true, ws: { server: reloadServer } },
   });
   const server = await startDevServer({
     databaseUrl,

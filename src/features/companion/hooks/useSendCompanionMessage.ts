@@ -1,7 +1,6 @@
 import {
   AI_REPLY_TIMEOUT_SECONDS,
   companionRoutes,
-  type AiMessage,
   type AiReply,
   type Mood,
 } from '@afterglow/contract/companion';
