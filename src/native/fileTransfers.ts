@@ -66,8 +66,12 @@ export async function downloadAndSave(request: DownloadRequest): Promise<{ statu
     BlobUtil.config({ path })
       .fetch('GET', url, headers)
       .progress((receivedBytes, totalBytes) => onProgress?.(receivedBytes, totalBytes)),
-  );
+  ).catch(async error => {
+    await BlobUtil.fs.unlink(path);
+    throw error;
+  });
   const { status } = response.info();
   if (status === 200) await exportFile(path, request);
+  else await BlobUtil.fs.unlink(path);
   return { status };
 }

@@ -8,6 +8,7 @@ export interface PickedMedia extends TemporaryFile {
   sizeBytes: number | null;
   width: number | null;
   height: number | null;
+  /** Android rounds it down to whole seconds. A player's `onLoad` reports the exact value. */
   durationSec: number | null;
 }
 

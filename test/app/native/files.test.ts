@@ -126,6 +126,15 @@ describe('downloadAndSave', () => {
     );
   });
 
+  test('deletes a partial file after a network failure', async () => {
+    const nativeRequest = waitForNativeRequest();
+    const result = files.downloadAndSave(DOWNLOAD);
+    fakeDisk.set('/cache/export.zip', 'partial');
+    (await nativeRequest).fail('Download interrupted.');
+    await expect(result).rejects.toThrow('interrupted');
+    expect(fakeDisk.has('/cache/export.zip')).toBe(false);
+  });
+
   test('does not save the body of an error response', async () => {
     expect(await downloadWithStatus(410)).toEqual({ status: 410 });
     expect(nativeModules.RNShare.open).not.toHaveBeenCalled();

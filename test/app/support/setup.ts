@@ -11,7 +11,7 @@ jest.mock('react-native-nitro-modules', () => ({
 }));
 
 // react-native-webrtc logs every call.
-jest.mock('react-native-webrtc/src/Logger');
+jest.mock('react-native-webrtc/lib/commonjs/Logger');
 
 // The libraries' own mocks.
 jest.mock('@react-native-async-storage/async-storage', () =>
