@@ -1,3 +1,28 @@
 import type { AppFeature } from '#shared/feature';
+import { NetworkTypeObserver } from './hooks/useVideoUrl';
+import { PermissionExplanationScreen } from './screens/PermissionExplanationScreen';
 
-export const mediaFeature: AppFeature = {};
+export { MediaImage } from './components/MediaImage';
+export { RecordingWaveform } from './components/RecordingWaveform';
+export { buildTimeSliderProps } from './components/timeSliderProps';
+export { VideoPlayer } from './components/VideoPlayer';
+export { VoiceNotePlayer } from './components/VoiceNotePlayer';
+export { VoiceRecorderBar } from './components/VoiceRecorderBar';
+export { useExclusivePlayback } from './hooks/useExclusivePlayback';
+export { useStoredFileUri } from './hooks/useStoredFileUri';
+export * from './hooks/useVoiceRecorder';
+export { getAspectRatio } from './services/geometry';
+export { ensurePermissions } from './services/permissionGate';
+export * from './services/pickers';
+export type { UploadCheckpoint, UploadSource } from './services/resumableUpload';
+export * from './services/uploads';
+
+export const mediaFeature: AppFeature = {
+  screens: {
+    PermissionExplanation: {
+      getComponent: () => PermissionExplanationScreen,
+      presentation: 'modal',
+    },
+  },
+  Runtime: NetworkTypeObserver,
+};

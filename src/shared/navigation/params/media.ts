@@ -1,1 +1,3 @@
-export type MediaParams = Record<never, never>;
+export type MediaParams = {
+  PermissionExplanation: { permission: 'camera' | 'microphone' | 'photos' };
+};

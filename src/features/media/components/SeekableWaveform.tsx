@@ -1,0 +1,59 @@
+import { computePeaks } from '@afterglow/contract/media';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
+import { buildTimeSliderProps } from './timeSliderProps';
+import { countBars, Waveform } from './Waveform';
+
+const SEEK_STEP_SEC = 5;
+
+interface SeekableWaveformProps {
+  waveform: number[];
+  positionSec: number;
+  durationSec: number;
+  height: number;
+  onSeek: (positionSec: number) => void;
+}
+
+export function SeekableWaveform({
+  waveform,
+  positionSec,
+  durationSec,
+  height,
+  onSeek,
+}: SeekableWaveformProps): ReactElement {
+  const { t } = useTranslation('media');
+  const [width, setWidth] = useState(0);
+  const barCount = countBars(width);
+  const seek = (targetSec: number): void => onSeek(clamp(targetSec, 0, durationSec));
+  const seekToTouch = ({ x }: { x: number }): void => seek((x / width) * durationSec);
+
+  const gesture = Gesture.Race(
+    Gesture.Pan().activeOffsetX([-6, 6]).failOffsetY([-12, 12]).runOnJS(true).onUpdate(seekToTouch),
+    Gesture.Tap().maxDistance(12).runOnJS(true).onStart(seekToTouch),
+  );
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        {...buildTimeSliderProps({
+          label: t('voice.position'),
+          positionSec,
+          durationSec,
+          stepSec: SEEK_STEP_SEC,
+          onChange: seek,
+        })}
+        className="min-h-touch flex-1 justify-center"
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      >
+        <Waveform
+          peaks={computePeaks(waveform, barCount)}
+          highlightedCount={Math.ceil((positionSec / durationSec) * barCount)}
+          height={height}
+        />
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,113 @@
+import type { Media } from '@afterglow/contract/media';
+import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Spinner, Text, useDebouncedValue } from '#shared/components';
+import { useIsOnline } from '#shared/connectivity';
+import { getDevice, type PlayerHandle, type VideoViewProps } from '#shared/device';
+import { useExclusivePlayback } from '../hooks/useExclusivePlayback';
+import { useRenewableUrl } from '../hooks/useRenewableUrl';
+import { useVideoUrl } from '../hooks/useVideoUrl';
+import { MediaImage } from './MediaImage';
+
+type ForwardedProp =
+  'ref' | 'muted' | 'loop' | 'fit' | 'testID' | 'onProgress' | 'onEnd' | 'onBufferingChange';
+
+interface VideoPlayerProps extends Pick<VideoViewProps, ForwardedProp> {
+  media: Media;
+  /** An inactive player shows its poster and holds no decoder. */
+  isActive: boolean;
+  isPaused?: boolean;
+  /** Buffers while inactive. */
+  shouldPreload?: boolean;
+}
+
+function PlaybackFailure({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { t } = useTranslation(['media', 'common']);
+  const isOnline = useIsOnline();
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-0 items-center justify-center gap-2 bg-scrim px-gutter"
+    >
+      <Text variant="label" className="text-center">
+        {t(isOnline ? 'video.failed' : 'video.offline')}
+      </Text>
+      {isOnline && (
+        <Button
+          label={t('common:actions.retry')}
+          variant="glass"
+          size="small"
+          icon="refresh"
+          onPress={onRetry}
+        />
+      )}
+    </View>
+  );
+}
+
+function VideoSurface({
+  ref,
+  url,
+  media,
+  isActive,
+  isPaused,
+  onProgress,
+  onBufferingChange,
+  ...viewProps
+}: VideoPlayerProps & { url: string }): ReactElement {
+  const { VideoView } = getDevice();
+  const playerRef = useRef<PlayerHandle>(null);
+  const positionRef = useRef(0);
+  const [isBuffering, setIsBuffering] = useState(true);
+  const isPlaying = useExclusivePlayback(isActive && !isPaused, { isSilent: viewProps.muted });
+  const isStalled = isPlaying && isBuffering;
+  const isSpinnerVisible = useDebouncedValue(isStalled) && isStalled;
+  const { uri, handleError, retry } = useRenewableUrl(useVideoUrl(url, media.lowUrl, isStalled));
+
+  function seek(positionSec: number): void {
+    positionRef.current = positionSec;
+    playerRef.current?.seek(positionSec);
+  }
+  useImperativeHandle(ref, () => ({ seek }));
+
+  if (uri === null) return <PlaybackFailure onRetry={retry} />;
+  return (
+    <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
+      <VideoView
+        {...viewProps}
+        key={uri}
+        ref={playerRef}
+        uri={uri}
+        paused={!isPlaying}
+        // A renewed or smaller rendition continues where the previous one stopped.
+        onLoad={() => positionRef.current > 0 && seek(positionRef.current)}
+        onProgress={positionSec => {
+          if (positionSec === 0 || positionSec === positionRef.current) return;
+          positionRef.current = positionSec;
+          setIsBuffering(false);
+          onProgress?.(positionSec);
+        }}
+        onBufferingChange={isNowBuffering => {
+          setIsBuffering(isNowBuffering);
+          onBufferingChange?.(isNowBuffering);
+        }}
+        onError={handleError}
+      />
+      {isSpinnerVisible && <Spinner size="large" color="white" />}
+    </View>
+  );
+}
+
+/** Fills its parent. The parent draws the controls. */
+export function VideoPlayer({ shouldPreload = false, ...props }: VideoPlayerProps): ReactElement {
+  const { media, isActive, fit } = props;
+  return (
+    <View pointerEvents="box-none" className="absolute inset-0">
+      <MediaImage url={media.posterUrl} placeholder={media.placeholder} fit={fit} />
+      {media.url && (isActive || shouldPreload) ? (
+        <VideoSurface key={media.id} url={media.url} {...props} />
+      ) : null}
+    </View>
+  );
+}
