@@ -1,6 +1,7 @@
 declare module '*.css';
 
-// Hermes provides TextEncoder, which React Native's types omit.
+// Hermes provides these globals, which React Native's types omit.
 declare class TextEncoder {
   encode(input?: string): Uint8Array;
 }
+declare function btoa(data: string): string;
