@@ -72,7 +72,7 @@ BEGIN
       like_count = like_count + CASE TG_TABLE_NAME WHEN 'likes' THEN delta ELSE 0 END,
       comment_count = comment_count + CASE TG_TABLE_NAME WHEN 'comments' THEN delta ELSE 0 END,
       view_count = view_count + CASE TG_TABLE_NAME WHEN 'story_views' THEN delta ELSE 0 END
-    WHERE id = coalesce(NEW.post_id, OLD.post_id);
+    WHERE id = coalesce(NEW.post_id, OLD.post_id) AND status <> 'deleted';
   END IF;
   RETURN NULL;
 END $$;

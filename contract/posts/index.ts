@@ -24,6 +24,6 @@ export const postErrors = {
 
 /** Events on the `user:<id>` channel. */
 export interface PostUserEvents {
-  /** One of the recipient's own posts was created or edited, or changed its status. */
+  /** One of the recipient's own posts was edited or changed its status. */
   'post:changed': { postId: string; kind: PostKind; status: PostStatus };
 }

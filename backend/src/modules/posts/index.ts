@@ -1,8 +1,42 @@
 import type { ServerContext, ServerModule } from '../../context';
+import type { Transaction } from '../../db';
+import { accountDeactivatedEvent, accountReactivatedEvent, privacyChangedEvent } from '../accounts';
+import { mediaProcessedEvent } from '../media';
+import { setEngagementActive } from './engagement.queries';
+import { syncListings } from './listings.queries';
+import { createPostRoutes } from './posts.router';
+import { handleMediaProcessed } from './publishing.service';
 
+export { hideComment, restoreComment } from './comments.queries';
+export { findVisibleComment } from './comments.service';
 export * from './posts.events';
+export { findPosts, hidePost, restorePost } from './posts.service';
+export { findVisibleStories } from './stories.service';
 export { selectVisibleTagPostCount } from './tags.queries';
 
-export function createPostsModule(_context: ServerContext): ServerModule {
-  return {};
+export function createPostsModule(context: ServerContext): ServerModule {
+  const { events, clock } = context;
+
+  async function handleAccountStatusChange(
+    transaction: Transaction,
+    userId: string,
+    isActive: boolean,
+  ): Promise<void> {
+    await setEngagementActive(transaction, userId, isActive);
+    await syncListings(transaction, { authorId: userId }, clock.now());
+  }
+
+  events.subscribe(mediaProcessedEvent, (transaction, { mediaId }) =>
+    handleMediaProcessed(context, transaction, mediaId),
+  );
+  events.subscribe(privacyChangedEvent, (transaction, { userId }) =>
+    syncListings(transaction, { authorId: userId }, clock.now()),
+  );
+  events.subscribe(accountDeactivatedEvent, (transaction, { userId }) =>
+    handleAccountStatusChange(transaction, userId, false),
+  );
+  events.subscribe(accountReactivatedEvent, (transaction, { userId }) =>
+    handleAccountStatusChange(transaction, userId, true),
+  );
+  return { routes: createPostRoutes(context) };
 }

@@ -1,13 +1,5 @@
 import { sql, type Queryable, type Sql } from '../../db';
-
-/** Selects the viewer and the accounts that they follow, as the column `author_id`. */
-export function selectFollowedAuthors(viewerId: string): Sql {
-  return sql`
-    SELECT followee_id AS author_id FROM follows
-    WHERE follower_id = ${viewerId} AND state = 'active'
-    UNION ALL
-    SELECT ${viewerId}::uuid`;
-}
+import { selectFollowedAuthors } from './fragments';
 
 /**
  * Selects the number of posts with a tag that the viewer may see: the public ones, except those

@@ -1,0 +1,129 @@
+import type { Page, PageQuery } from '@afterglow/contract/core';
+import type { ListedPostKind } from '@afterglow/contract/posts';
+import {
+  buildBeforeCursorCondition,
+  buildPage,
+  emptySql,
+  sql,
+  type Queryable,
+  type Sql,
+} from '../../db';
+import { limitRows, selectFollowedAuthors } from './fragments';
+import { selectPostColumns, type PostRow, type Viewer } from './postView';
+
+interface TopEntriesOptions {
+  /** A query with the column `author_id`, which is aliased `author`. */
+  authors: Sql;
+  /** Columns of `entry` and `author` to select beside `post_id` and `sort_key`, after a comma. */
+  extraColumns?: Sql;
+  condition: Sql;
+  sortColumn: Sql;
+  /** A value of the sort column's type that is below every stored value. */
+  minSortKey: Sql;
+  rowCount: number;
+}
+
+/**
+ * Selects the top feed entries of many authors with one index probe for each. Only the `rowCount`
+ * authors with the best first entry can contribute, and only down to the worst of those entries.
+ */
+export function selectTopEntries(options: TopEntriesOptions): Sql {
+  const { authors, extraColumns = emptySql, condition, sortColumn, minSortKey, rowCount } = options;
+  const selectAuthorEntries = (lowerBoundCondition: Sql): Sql => sql`
+    SELECT entry.post_id, ${sortColumn} AS sort_key ${extraColumns} FROM feed_entries AS entry
+    WHERE entry.author_id = author.author_id AND ${condition} ${lowerBoundCondition}
+    ORDER BY ${sortColumn} DESC, entry.post_id DESC`;
+
+  const topAuthors = sql`
+    SELECT author.*, first_entry.sort_key FROM (${authors}) AS author
+    CROSS JOIN LATERAL (${selectAuthorEntries(emptySql)} LIMIT 1) AS first_entry
+    ORDER BY first_entry.sort_key DESC, first_entry.post_id DESC`;
+  const boundedEntries = selectAuthorEntries(sql`
+    AND ${sortColumn} >= (
+      SELECT CASE WHEN count(*) = ${rowCount} THEN min(sort_key) ELSE ${minSortKey} END
+      FROM top_authors)`);
+  return limitRows(
+    sql`
+      WITH top_authors AS (${limitRows(topAuthors, rowCount)})
+      SELECT entry.* FROM top_authors AS author
+      CROSS JOIN LATERAL (${limitRows(boundedEntries, rowCount)}) AS entry
+      ORDER BY entry.sort_key DESC, entry.post_id DESC`,
+    rowCount,
+  );
+}
+
+/** Joins `post`, the row for `candidate.post_id`, if the viewer may see it. */
+export function joinVisiblePost({ viewerId, now }: Viewer): Sql {
+  // LIMIT keeps this a primary key lookup for each candidate, whatever the planner estimates.
+  return sql`CROSS JOIN LATERAL (
+    SELECT * FROM visible_posts(${viewerId}, ${now}) WHERE id = candidate.post_id LIMIT 1) AS post`;
+}
+
+export function buildPostPage<Row extends PostRow>(rows: Row[], limit: number): Page<Row> {
+  return buildPage(rows, limit, row => [row.createdAt, row.id]);
+}
+
+export async function listFollowingRows(
+  db: Queryable,
+  viewer: Viewer,
+  { cursor, limit }: PageQuery,
+): Promise<Page<PostRow>> {
+  const candidates = selectTopEntries({
+    authors: selectFollowedAuthors(viewer.viewerId),
+    condition: sql`
+      entry.audience <> 'none' AND entry.valid_until = 'infinity'
+      AND ${buildBeforeCursorCondition(sql`entry.created_at, entry.post_id`, cursor)}`,
+    sortColumn: sql`entry.created_at`,
+    minSortKey: sql`'-infinity'`,
+    rowCount: limit + 1,
+  });
+  const rows = await db.queryRows<PostRow>(sql`
+    SELECT ${selectPostColumns(viewer.viewerId)}
+    FROM (${candidates}) AS candidate ${joinVisiblePost(viewer)}
+    ORDER BY candidate.sort_key DESC, candidate.post_id DESC`);
+  return buildPostPage(rows, limit);
+}
+
+export async function listUserPostRows(
+  db: Queryable,
+  { viewerId, now }: Viewer,
+  authorId: string,
+  { kind, cursor, limit }: PageQuery & { kind?: ListedPostKind },
+): Promise<Page<PostRow>> {
+  const readablePosts = authorId === viewerId ? sql`posts` : sql`visible_posts(${viewerId}, ${now})`;
+  const orderedPosts = sql`
+    SELECT * FROM ${readablePosts}
+    WHERE author_id = ${authorId} AND status <> 'deleted'
+      AND ${kind ? sql`kind = ${kind}` : sql`kind <> 'story'`}
+      AND ${buildBeforeCursorCondition(sql`created_at, id`, cursor)}
+    ORDER BY created_at DESC, id DESC`;
+  const rows = await db.queryRows<PostRow>(sql`
+    SELECT ${selectPostColumns(viewerId)} FROM (${limitRows(orderedPosts, limit + 1)}) AS post
+    ORDER BY post.created_at DESC, post.id DESC`);
+  return buildPostPage(rows, limit);
+}
+
+export async function listTagPostRows(
+  db: Queryable,
+  viewer: Viewer,
+  tag: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<PostRow>> {
+  // Planned for each execution, because tags differ too much in size to share a generic plan.
+  const rows = await db.queryRows<PostRow>(sql`
+    SELECT ${selectPostColumns(viewer.viewerId)}
+    FROM post_tags AS candidate ${joinVisiblePost(viewer)}
+    WHERE candidate.tag = ${tag}
+      AND ${buildBeforeCursorCondition(sql`candidate.created_at, candidate.post_id`, cursor)}
+    ORDER BY candidate.created_at DESC, candidate.post_id DESC
+    LIMIT ${limit + 1}`);
+  return buildPostPage(rows, limit);
+}
+
+export async function isUserVisible(
+  db: Queryable,
+  viewerId: string,
+  userId: string,
+): Promise<boolean> {
+  return (await db.execute(sql`SELECT FROM visible_users(${viewerId}) WHERE id = ${userId}`)) > 0;
+}
