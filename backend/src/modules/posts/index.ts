@@ -1,7 +1,7 @@
 import type { ServerContext, ServerModule } from '../../context';
 import type { Transaction } from '../../db';
 import { accountDeactivatedEvent, accountReactivatedEvent, privacyChangedEvent } from '../accounts';
-import { mediaProcessedEvent } from '../media';
+import { mediaFailedEvent, mediaReadyEvent } from '../media';
 import { setEngagementActive } from './engagement.queries';
 import { syncListings } from './listings.queries';
 import { createPostRoutes } from './posts.router';
@@ -26,9 +26,11 @@ export function createPostsModule(context: ServerContext): ServerModule {
     await syncListings(transaction, { authorId: userId }, clock.now());
   }
 
-  events.subscribe(mediaProcessedEvent, (transaction, { mediaId }) =>
-    handleMediaProcessed(context, transaction, mediaId),
-  );
+  const onMediaProcessed = (transaction: Transaction, media: { mediaId: string }): Promise<void> =>
+    handleMediaProcessed(context, transaction, media.mediaId);
+
+  events.subscribe(mediaReadyEvent, onMediaProcessed);
+  events.subscribe(mediaFailedEvent, onMediaProcessed);
   events.subscribe(privacyChangedEvent, (transaction, { userId }) =>
     syncListings(transaction, { authorId: userId }, clock.now()),
   );

@@ -11,7 +11,8 @@ export async function insertFeedEntry(transaction: Transaction, postId: string):
       extract(epoch FROM post.created_at) * 1000 - ${REPEAT_AUTHOR_PENALTY_MS} * (
         SELECT count(*) FROM feed_entries
         WHERE author_id = post.author_id AND created_at > post.created_at - interval '24 hours'
-          AND audience <> 'none' AND valid_until = 'infinity'),
+          AND audience <> 'none' AND valid_until = 'infinity'
+          AND (audience = 'public' OR post.visibility = 'followers')),
       post.created_at, post.created_at
     FROM posts AS post JOIN users AS author ON author.id = post.author_id
     WHERE post.id = ${postId}`);

@@ -2,7 +2,7 @@ import type { Post } from '@afterglow/contract/posts';
 import type { ServerContext } from '../../context';
 import { sql, type Sql } from '../../db';
 import { selectUserSummary, toUserSummary, type UserSummaryRow } from '../accounts';
-import { selectMediaList, toMedia, type MediaRow } from '../media';
+import { selectMedia, toMedia, type MediaRow } from '../media';
 
 /** Who reads and when, the two arguments of visible_posts(). */
 export interface Viewer {
@@ -39,7 +39,9 @@ export function selectPostColumns(viewerId: string | null): Sql {
     post.id, post.kind, post.caption, to_json(post.tags) AS tags, post.visibility, post.status,
     post.failure_code, post.hidden_reason, post.created_at, post.expires_at,
     (SELECT ${selectUserSummary(sql`users`)} FROM users WHERE id = post.author_id) AS author,
-    CASE WHEN post.status = 'ready' THEN ${selectMediaList(sql`post.media_ids`)} END AS media,
+    CASE WHEN post.status = 'ready' THEN (
+      SELECT json_agg((SELECT ${selectMedia(sql`media`)} FROM media WHERE id = media_id))
+      FROM unnest(post.media_ids) AS media_id) END AS media,
     post.like_count - ${selectBlockedRowCount(sql`likes`, sql`user_id`, viewerId)} AS like_count,
     post.comment_count - ${selectBlockedRowCount(sql`comments`, sql`author_id`, viewerId)}
       AS comment_count,
@@ -56,7 +58,7 @@ export function toPost(context: ServerContext, row: PostRow): Post {
     author: toUserSummary(context, row.author),
     kind: row.kind,
     media,
-    mediaUrls: media.map(({ url }) => url),
+    mediaUrls: media.flatMap(({ url }) => url ?? []),
     durationSec: durationsSec.length > 0 ? Math.round(Math.max(...durationsSec)) : null,
     caption: row.caption,
     tags: row.tags,

@@ -51,6 +51,15 @@ export async function findPostIdAwaitingMedia(
   return row?.id ?? null;
 }
 
+export function getMediaProgress(
+  db: Queryable,
+  mediaIds: string[],
+): Promise<{ isReady: boolean; failureCode: string | null }> {
+  return db.queryOne(sql`
+    SELECT bool_and(status = 'ready') AS is_ready, min(error_code) AS failure_code
+    FROM media WHERE id = ANY (${mediaIds})`);
+}
+
 export async function markPostReady(
   db: Queryable,
   postId: string,

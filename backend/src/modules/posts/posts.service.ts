@@ -96,7 +96,7 @@ export function deletePost(
     if (post.status === 'deleted') return;
     await context.events.emit(transaction, postDeletingEvent, { postId, authorId, kind: post.kind });
     await markPostDeleted(transaction, postId);
-    await deleteMedia(transaction, post.mediaIds);
+    await deleteMedia(context, transaction, post.mediaIds);
     await announcePostChange(context, transaction, { ...post, status: 'deleted' });
   });
 }

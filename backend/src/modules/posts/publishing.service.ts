@@ -3,11 +3,12 @@ import { addMilliseconds, HOUR_MS } from '../../clock';
 import type { ServerContext } from '../../context';
 import type { Transaction } from '../../db';
 import { AppError } from '../../errors';
-import { attachMedia, listMediaStatuses } from '../media';
+import { attachMedia } from '../media';
 import { insertFeedEntry } from './listings.queries';
 import { announceText } from './mentions.service';
 import {
   findPostIdAwaitingMedia,
+  getMediaProgress,
   insertPost,
   listPostRows,
   lockPost,
@@ -42,12 +43,11 @@ async function applyMediaStatuses(
   const post = await lockPost(transaction, postId);
   if (post?.status !== 'uploading') return;
 
-  const mediaItems = await listMediaStatuses(transaction, post.mediaIds);
-  const failureCode = mediaItems.find(media => media.status === 'failed')?.errorCode;
+  const { isReady, failureCode } = await getMediaProgress(transaction, post.mediaIds);
   if (failureCode) {
     await markPostFailed(transaction, postId, failureCode);
     await announcePostChange(context, transaction, { ...post, status: 'failed' });
-  } else if (mediaItems.every(media => media.status === 'ready')) {
+  } else if (isReady) {
     await publishPost(context, transaction, post);
   }
 }
