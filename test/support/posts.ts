@@ -6,14 +6,25 @@ import type { ServerHandle } from './serverHandle';
 import type { TestUser } from './testUser';
 
 /** Without `mediaIds`, the post gets a media row that has no files. */
-export async function createPost(server: ServerHandle, author: TestUser, fields: Partial<NewPost> = {}) {
+export async function createPost(
+  server: ServerHandle,
+  author: TestUser,
+  fields: Partial<NewPost> = {},
+) {
   const { kind = 'post' } = fields;
   const mediaIds = fields.mediaIds ?? [await insertReadyMedia(server.db, author.id, kind)];
-  return author.call(postRoutes.createPost, { body: { id: randomUUID(), ...fields, kind, mediaIds } });
+  return author.call(postRoutes.createPost, {
+    body: { id: randomUUID(), ...fields, kind, mediaIds },
+  });
 }
 
 /** Creates the posts one after another, and returns them newest first. */
-export async function createPosts(server: ServerHandle, author: TestUser, postCount: number, fields: Partial<NewPost> = {}) {
+export async function createPosts(
+  server: ServerHandle,
+  author: TestUser,
+  postCount: number,
+  fields: Partial<NewPost> = {},
+) {
   const posts = [];
   while (posts.length < postCount) posts.unshift(await createPost(server, author, fields));
   return posts;

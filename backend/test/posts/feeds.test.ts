@@ -3,7 +3,15 @@ import { peopleRoutes } from '@afterglow/contract/people';
 import { postRoutes } from '@afterglow/contract/posts';
 import fc from 'fast-check';
 import { setUpTestServer, sql } from '../../../test/support';
-import { createComment, createPost, createPosts, followUser, getIds, likePost, listAllItems } from '../../../test/support/posts';
+import {
+  createComment,
+  createPost,
+  createPosts,
+  followUser,
+  getIds,
+  likePost,
+  listAllItems,
+} from '../../../test/support/posts';
 import { decodeInterestMask, interleaveAuthors } from '../../src/modules/posts/ranking';
 
 const HOUR_SEC = 3600;
@@ -42,14 +50,21 @@ describe('Following', () => {
     }
     const onPage = (_items, pageIndex) =>
       Promise.all([createPost(server, author), likePost(author, expectedPosts.at(-pageIndex))]);
-    expect(getIds(await listFollowing({ query: { limit: 2 }, onPage }))).toEqual(getIds(expectedPosts));
+    expect(getIds(await listFollowing({ query: { limit: 2 }, onPage }))).toEqual(
+      getIds(expectedPosts),
+    );
   });
 
   test('pages through posts that share one timestamp', async () => {
-    const posts = [...(await createPosts(server, author, 3)), ...(await createPosts(server, viewer, 3))];
+    const posts = [
+      ...(await createPosts(server, author, 3)),
+      ...(await createPosts(server, viewer, 3)),
+    ];
     await server.db.execute(sql`UPDATE posts SET created_at = ${posts[0].createdAt}`);
     await server.db.execute(sql`UPDATE feed_entries SET created_at = ${posts[0].createdAt}`);
-    expect(getIds(await listFollowing({ query: { limit: 1 } }))).toEqual(getIds(posts).sort().reverse());
+    expect(getIds(await listFollowing({ query: { limit: 1 } }))).toEqual(
+      getIds(posts).sort().reverse(),
+    );
   });
 
   test('continues past the posts of a deleted account', async () => {
@@ -82,7 +97,9 @@ describe('For you', () => {
 
   test('counts a tag that names an interest as that interest', async () => {
     await createPost(server, author, { caption: 'Tonight #Music' });
-    expect(await listForYou()).toMatchObject([{ reason: { type: 'interests', interests: ['music'] } }]);
+    expect(await listForYou()).toMatchObject([
+      { reason: { type: 'interests', interests: ['music'] } },
+    ]);
   });
 
   test("ranks a stranger's new post over a followed post from three days ago", async () => {
@@ -127,7 +144,9 @@ describe('For you', () => {
 
   test('lists every post exactly once, whatever changes between pages', async () => {
     const interestSets = [OTHER_INTERESTS, ['music', 'food', 'pets'], ['music', 'art', 'gaming']];
-    const users = await Promise.all([...interestSets, ...interestSets].map(interests => server.createUser({ interests })));
+    const users = await Promise.all(
+      [...interestSets, ...interestSets].map(interests => server.createUser({ interests })),
+    );
     const posts = [];
     for (let postIndex = 0; postIndex < 18; postIndex++) {
       posts.push(await createPost(server, users[postIndex % users.length]));
@@ -141,21 +160,36 @@ describe('For you', () => {
       unfollow: user => viewer.call(peopleRoutes.unfollowUser, { params: user }),
       publish: async user => posts.push(await createPost(server, user)),
       changeInterests: user =>
-        viewer.call(accountRoutes.updateMe, { body: { interests: interestSets[users.indexOf(user) % 3] } }),
+        viewer.call(accountRoutes.updateMe, {
+          body: { interests: interestSets[users.indexOf(user) % 3] },
+        }),
     };
-    const changeArbitrary = fc.tuple(fc.constantFrom(...Object.keys(changesByName)), fc.nat(users.length - 1), fc.nat(posts.length - 1));
-    const changesByPageArbitrary = fc.array(fc.array(changeArbitrary, { minLength: 3, maxLength: 5 }), { minLength: 3, maxLength: 3 });
+    const changeArbitrary = fc.tuple(
+      fc.constantFrom(...Object.keys(changesByName)),
+      fc.nat(users.length - 1),
+      fc.nat(posts.length - 1),
+    );
+    const changesByPageArbitrary = fc.array(
+      fc.array(changeArbitrary, { minLength: 3, maxLength: 5 }),
+      { minLength: 3, maxLength: 3 },
+    );
 
     await fc.assert(
-      fc.asyncProperty(fc.integer({ min: 3, max: 7 }), changesByPageArbitrary, async (limit, changesByPage) => {
-        const expectedIds = getIds(posts).sort();
-        async function onPage(_items, pageIndex) {
-          for (const [name, userIndex, postIndex] of changesByPage[pageIndex] ?? []) {
-            await changesByName[name](users[userIndex], posts[postIndex]);
+      fc.asyncProperty(
+        fc.integer({ min: 3, max: 7 }),
+        changesByPageArbitrary,
+        async (limit, changesByPage) => {
+          const expectedIds = getIds(posts).sort();
+          async function onPage(_items, pageIndex) {
+            for (const [name, userIndex, postIndex] of changesByPage[pageIndex] ?? []) {
+              await changesByName[name](users[userIndex], posts[postIndex]);
+            }
           }
-        }
-        expect(getIds(await listForYou({ query: { limit }, onPage })).sort()).toEqual(expectedIds);
-      }),
+          expect(getIds(await listForYou({ query: { limit }, onPage })).sort()).toEqual(
+            expectedIds,
+          );
+        },
+      ),
       { seed: 3, numRuns: 12, endOnFailure: true },
     );
   });
@@ -164,7 +198,9 @@ describe('For you', () => {
     await followUser(viewer, author);
     const posts = await createPosts(server, author, 3);
     const onPage = () => viewer.call(peopleRoutes.unfollowUser, { params: author });
-    expect(getIds(await listForYou({ query: { limit: 1 }, onPage })).sort()).toEqual(getIds(posts).sort());
+    expect(getIds(await listForYou({ query: { limit: 1 }, onPage })).sort()).toEqual(
+      getIds(posts).sort(),
+    );
   });
 
   test('refuses a malformed cursor', async () => {
@@ -189,20 +225,28 @@ describe('profile grid', () => {
   test('pages newest first, without stories', async () => {
     const posts = await createPosts(server, author, 3);
     await createPost(server, author, { kind: 'story' });
-    const items = await listAllItems(viewer, postRoutes.listUserPosts, { params: author, query: { limit: 2 } });
+    const items = await listAllItems(viewer, postRoutes.listUserPosts, {
+      params: author,
+      query: { limit: 2 },
+    });
     expect(getIds(items)).toEqual(getIds(posts));
   });
 
   test('filters by kind', async () => {
     const voiceNote = await createPost(server, author, { kind: 'voice' });
     await createPost(server, author);
-    const items = await listAllItems(viewer, postRoutes.listUserPosts, { params: author, query: { kind: 'voice' } });
+    const items = await listAllItems(viewer, postRoutes.listUserPosts, {
+      params: author,
+      query: { kind: 'voice' },
+    });
     expect(getIds(items)).toEqual([voiceNote.id]);
   });
 
   test('is not found for a blocked viewer', async () => {
     await author.call(peopleRoutes.blockUser, { params: viewer });
-    await expect(listAllItems(viewer, postRoutes.listUserPosts, { params: author })).rejects.toMatchObject({ status: 404 });
+    await expect(
+      listAllItems(viewer, postRoutes.listUserPosts, { params: author }),
+    ).rejects.toMatchObject({ status: 404 });
   });
 });
 
@@ -218,12 +262,21 @@ describe('tags', () => {
     ['a stranger', 1, async () => {}],
     ['a follower', 2, () => followUser(viewer, author)],
     ['a blocked user', 0, () => author.call(peopleRoutes.blockUser, { params: viewer })],
-    ['a stranger to a private account', 0, () => author.call(accountRoutes.updateMe, { body: { isPrivate: true } })],
+    [
+      'a stranger to a private account',
+      0,
+      () => author.call(accountRoutes.updateMe, { body: { isPrivate: true } }),
+    ],
     ['anyone once the account is deleted', 0, () => author.call(accountRoutes.deleteMe)],
   ])('count and page agree for %s', async (_description, expectedCount, setUpRelationship) => {
     await setUpRelationship();
-    expect(await viewer.call(postRoutes.getTag, { params })).toEqual({ name: 'dusk', postCount: expectedCount });
-    expect(await listAllItems(viewer, postRoutes.listTagPosts, { params })).toHaveLength(expectedCount);
+    expect(await viewer.call(postRoutes.getTag, { params })).toEqual({
+      name: 'dusk',
+      postCount: expectedCount,
+    });
+    expect(await listAllItems(viewer, postRoutes.listTagPosts, { params })).toHaveLength(
+      expectedCount,
+    );
   });
 
   test('a purge removes a tag that nobody else uses', async () => {

@@ -1,11 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
 import { accountRoutes } from '@afterglow/contract/accounts';
 import { peopleRoutes } from '@afterglow/contract/people';
 import { postRoutes } from '@afterglow/contract/posts';
 import { setUpTestServer, sql } from '../../../test/support';
-import { createPhoto, createUpload, insertReadyMedia, sendChunk, uploadPhoto } from '../../../test/support/media';
-import { createComment, createPost, followUser, getIds, getPost, likePost, listAllItems } from '../../../test/support/posts';
+import {
+  createPhoto,
+  createUpload,
+  insertReadyMedia,
+  listStoredFiles,
+  sendChunk,
+  uploadPhoto,
+} from '../../../test/support/media';
+import {
+  createComment,
+  createPost,
+  followUser,
+  getIds,
+  getPost,
+  likePost,
+  listAllItems,
+} from '../../../test/support/posts';
 import { setAccountSuspension } from '../../src/modules/accounts';
 import {
   hideComment,
@@ -31,7 +45,9 @@ function recordEvents(event) {
 }
 
 function runInTransaction(operation, ...parameters) {
-  return server.db.runTransaction(transaction => operation(server.context, transaction, ...parameters));
+  return server.db.runTransaction(transaction =>
+    operation(server.context, transaction, ...parameters),
+  );
 }
 
 function updatePost(user, { id }, body) {
@@ -44,7 +60,9 @@ function listComments(user, { id }) {
 
 describe('creating a post', () => {
   async function createPostBeforeUploads(files: Buffer[]) {
-    const mediaIds = await Promise.all(files.map(file => createUpload(author, file.length, { purpose: 'post' })));
+    const mediaIds = await Promise.all(
+      files.map(file => createUpload(author, file.length, { purpose: 'post' })),
+    );
     const post = await createPost(server, author, { mediaIds });
     async function finishUploads() {
       await Promise.all(files.map((file, index) => sendChunk(author, mediaIds[index], 0, file)));
@@ -54,7 +72,9 @@ describe('creating a post', () => {
   }
 
   test('keeps the order of its media', async () => {
-    const mediaIds = await Promise.all(Array.from({ length: 10 }, () => insertReadyMedia(server.db, author.id, 'post')));
+    const mediaIds = await Promise.all(
+      Array.from({ length: 10 }, () => insertReadyMedia(server.db, author.id, 'post')),
+    );
     const post = await createPost(server, author, { mediaIds });
     expect(getIds(post.media)).toEqual(mediaIds);
   });
@@ -83,20 +103,36 @@ describe('creating a post', () => {
   });
 
   test('fails with the reason of a media item that fails', async () => {
-    const { post, finishUploads } = await createPostBeforeUploads([await createPhoto(), Buffer.from('This is plain text.')]);
+    const { post, finishUploads } = await createPostBeforeUploads([
+      await createPhoto(),
+      Buffer.from('This is plain text.'),
+    ]);
     await finishUploads();
-    expect(await getPost(author, post)).toMatchObject({ status: 'failed', failureCode: 'media_unsupported' });
+    expect(await getPost(author, post)).toMatchObject({
+      status: 'failed',
+      failureCode: 'media_unsupported',
+    });
   });
 
   test("announces its publication on the author's channel", async () => {
     const channel = await author.join(`user:${author.id}`);
     const post = await createPost(server, author);
-    expect(await channel.waitForEvent('post:changed')).toEqual({ postId: post.id, kind: 'post', status: 'ready' });
+    expect(await channel.waitForEvent('post:changed')).toEqual({
+      postId: post.id,
+      kind: 'post',
+      status: 'ready',
+    });
   });
 
   test('stores one post for concurrent repeats', async () => {
-    const fields = { id: randomUUID(), mediaIds: [await insertReadyMedia(server.db, author.id, 'post')] };
-    const [first, second] = await Promise.all([createPost(server, author, fields), createPost(server, author, fields)]);
+    const fields = {
+      id: randomUUID(),
+      mediaIds: [await insertReadyMedia(server.db, author.id, 'post')],
+    };
+    const [first, second] = await Promise.all([
+      createPost(server, author, fields),
+      createPost(server, author, fields),
+    ]);
     expect(second).toEqual(first);
   });
 
@@ -109,7 +145,9 @@ describe('creating a post', () => {
 
   test("refuses the id of another author's post", async () => {
     const { id } = await createPost(server, author);
-    await expect(createPost(server, viewer, { id })).rejects.toMatchObject({ code: 'post_id_taken' });
+    await expect(createPost(server, viewer, { id })).rejects.toMatchObject({
+      code: 'post_id_taken',
+    });
   });
 
   test("refuses another user's media", async () => {
@@ -156,21 +194,20 @@ describe('editing and deleting', () => {
 
   test.each(['updatePost', 'deletePost'])('%s is only for the author', async routeName => {
     const { id } = await createPost(server, author);
-    const request = viewer.call(postRoutes[routeName], { params: { id }, body: { caption: 'Mine' } });
+    const request = viewer.call(postRoutes[routeName], {
+      params: { id },
+      body: { caption: 'Mine' },
+    });
     await expect(request).rejects.toMatchObject(NOT_FOUND);
   });
 
   test('deleting removes every file of the post', async () => {
     const media = await uploadPhoto(author, 'post');
     const { id } = await createPost(server, author, { mediaIds: [media.id] });
-    async function listMediaFiles() {
-      const entries = await readdir(server.storage.mediaDirectory, { recursive: true, withFileTypes: true });
-      return entries.filter(entry => entry.isFile() && `${entry.parentPath}/${entry.name}`.includes(media.id));
-    }
-    expect(await listMediaFiles()).not.toEqual([]);
+    expect(await listStoredFiles(server.storage, media.id)).not.toEqual([]);
     await author.call(postRoutes.deletePost, { params: { id } });
     await server.waitForJobs();
-    expect(await listMediaFiles()).toEqual([]);
+    expect(await listStoredFiles(server.storage, media.id)).toEqual([]);
   });
 });
 
@@ -213,18 +250,28 @@ describe('likes and comments', () => {
   test('likers are listed newest first', async () => {
     await likePost(viewer, post);
     await likePost(thirdUser, post);
-    const likers = await listAllItems(author, postRoutes.listLikers, { params: post, query: { limit: 1 } });
+    const likers = await listAllItems(author, postRoutes.listLikers, {
+      params: post,
+      query: { limit: 1 },
+    });
     expect(getIds(likers)).toEqual([thirdUser.id, viewer.id]);
   });
 
   test('comments are listed newest first', async () => {
     for (const text of ['one', 'two', 'three']) await createComment(viewer, post, text);
-    expect((await listComments(author, post)).map(comment => comment.text)).toEqual(['three', 'two', 'one']);
+    expect((await listComments(author, post)).map(comment => comment.text)).toEqual([
+      'three',
+      'two',
+      'one',
+    ]);
   });
 
   test('a repeated comment is stored once', async () => {
     const input = { params: post, body: { id: randomUUID(), text: 'Once' } };
-    await Promise.all([viewer.call(postRoutes.createComment, input), viewer.call(postRoutes.createComment, input)]);
+    await Promise.all([
+      viewer.call(postRoutes.createComment, input),
+      viewer.call(postRoutes.createComment, input),
+    ]);
     expect((await getPost(viewer, post)).commentCount).toBe(1);
   });
 
@@ -237,11 +284,17 @@ describe('likes and comments', () => {
 
   test("the id of another user's comment is refused", async () => {
     const { id } = await createComment(viewer, post);
-    const request = thirdUser.call(postRoutes.createComment, { params: post, body: { id, text: 'Mine' } });
+    const request = thirdUser.call(postRoutes.createComment, {
+      params: post,
+      body: { id, text: 'Mine' },
+    });
     await expect(request).rejects.toMatchObject({ code: 'comment_id_taken' });
   });
 
-  test.each([['blank', ' \n'], ['501-character', 'a'.repeat(501)]])('a %s comment is refused', async (_description, text) => {
+  test.each([
+    ['blank', ' \n'],
+    ['501-character', 'a'.repeat(501)],
+  ])('a %s comment is refused', async (_description, text) => {
     await expect(createComment(viewer, post, text)).rejects.toMatchObject({ status: 400 });
   });
 
@@ -251,11 +304,16 @@ describe('likes and comments', () => {
   });
 
   test('a third user cannot delete a comment', async () => {
-    const request = thirdUser.call(postRoutes.deleteComment, { params: await createComment(viewer, post) });
+    const request = thirdUser.call(postRoutes.deleteComment, {
+      params: await createComment(viewer, post),
+    });
     await expect(request).rejects.toMatchObject(NOT_FOUND);
   });
 
-  test.each([['like', likePost], ['comment', createComment]])('a blocked user cannot %s', async (_action, engage) => {
+  test.each([
+    ['like', likePost],
+    ['comment', createComment],
+  ])('a blocked user cannot %s', async (_action, engage) => {
     await author.call(peopleRoutes.blockUser, { params: viewer });
     await expect(engage(viewer, post)).rejects.toMatchObject(NOT_FOUND);
   });
@@ -270,7 +328,9 @@ describe('likes and comments', () => {
 
     test('exclude a mutually blocked user once, and only for the other user', async () => {
       await viewer.call(peopleRoutes.blockUser, { params: thirdUser });
-      await server.db.execute(sql`INSERT INTO blocks VALUES (${thirdUser.id}, ${viewer.id}, now())`);
+      await server.db.execute(
+        sql`INSERT INTO blocks VALUES (${thirdUser.id}, ${viewer.id}, now())`,
+      );
       expect(await getPost(viewer, post)).toMatchObject({ likeCount: 1, commentCount: 1 });
       expect(await getPost(author, post)).toMatchObject({ likeCount: 2, commentCount: 2 });
     });
@@ -304,7 +364,9 @@ describe('moderation', () => {
   });
 
   test('hiding a post stops a media URL that was handed out before', async () => {
-    const post = await createPost(server, author, { mediaIds: [(await uploadPhoto(author, 'post')).id] });
+    const post = await createPost(server, author, {
+      mediaIds: [(await uploadPhoto(author, 'post')).id],
+    });
     expect((await fetch(post.mediaUrls[0], { method: 'HEAD' })).status).toBe(200);
     await runInTransaction(hidePost, post.id, 'spam');
     expect((await fetch(post.mediaUrls[0], { method: 'HEAD' })).status).toBe(404);
@@ -313,7 +375,9 @@ describe('moderation', () => {
   test('a hidden post cannot be edited', async () => {
     const post = await createPost(server, author);
     await runInTransaction(hidePost, post.id, 'spam');
-    await expect(updatePost(author, post, { caption: 'Edited' })).rejects.toMatchObject({ code: 'post_hidden' });
+    await expect(updatePost(author, post, { caption: 'Edited' })).rejects.toMatchObject({
+      code: 'post_hidden',
+    });
   });
 
   test('a restored post returns to the feed with its likes', async () => {
@@ -322,7 +386,9 @@ describe('moderation', () => {
     await likePost(viewer, post);
     await runInTransaction(hidePost, post.id, 'spam');
     await runInTransaction(restorePost, post.id);
-    expect(await listAllItems(viewer, postRoutes.getFollowingFeed)).toMatchObject([{ id: post.id, likeCount: 1, hiddenReason: null }]);
+    expect(await listAllItems(viewer, postRoutes.getFollowingFeed)).toMatchObject([
+      { id: post.id, likeCount: 1, hiddenReason: null },
+    ]);
   });
 
   test('a hidden comment reaches only its writer, with the reason', async () => {

@@ -1,7 +1,14 @@
 import { peopleRoutes } from '@afterglow/contract/people';
 import { postRoutes } from '@afterglow/contract/posts';
 import { setUpTestServer } from '../../../test/support';
-import { createPost, followUser, getIds, getPost, likePost, listAllItems } from '../../../test/support/posts';
+import {
+  createPost,
+  followUser,
+  getIds,
+  getPost,
+  likePost,
+  listAllItems,
+} from '../../../test/support/posts';
 import { findVisibleStories } from '../../src/modules/posts';
 
 const DAY_SEC = 24 * 3600;
@@ -35,7 +42,12 @@ describe('rail', () => {
     const newerStory = await createFollowedStory();
     const seenStory = await createFollowedStory();
     await viewStory(viewer, seenStory);
-    expect(await listRailAuthorIds()).toEqual([viewer.id, newerStory.authorId, author.id, seenStory.authorId]);
+    expect(await listRailAuthorIds()).toEqual([
+      viewer.id,
+      newerStory.authorId,
+      author.id,
+      seenStory.authorId,
+    ]);
   });
 
   test('omits authors whom the viewer does not follow', async () => {
@@ -46,12 +58,17 @@ describe('rail', () => {
   test('marks an author unseen again after a new story', async () => {
     await viewStory(viewer, story);
     await createStory(author);
-    expect(await listAllItems(viewer, postRoutes.getStoryRail)).toMatchObject([{ storyCount: 2, hasUnseen: true }]);
+    expect(await listAllItems(viewer, postRoutes.getStoryRail)).toMatchObject([
+      { storyCount: 2, hasUnseen: true },
+    ]);
   });
 
   test('does not repeat an author whose story is watched between pages', async () => {
     const newerStory = await createFollowedStory();
-    const authorIds = await listRailAuthorIds({ query: { limit: 1 }, onPage: () => viewStory(viewer, newerStory) });
+    const authorIds = await listRailAuthorIds({
+      query: { limit: 1 },
+      onPage: () => viewStory(viewer, newerStory),
+    });
     expect(authorIds).toEqual([newerStory.authorId, author.id]);
   });
 });
@@ -61,7 +78,11 @@ describe('views', () => {
   const listViewers = user => listAllItems(user, postRoutes.listStoryViewers, { params: story });
 
   test('count each viewer once and never the author', async () => {
-    await Promise.all([viewStory(viewer, story), viewStory(viewer, story), viewStory(author, story)]);
+    await Promise.all([
+      viewStory(viewer, story),
+      viewStory(viewer, story),
+      viewStory(author, story),
+    ]);
     expect(await listStories(author)).toMatchObject([{ viewCount: 1 }]);
     expect(getIds(await listViewers(author))).toEqual([viewer.id]);
   });

@@ -90,7 +90,8 @@ export async function listUserPostRows(
   authorId: string,
   { kind, cursor, limit }: PageQuery & { kind?: ListedPostKind },
 ): Promise<Page<PostRow>> {
-  const readablePosts = authorId === viewerId ? sql`posts` : sql`visible_posts(${viewerId}, ${now})`;
+  const readablePosts =
+    authorId === viewerId ? sql`posts` : sql`visible_posts(${viewerId}, ${now})`;
   const orderedPosts = sql`
     SELECT * FROM ${readablePosts}
     WHERE author_id = ${authorId} AND status <> 'deleted'

@@ -3,7 +3,12 @@ import type { ListedPostKind, Post } from '@afterglow/contract/posts';
 import type { ServerContext } from '../../context';
 import { mapPage } from '../../db';
 import { AppError } from '../../errors';
-import { isUserVisible, listFollowingRows, listTagPostRows, listUserPostRows } from './feeds.queries';
+import {
+  isUserVisible,
+  listFollowingRows,
+  listTagPostRows,
+  listUserPostRows,
+} from './feeds.queries';
 import { createViewer, toPost } from './postView';
 
 export async function getFollowingFeed(

@@ -16,9 +16,7 @@ const rankingCursorSchema = z.object({
   postId: idSchema,
   rankedAt: timestampSchema.refine(text => Date.parse(text) >= 0),
   viewerInterestMask: z.int32(),
-  shownFolloweeIds: z
-    .array(idSchema)
-    .max(MAX_SHOWN_FOLLOWEE_COUNT),
+  shownFolloweeIds: z.array(idSchema).max(MAX_SHOWN_FOLLOWEE_COUNT),
 });
 
 function createFirstCursor(now: Date): RankingCursor {
@@ -47,7 +45,11 @@ export async function getRankedFeed(
     ? decodeCursor(query.cursor, rankingCursorSchema)
     : createFirstCursor(viewer.now);
 
-  const rows = await listRankedRows(context.db, viewer, { cursor, isReelsOnly, rowCount: limit + 1 });
+  const rows = await listRankedRows(context.db, viewer, {
+    cursor,
+    isReelsOnly,
+    rowCount: limit + 1,
+  });
   const { items, nextCursor } = buildPage(rows, limit, (lastRow): RankingCursor => ({
     score: lastRow.score,
     postId: lastRow.id,

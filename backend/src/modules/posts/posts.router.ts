@@ -18,34 +18,66 @@ import { countTagPosts } from './tags.queries';
 
 export function createPostRoutes(context: ServerContext): RouteHandler[] {
   return [
-    handleRoute(postRoutes.getFollowingFeed, ({ userId, query }) => getFollowingFeed(context, userId, query)),
+    handleRoute(postRoutes.getFollowingFeed, ({ userId, query }) =>
+      getFollowingFeed(context, userId, query),
+    ),
     handleRoute(postRoutes.getForYouFeed, ({ userId, query }) =>
-      getRankedFeed(context, userId, { ...query, isReelsOnly: false })),
+      getRankedFeed(context, userId, { ...query, isReelsOnly: false }),
+    ),
     handleRoute(postRoutes.getReelsFeed, ({ userId, query }) =>
-      getRankedFeed(context, userId, { ...query, isReelsOnly: true })),
-    handleRoute(postRoutes.listUserPosts, ({ userId, params, query }) => listUserPosts(context, userId, params.id, query)),
+      getRankedFeed(context, userId, { ...query, isReelsOnly: true }),
+    ),
+    handleRoute(postRoutes.listUserPosts, ({ userId, params, query }) =>
+      listUserPosts(context, userId, params.id, query),
+    ),
     handleRoute(postRoutes.getTag, async ({ userId, params }) => ({
       name: params.tag,
       postCount: await countTagPosts(context.db, userId, params.tag),
     })),
-    handleRoute(postRoutes.listTagPosts, ({ userId, params, query }) => listTagPosts(context, userId, params.tag, query)),
+    handleRoute(postRoutes.listTagPosts, ({ userId, params, query }) =>
+      listTagPosts(context, userId, params.tag, query),
+    ),
 
     handleRoute(postRoutes.createPost, ({ userId, body }) => createPost(context, userId, body)),
     handleRoute(postRoutes.getPost, ({ userId, params }) => getPost(context, userId, params.id)),
-    handleRoute(postRoutes.updatePost, ({ userId, params, body }) => updatePost(context, userId, params.id, body)),
-    handleRoute(postRoutes.deletePost, ({ userId, params }) => deletePost(context, userId, params.id)),
+    handleRoute(postRoutes.updatePost, ({ userId, params, body }) =>
+      updatePost(context, userId, params.id, body),
+    ),
+    handleRoute(postRoutes.deletePost, ({ userId, params }) =>
+      deletePost(context, userId, params.id),
+    ),
 
     handleRoute(postRoutes.likePost, ({ userId, params }) => likePost(context, userId, params.id)),
-    handleRoute(postRoutes.unlikePost, ({ userId, params }) => unlikePost(context, userId, params.id)),
-    handleRoute(postRoutes.listLikers, ({ userId, params, query }) => listLikers(context, userId, params.id, query)),
-    handleRoute(postRoutes.createComment, ({ userId, params, body }) => createComment(context, userId, params.id, body)),
-    handleRoute(postRoutes.listComments, ({ userId, params, query }) => listComments(context, userId, params.id, query)),
-    handleRoute(postRoutes.deleteComment, ({ userId, params }) => deleteComment(context, userId, params.id)),
+    handleRoute(postRoutes.unlikePost, ({ userId, params }) =>
+      unlikePost(context, userId, params.id),
+    ),
+    handleRoute(postRoutes.listLikers, ({ userId, params, query }) =>
+      listLikers(context, userId, params.id, query),
+    ),
+    handleRoute(postRoutes.createComment, ({ userId, params, body }) =>
+      createComment(context, userId, params.id, body),
+    ),
+    handleRoute(postRoutes.listComments, ({ userId, params, query }) =>
+      listComments(context, userId, params.id, query),
+    ),
+    handleRoute(postRoutes.deleteComment, ({ userId, params }) =>
+      deleteComment(context, userId, params.id),
+    ),
 
-    handleRoute(postRoutes.getStoryRail, ({ userId, query }) => getStoryRail(context, userId, query)),
-    handleRoute(postRoutes.listUserStories, ({ userId, params, query }) => listUserStories(context, userId, params.id, query)),
-    handleRoute(postRoutes.listArchivedStories, ({ userId, query }) => listArchivedStories(context, userId, query)),
-    handleRoute(postRoutes.viewStory, ({ userId, params }) => viewStory(context, userId, params.id)),
-    handleRoute(postRoutes.listStoryViewers, ({ userId, params, query }) => listStoryViewers(context, userId, params.id, query)),
+    handleRoute(postRoutes.getStoryRail, ({ userId, query }) =>
+      getStoryRail(context, userId, query),
+    ),
+    handleRoute(postRoutes.listUserStories, ({ userId, params, query }) =>
+      listUserStories(context, userId, params.id, query),
+    ),
+    handleRoute(postRoutes.listArchivedStories, ({ userId, query }) =>
+      listArchivedStories(context, userId, query),
+    ),
+    handleRoute(postRoutes.viewStory, ({ userId, params }) =>
+      viewStory(context, userId, params.id),
+    ),
+    handleRoute(postRoutes.listStoryViewers, ({ userId, params, query }) =>
+      listStoryViewers(context, userId, params.id, query),
+    ),
   ];
 }

@@ -94,7 +94,11 @@ export function deletePost(
   return context.db.runTransaction(async transaction => {
     const post = await lockOwnPost(transaction, authorId, postId);
     if (post.status === 'deleted') return;
-    await context.events.emit(transaction, postDeletingEvent, { postId, authorId, kind: post.kind });
+    await context.events.emit(transaction, postDeletingEvent, {
+      postId,
+      authorId,
+      kind: post.kind,
+    });
     await markPostDeleted(transaction, postId);
     await deleteMedia(context, transaction, post.mediaIds);
     await announcePostChange(context, transaction, { ...post, status: 'deleted' });
