@@ -22,7 +22,7 @@ CREATE INDEX posts_author_kind ON posts (author_id, kind, created_at DESC, id DE
 CREATE INDEX posts_author_grid ON posts (author_id, created_at DESC, id DESC)
   WHERE kind <> 'story' AND status <> 'deleted';
 CREATE INDEX posts_author_stories ON posts (author_id, expires_at) WHERE kind = 'story';
-CREATE INDEX posts_awaiting_media ON posts USING gin (media_ids) WHERE status = 'uploading';
+CREATE INDEX posts_media_ids ON posts USING gin (media_ids) WITH (fastupdate = off);
 
 -- is_user_active, here and below, is false while the user's account is suspended or deleted.
 CREATE TABLE likes (

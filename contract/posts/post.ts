@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { userSummarySchema } from '../accounts';
 import { defineRoute, idParamsSchema, idSchema, timestampSchema } from '../core';
-import { MAX_MEDIA_PER_POST, mediaSchema } from '../media';
+import { mediaSchema } from '../media';
 import { createTextSchema } from '../text';
 
 export const MAX_CAPTION_CHARACTERS = 2200;
+export const MAX_POST_MEDIA_COUNT = 10;
 
 export const postKindSchema = z.enum(['reel', 'post', 'story', 'voice']);
 export type PostKind = z.output<typeof postKindSchema>;
@@ -55,7 +56,7 @@ export const newPostSchema = z
     mediaIds: z
       .array(idSchema)
       .min(1)
-      .max(MAX_MEDIA_PER_POST)
+      .max(MAX_POST_MEDIA_COUNT)
       .refine(ids => new Set(ids).size === ids.length, 'Expected distinct ids'),
     caption: captionSchema.default(''),
     /** Defaults to `followers` for a private account and to `public` otherwise. */

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { peopleRoutes } from '@afterglow/contract/people';
 import { postRoutes, type NewPost } from '@afterglow/contract/posts';
 import { insertReadyMedia } from './media';
 import type { ServerHandle } from './serverHandle';
@@ -40,10 +39,6 @@ export function likePost(user: TestUser, { id }) {
 
 export function createComment(user: TestUser, { id }, text = 'Lovely') {
   return user.call(postRoutes.createComment, { params: { id }, body: { id: randomUUID(), text } });
-}
-
-export function followUser(follower: TestUser, { id }) {
-  return follower.call(peopleRoutes.followUser, { params: { id } });
 }
 
 /** Follows `nextCursor` to the end. `onPage` runs after each page, with its items and index. */

@@ -3,11 +3,11 @@ import { peopleRoutes } from '@afterglow/contract/people';
 import { postRoutes } from '@afterglow/contract/posts';
 import fc from 'fast-check';
 import { setUpTestServer, sql } from '../../../test/support';
+import { blockUser, followUser, updateAccount } from '../../../test/support/people';
 import {
   createComment,
   createPost,
   createPosts,
-  followUser,
   getIds,
   likePost,
   listAllItems,
@@ -125,8 +125,8 @@ describe('For you', () => {
   });
 
   test.each([
-    ['blocks the viewer', () => author.call(peopleRoutes.blockUser, { params: viewer })],
-    ['goes private', () => author.call(accountRoutes.updateMe, { body: { isPrivate: true } })],
+    ['blocks the viewer', () => blockUser(author, viewer)],
+    ['goes private', () => updateAccount(author, { isPrivate: true })],
     ['deletes their account', () => author.call(accountRoutes.deleteMe)],
   ])('continues past an author who %s', async (_description, withdrawAccess) => {
     const visiblePost = await createPost(server, await createStranger());
@@ -243,7 +243,7 @@ describe('profile grid', () => {
   });
 
   test('is not found for a blocked viewer', async () => {
-    await author.call(peopleRoutes.blockUser, { params: viewer });
+    await blockUser(author, viewer);
     await expect(
       listAllItems(viewer, postRoutes.listUserPosts, { params: author }),
     ).rejects.toMatchObject({ status: 404 });
@@ -261,12 +261,8 @@ describe('tags', () => {
   test.each([
     ['a stranger', 1, async () => {}],
     ['a follower', 2, () => followUser(viewer, author)],
-    ['a blocked user', 0, () => author.call(peopleRoutes.blockUser, { params: viewer })],
-    [
-      'a stranger to a private account',
-      0,
-      () => author.call(accountRoutes.updateMe, { body: { isPrivate: true } }),
-    ],
+    ['a blocked user', 0, () => blockUser(author, viewer)],
+    ['a stranger to a private account', 0, () => updateAccount(author, { isPrivate: true })],
     ['anyone once the account is deleted', 0, () => author.call(accountRoutes.deleteMe)],
   ])('count and page agree for %s', async (_description, expectedCount, setUpRelationship) => {
     await setUpRelationship();

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@afterglow/contract/accounts';
-import { peopleRoutes } from '@afterglow/contract/people';
 import { postRoutes } from '@afterglow/contract/posts';
 import { setUpTestServer, sql } from '../../../test/support';
+import { blockUser, followUser, setSuspended, updateAccount } from '../../../test/support/people';
 import {
   createPhoto,
   createUpload,
@@ -14,13 +14,11 @@ import {
 import {
   createComment,
   createPost,
-  followUser,
   getIds,
   getPost,
   likePost,
   listAllItems,
 } from '../../../test/support/posts';
-import { setAccountSuspension } from '../../src/modules/accounts';
 import {
   hideComment,
   hidePost,
@@ -187,7 +185,7 @@ describe('editing and deleting', () => {
 
   test('an edit does not expose a post from before the account went private', async () => {
     const post = await createPost(server, author);
-    await author.call(accountRoutes.updateMe, { body: { isPrivate: true } });
+    await updateAccount(author, { isPrivate: true });
     await updatePost(author, post, { caption: 'Edited', visibility: 'public' });
     await expect(getPost(viewer, post)).rejects.toMatchObject(NOT_FOUND);
   });
@@ -314,7 +312,7 @@ describe('likes and comments', () => {
     ['like', likePost],
     ['comment', createComment],
   ])('a blocked user cannot %s', async (_action, engage) => {
-    await author.call(peopleRoutes.blockUser, { params: viewer });
+    await blockUser(author, viewer);
     await expect(engage(viewer, post)).rejects.toMatchObject(NOT_FOUND);
   });
 
@@ -327,7 +325,7 @@ describe('likes and comments', () => {
     });
 
     test('exclude a mutually blocked user once, and only for the other user', async () => {
-      await viewer.call(peopleRoutes.blockUser, { params: thirdUser });
+      await blockUser(viewer, thirdUser);
       await server.db.execute(
         sql`INSERT INTO blocks VALUES (${thirdUser.id}, ${viewer.id}, now())`,
       );
@@ -341,8 +339,8 @@ describe('likes and comments', () => {
     });
 
     test('include a reinstated account again', async () => {
-      await runInTransaction(setAccountSuspension, thirdUser.id, 'spam');
-      await runInTransaction(setAccountSuspension, thirdUser.id, null);
+      await setSuspended(server, thirdUser, true);
+      await setSuspended(server, thirdUser, false);
       expect(await getPost(author, post)).toMatchObject({ likeCount: 2, commentCount: 2 });
     });
 

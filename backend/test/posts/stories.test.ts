@@ -1,14 +1,7 @@
-import { peopleRoutes } from '@afterglow/contract/people';
 import { postRoutes } from '@afterglow/contract/posts';
 import { setUpTestServer } from '../../../test/support';
-import {
-  createPost,
-  followUser,
-  getIds,
-  getPost,
-  likePost,
-  listAllItems,
-} from '../../../test/support/posts';
+import { blockUser, followUser } from '../../../test/support/people';
+import { createPost, getIds, getPost, likePost, listAllItems } from '../../../test/support/posts';
 import { findVisibleStories } from '../../src/modules/posts';
 
 const DAY_SEC = 24 * 3600;
@@ -95,7 +88,7 @@ describe('views', () => {
 
   test('exclude a viewer who has since blocked the author', async () => {
     await viewStory(viewer, story);
-    await viewer.call(peopleRoutes.blockUser, { params: author });
+    await blockUser(viewer, author);
     expect(await listStories(author)).toMatchObject([{ viewCount: 0 }]);
     expect(await listViewers(author)).toEqual([]);
   });
