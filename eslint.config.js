@@ -76,6 +76,7 @@ const BACKEND_INFRASTRUCTURE = [
   'http',
   'jobs',
   'middlewares',
+  'pages',
   'relay',
   'socket',
   'streaming',

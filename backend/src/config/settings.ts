@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { appLinkSettingsShape } from './appLinkSettings';
 import { companionSettingsShape } from './companionSettings';
 import { identitySettingsShape } from './identitySettings';
 import { mediaSettingsShape } from './mediaSettings';
@@ -25,6 +26,7 @@ const settingsSchema = z.object({
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: z.coerce.number().int().min(1).max(65_535).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'http', 'debug']).default('info'),
+  ...appLinkSettingsShape,
   ...companionSettingsShape,
   ...identitySettingsShape,
   ...mediaSettingsShape,

@@ -2,6 +2,7 @@ import { systemRoutes, type ServerConfig } from '@afterglow/contract/system';
 import type { ServerContext, ServerModule } from '../../context';
 import { sql } from '../../db';
 import { handleRoute } from '../../http';
+import { createPageAssetRouter } from '../../pages';
 import { buildOpenApiDocument } from './openApi';
 
 function getServerConfig({ settings, adapters, clock }: ServerContext): ServerConfig {
@@ -22,6 +23,7 @@ function getServerConfig({ settings, adapters, clock }: ServerContext): ServerCo
 export function createSystemModule(context: ServerContext): ServerModule {
   let openApiDocument: { openapi: string } | undefined;
   return {
+    routers: [createPageAssetRouter()],
     routes: [
       handleRoute(systemRoutes.getHealth, async () => {
         await context.db.execute(sql`SELECT 1`);
