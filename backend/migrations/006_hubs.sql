@@ -9,6 +9,7 @@ CREATE TABLE hubs (
     CHECK (topic IN ('music', 'art', 'gaming', 'lifestyle', 'sports', 'tech', 'other')),
   description text NOT NULL,
   rules text NOT NULL,
+  search_name text NOT NULL GENERATED ALWAYS AS (fold_search_text(name)) STORED,
   search_text text NOT NULL GENERATED ALWAYS AS (fold_search_text(name || ' ' || description)) STORED,
   -- A successor takes over when the owner's account is deleted, long before it is purged.
   owner_id uuid NOT NULL REFERENCES users ON DELETE RESTRICT,

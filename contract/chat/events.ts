@@ -25,6 +25,8 @@ export interface ConversationEvents {
   /** Sent in direct conversations only. */
   'message:read': { userId: string; readSequence: number };
   typing: Pick<UserSummary, 'id' | 'displayName'>;
+  /** The subscriber's role, or the set of authors whom they may see, may have changed. */
+  'access:changed': Record<string, never>;
 }
 
 /** Events on `user:<id>`. */
@@ -33,4 +35,5 @@ export interface ChatUserEvents {
   'conversations:changed': Record<string, never>;
   /** The recipient read a conversation, on any device. */
   'conversation:read': ReadState & { conversationId: string };
+  'conversation:muted': { conversationId: string; muted: boolean };
 }

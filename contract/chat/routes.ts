@@ -185,5 +185,6 @@ export const chatErrors = {
   dm_not_allowed: { status: 403, message: "The recipient's dmPolicy refuses this sender." },
   not_a_member: { status: 403, message: 'The user is not a member of this hub.' },
   role_too_low: { status: 403, message: 'This action requires a higher role in the hub.' },
+  message_not_found: { status: 404, message: 'The message does not exist in this conversation.' },
   message_id_conflict: { status: 409, message: 'Another message already has this id.' },
 } as const satisfies ErrorDefinitions;

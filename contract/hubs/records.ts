@@ -45,6 +45,15 @@ export const joinedHubSchema = conversationSummarySchema.extend({
 });
 export type JoinedHub = z.output<typeof joinedHubSchema>;
 
+function getActivityTimeMs(hub: JoinedHub): number {
+  return Math.max(Date.parse(hub.joinedAt), Date.parse(hub.lastMessage?.createdAt ?? hub.joinedAt));
+}
+
+/** Orders by the later of the last message and joining, most recent first. */
+export function sortByActivity(hubs: JoinedHub[]): JoinedHub[] {
+  return [...hubs].sort((first, second) => getActivityTimeMs(second) - getActivityTimeMs(first));
+}
+
 export const hubMemberSchema = personSchema.extend({
   role: memberRoleSchema,
   sharedInterests: z.array(interestSchema),
@@ -69,6 +78,8 @@ export interface HubActivity {
 /** Events on `hubs:<userId>`, which covers every hub that the user has joined. */
 export interface JoinedHubsEvents {
   'hub:activity': HubActivity;
-  /** The hub's details changed, or a message was removed or restored. */
+  /** The message with this sequence was removed or restored. */
+  'hub:messageVisibility': { hubId: string; sequence: number };
+  /** The hub was edited, closed or deleted, or one of its authors was deactivated or restored. */
   'hub:changed': { hubId: string };
 }

@@ -43,3 +43,8 @@ type Signal<Name extends keyof ConversationEvents> = {
 export const conversationSignalEvent = defineBusEvent<Signal<'typing'> | Signal<'message:read'>>(
   'conversation.signal',
 );
+
+/** Every subscriber of these conversations has to check access again and catch up. */
+export const conversationsInvalidatedEvent = defineBusEvent<{ conversationIds: string[] }>(
+  'conversations.invalidated',
+);

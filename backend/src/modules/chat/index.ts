@@ -1,7 +1,35 @@
 import type { ServerContext, ServerModule } from '../../context';
+import { registerConversationChannel } from './chat.channel';
+import { createChatJobs } from './chat.jobs';
+import { createChatRoutes } from './chat.router';
+import { subscribeToAccountEvents } from './lifecycle.service';
 
-export { messageRemovedEvent, messageSentEvent, type SentMessage } from './chat.events';
+export { setMessageHidden } from './changes.service';
+export {
+  conversationChangedEvent,
+  conversationsInvalidatedEvent,
+  messageRemovedEvent,
+  messageSentEvent,
+  type SentMessage,
+} from './chat.events';
+export { insertHubConversation } from './conversations.queries';
+export { deleteConversation, setConversationClosed } from './lifecycle.service';
+export { deleteMember, findMemberRole, insertMember, updateMemberRole } from './members.queries';
+export { listMessagePreviews } from './messagePreview';
+export {
+  canReportMessage,
+  listMessageWithContext,
+  type ModeratedMessage,
+} from './moderation.queries';
+export { SubscriptionIndex } from './subscriptionIndex';
+export {
+  selectSummaryColumns,
+  toConversationSummary,
+  type ConversationSummaryRow,
+} from './summaries.queries';
 
-export function createChatModule(_context: ServerContext): ServerModule {
-  return {};
+export function createChatModule(context: ServerContext): ServerModule {
+  registerConversationChannel(context);
+  subscribeToAccountEvents(context);
+  return { routes: createChatRoutes(context), jobs: createChatJobs(context) };
 }

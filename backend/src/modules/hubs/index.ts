@@ -1,5 +1,16 @@
 import type { ServerContext, ServerModule } from '../../context';
+import { registerJoinedHubsChannel } from './hubs.channel';
+import { createHubRoutes } from './hubs.router';
+import { subscribeToAccountEvents } from './membership.service';
 
-export function createHubsModule(_context: ServerContext): ServerModule {
-  return {};
+export { searchHubs } from './discovery.queries';
+export { hubClosingEvent } from './hubs.events';
+export { findHub, type HubRecord } from './hubs.queries';
+export { setHubClosed } from './hubs.service';
+export { isHubMember } from './members.queries';
+
+export function createHubsModule(context: ServerContext): ServerModule {
+  registerJoinedHubsChannel(context);
+  subscribeToAccountEvents(context);
+  return { routes: createHubRoutes(context) };
 }
