@@ -46,7 +46,7 @@ CREATE TABLE messages (
   author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   kind text NOT NULL CHECK (kind IN ('text', 'image', 'voice')),
   body text NOT NULL,
-  media_id uuid,
+  media_id uuid REFERENCES media ON DELETE SET NULL,
   -- No foreign keys: a reply still says that it is one after its subject was purged.
   reply_to_id uuid,
   story_id uuid,

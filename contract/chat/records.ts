@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { userSummarySchema } from '../accounts';
 import { idSchema, timestampSchema } from '../core';
+import { mediaSchema } from '../media';
 import { createTextSchema } from '../text';
 
 export const MAX_MESSAGE_CHARACTERS = 4000;
@@ -50,9 +51,11 @@ export const messageSchema = messagePreviewSchema.extend({
   /** The conversation's revision at this message's last change, or 0 if it never changed. */
   revision: z.int(),
   mediaUrl: z.string().nullable(),
+  media: mediaSchema.nullable(),
   replyToId: idSchema.nullable(),
   /** Null although `replyToId` is set when the viewer may not see the quoted message. */
   replyTo: messagePreviewSchema.nullable(),
+  /** The story that a direct message answers. GET /posts/:id applies its visibility and expiry. */
   storyId: idSchema.nullable(),
   reactions: z.array(
     z.object({ emoji: messageReactionSchema, count: z.int(), includesViewer: z.boolean() }),

@@ -2,6 +2,7 @@ import { canModerate, hasHigherRole, type Message } from '@afterglow/contract/ch
 import type { ServerContext } from '../../context';
 import type { Transaction } from '../../db';
 import { AppError } from '../../errors';
+import { deleteMedia, setMediaHidden } from '../media';
 import { getAccess, type ConversationAccess } from './access';
 import {
   eraseContent,
@@ -90,6 +91,7 @@ export function deleteMessage(
 
     await changeStatus(context, transaction, message, 'deleted');
     await eraseContent(transaction, messageId);
+ if (message.mediaId) await deleteMedia(context, transaction, [message.mediaId]);
   });
 }
 
@@ -103,7 +105,8 @@ export async function setMessageHidden(
   const message = await lockMessage(transaction, messageId);
   if (message?.status !== (isHidden ? 'visible' : 'hidden')) return false;
   await changeStatus(context, transaction, message, isHidden ? 'hidden' : 'visible');
-  return true;
+ if (message.mediaId) await setMediaHidden(transaction, [message.mediaId], isHidden);
+ return true;
 }
 
 export function setMessagePinned(

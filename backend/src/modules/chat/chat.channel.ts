@@ -29,7 +29,7 @@ export function registerConversationChannel(context: ServerContext): void {
     if (elapsedMs < MIN_TYPING_INTERVAL_MS || !subscription.state.canSend) return;
     lastTypingTimesMs.set(subscription, nowMs);
 
-    const { id, displayName } = await getUser(context, subscription.userId);
+    const { id, displayName } = await getUser(context, db, subscription.userId);
     await bus.publish(db, conversationSignalEvent, {
       conversationId: subscription.resourceId,
       senderId: id,

@@ -1,5 +1,6 @@
 import type { ServerContext } from '../../context';
 import { defineJob, enqueueJob, handleJob, type JobHandler } from '../../jobs';
+import { deleteMedia } from '../media';
 import { deleteConversationRow, deleteLatestMessages } from './conversations.queries';
 
 const PURGE_BATCH_SIZE = 5000;
@@ -11,7 +12,9 @@ export function createChatJobs(context: ServerContext): JobHandler[] {
     handleJob(purgeConversationJob, ({ conversationId }) =>
       context.db.runTransaction(async transaction => {
         const messages = await deleteLatestMessages(transaction, conversationId, PURGE_BATCH_SIZE);
-        if (messages.length < PURGE_BATCH_SIZE)
+        const mediaIds = messages.flatMap(({ mediaId }) => mediaId ?? []);
+ await deleteMedia(context, transaction, mediaIds);
+ if (messages.length < PURGE_BATCH_SIZE)
           await deleteConversationRow(transaction, conversationId);
         else await enqueueJob(transaction, purgeConversationJob, { conversationId });
       }),

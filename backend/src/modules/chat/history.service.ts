@@ -16,7 +16,7 @@ import {
   listChangedMessages,
   type MessageRow,
 } from './messages.queries';
-import { canSeeMessage, createMessageMapper, toMessageRemoval, type Viewer } from './messageViews';
+import { canSeeMessage, toMessage, toMessageRemoval, type Viewer } from './messageViews';
 
 interface MessageRange {
   rows: MessageRow[];
@@ -92,7 +92,7 @@ export async function listMessages(
   const [hasNextPage, cursorRow] = query.after ? [hasNewer, rows.at(-1)] : [hasOlder, rows[0]];
   return {
     ...toConversationVersion(access),
-    items: rows.map(await createMessageMapper(context, access, rows)),
+    items: rows.map(row => toMessage(context, access, row)),
     nextCursor: hasNextPage && cursorRow ? cursorRow.id : null,
     hasOlder,
     hasNewer,
@@ -115,10 +115,10 @@ export async function listMessageChanges(
   );
   if (rows.length > MAX_CHANGE_COUNT) return { ...version, changes: [], isComplete: false };
 
-  const mapMessage = await createMessageMapper(context, access, rows);
+  
   const changes = rows
     .sort((first, second) => first.revision - second.revision)
-    .map(row => (canSeeMessage(access, row) ? mapMessage(row) : toMessageRemoval(row)));
+    .map(row => (canSeeMessage(access, row) ? toMessage(context, access, row) : toMessageRemoval(row)));
   return { ...version, changes, isComplete: true };
 }
 
@@ -130,6 +130,5 @@ export async function getMessage(
 ): Promise<Message> {
   const row = await findMessage(context.db, messageId);
   if (!row) throw new AppError('message_not_found');
-  const mapMessage = await createMessageMapper(context, viewer, [row]);
-  return mapMessage(row);
+  return toMessage(context, viewer, row);
 }

@@ -1,6 +1,7 @@
 import type { Message, MessageRemoval } from '@afterglow/contract/chat';
 import type { ServerContext } from '../../context';
 import { toUserSummary } from '../accounts';
+import { toMedia } from '../media';
 import type { ConversationAccess } from './access';
 import { toMessagePreview } from './messagePreview';
 import type { MessageRow } from './messages.queries';
@@ -24,9 +25,9 @@ function countReactions(viewer: Viewer, row: MessageRow): Message['reactions'] {
 export function toMessage(context: ServerContext, viewer: Viewer, row: MessageRow): Message {
   const quote =
     row.replyTo && !viewer.hiddenUserIds.has(row.replyTo.author.id) ? row.replyTo : null;
+  const media = row.media && !row.isRemoved ? toMedia(context, row.media) : null;
   return {
-    id: row.id,
-    conversationId: row.conversationId,
+ id: row.id, conversationId: row.conversationId,
     sequence: row.sequence,
     revision: row.revision,
     authorId: row.author.id,
@@ -34,7 +35,7 @@ export function toMessage(context: ServerContext, viewer: Viewer, row: MessageRo
     authorRole: row.authorRole,
     kind: row.kind,
     body: row.isRemoved ? '' : row.body,
-    mediaUrl: null,
+    mediaUrl: media?.url ?? null, media,
     replyToId: row.replyToId,
     replyTo: quote && toMessagePreview(context, quote),
     storyId: row.storyId,
@@ -49,11 +50,3 @@ export function toMessageRemoval({ id, revision }: MessageRow): MessageRemoval {
   return { id, revision };
 }
 
-/** Loads what `rows` refer to and returns the function that adapts them to `viewer`. */
-export async function createMessageMapper(
-  context: ServerContext,
-  viewer: Viewer,
-  _rows: MessageRow[],
-): Promise<(row: MessageRow) => Message> {
-  return row => toMessage(context, viewer, row);
-}

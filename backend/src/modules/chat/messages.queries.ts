@@ -1,6 +1,7 @@
 import type { MemberRole, MessageReaction, NewMessage } from '@afterglow/contract/chat';
 import { sql, type Queryable, type Sql, type Transaction } from '../../db';
 import { selectUserSummary } from '../accounts';
+import { selectMedia, type MediaRow } from '../media';
 import type { ConversationAccess } from './access';
 import { selectActiveUser, selectMessagePreviews, type MessagePreviewRow } from './messagePreview';
 
@@ -9,6 +10,7 @@ export interface MessageRow extends MessagePreviewRow {
   conversationId: string;
   authorRole: MemberRole;
   revision: number;
+  media: MediaRow | null;
   replyToId: string | null;
   replyTo: MessagePreviewRow | null;
   storyId: string | null;
@@ -31,6 +33,7 @@ function queryMessages(db: Queryable, source: Sql): Promise<MessageRow[]> {
         SELECT role FROM conversation_members
         WHERE conversation_id = message.conversation_id AND user_id = message.author_id
       ), 'member') AS author_role,
+      (SELECT ${selectMedia(sql`media`)} FROM media WHERE media.id = message.media_id) AS media,
       (${selectMessagePreviews(sql`previewed.id = message.reply_to_id`)}) AS reply_to,
       CASE WHEN message.revision > 0 THEN (
         SELECT json_agg(json_build_object('emoji', emoji, 'userIds', user_ids) ORDER BY first_at, emoji)

@@ -3,6 +3,8 @@ import type { ServerContext } from '../../context';
 import { isUniqueViolation, type Transaction } from '../../db';
 import { AppError } from '../../errors';
 import { resolveMentions, textPostedEvent } from '../accounts';
+import { attachMedia } from '../media';
+import { findVisibleStories } from '../posts';
 import { getAccess, type ConversationAccess } from './access';
 import { conversationChangedEvent, messageSentEvent } from './chat.events';
 import { recordDirectMessage } from './conversations.queries';
@@ -11,15 +13,23 @@ import { getMessage } from './history.service';
 import { filterMemberIds } from './members.queries';
 import { findMessage, findSequence, insertMessage } from './messages.queries';
 
-async function validateReferences(
-  _context: ServerContext,
+async function attachMessageMedia(transaction: Transaction, ownerId: string, message: NewMessage): Promise<void> {
+  if (message.kind === 'text') return;
+  const [media] = await attachMedia(transaction, { ownerId, mediaIds: [message.mediaId], purpose: 'chat' });
+  if (message.kind === 'image' && media?.kind !== 'photo') throw new AppError('media_not_photo');
+  if (message.kind === 'voice' && media?.kind !== 'audio') throw new AppError('media_no_audio');
+}
+
+/** A story can expire while its reply is queued, so the reply is then sent without it. */
+async function resolveStoryId(
+  context: ServerContext,
   transaction: Transaction,
-  access: ConversationAccess,
-  { replyToId }: NewMessage,
-): Promise<void> {
-  if (replyToId && (await findSequence(transaction, access.conversationId, replyToId)) === null) {
-    throw new AppError('message_not_found');
-  }
+  { userId, peer }: ConversationAccess,
+  { storyId }: NewMessage,
+): Promise<string | null> {
+  if (!storyId || !peer) return null;
+  const stories = await findVisibleStories(context, transaction, userId, [storyId]);
+  return stories.get(storyId)?.authorId === peer.id ? storyId : null;
 }
 
 async function listMentionedMemberIds(
@@ -39,13 +49,17 @@ async function storeMessage(
   message: NewMessage,
 ): Promise<void> {
   const { conversationId, userId: authorId, peer } = access;
-  const { id: messageId, kind, body } = message;
+  const { id: messageId, kind, body, replyToId } = message;
   if (!access.canSend) throw new AppError('dm_not_allowed');
-  await validateReferences(context, transaction, access, message);
+  if (replyToId && (await findSequence(transaction, conversationId, replyToId)) === null) {
+    throw new AppError('message_not_found');
+  }
+  await attachMessageMedia(transaction, authorId, message);
+  const storyId = await resolveStoryId(context, transaction, access, message);
   const mentionedUserIds = peer ? [] : await listMentionedMemberIds(transaction, access, body);
 
   const createdAt = context.clock.now();
-  const sequence = await insertMessage(transaction, access, message, createdAt);
+  const sequence = await insertMessage(transaction, access, { ...message, storyId }, createdAt);
   if (sequence === null) throw new AppError('not_found');
 
   await context.bus.publish(transaction, conversationChangedEvent, {

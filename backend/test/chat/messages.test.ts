@@ -1,0 +1,306 @@
+import { randomUUID } from 'node:crypto';
+import { chatRoutes, getConversationTopic, MAX_CHANGE_COUNT } from '@afterglow/contract/chat';
+import { setUpTestServer, startTestServer } from '../../../test/support';
+import { createHub, getConversation, insertMessages, listMessageBodies, listMessages, sendText, setHubRole } from '../../../test/support/chat';
+import { uploadPhoto, uploadVoice } from '../../../test/support/media';
+import { sql } from '../../src/db';
+import { listMessageWithContext, messageSentEvent, setMessageHidden } from '../../src/modules/chat';
+
+const server = setUpTestServer();
+let owner, moderator, member, outsider, hub, topic;
+
+beforeAll(async () => {
+  [owner, moderator, member, outsider] = await server.createUsers(4);
+});
+
+beforeEach(async () => {
+  hub = await createHub(owner, [moderator, member]);
+  await setHubRole(owner, hub.id, moderator, 'moderator');
+  topic = getConversationTopic(hub.id);
+});
+
+const pinMessage = (user, { id }) => user.call(chatRoutes.pinMessage, { params: { id } });
+const deleteMessage = (user, { id }) => user.call(chatRoutes.deleteMessage, { params: { id } });
+const addReaction = (user, { id }, emoji) => user.call(chatRoutes.addReaction, { params: { id, emoji } });
+const listPinBodies = async () => (await getConversation(member, hub.id)).pins.map(pin => pin.body);
+const listChanges = afterRevision => member.call(chatRoutes.listMessageChanges, { params: { id: hub.id }, query: { afterRevision } });
+const createRange = length => Array.from({ length }, (_value, index) => index + 1);
+
+async function sendTexts(author, bodies) {
+  const messages = [];
+  for (const body of bodies) messages.push(await sendText(author, hub.id, body));
+  return messages;
+}
+
+describe('sending', () => {
+  test('a push is answered with the stored message and reaches other members', async () => {
+    const [sender, receiver] = await Promise.all([member.join(topic), owner.join(topic)]);
+    const id = randomUUID();
+    const reply = await sender.push('message:new', { id, kind: 'text', body: ' Hello\r\nall ' });
+
+    expect(reply).toMatchObject({ id, authorId: member.id, body: 'Hello\nall', sequence: 1, pinned: false });
+    expect(await receiver.waitForEvent('message:new')).toEqual(reply);
+  });
+
+  test('concurrent senders on two servers are delivered in one order without gaps', async () => {
+    const otherServer = await startTestServer({ storage: server.storage });
+    try {
+      const senders = [member, moderator.switchServer(otherServer)];
+      const receivers = await Promise.all(senders.map(sender => sender.join(topic)));
+      await Promise.all(createRange(40).map(index => sendText(senders[index % 2], hub.id, `${index}`)));
+
+      for (const receiver of receivers) {
+        await receiver.waitForEvent('message:new', message => message.sequence === 40);
+        expect(receiver.listPayloads('message:new').map(message => message.sequence)).toEqual(createRange(40));
+      }
+    } finally {
+      await otherServer.stop();
+    }
+  });
+
+  test('concurrent repeats of an id store one message and use one sequence', async () => {
+    const id = randomUUID();
+    const replies = await Promise.all(createRange(5).map(() => sendText(member, hub.id, 'once', { id })));
+
+    expect(replies.map(reply => reply.sequence)).toEqual([1, 1, 1, 1, 1]);
+    expect(await sendText(member, hub.id, 'next')).toMatchObject({ sequence: 2 });
+  });
+
+  test('a repeated id returns the first body', async () => {
+    const { id } = await sendText(member, hub.id, 'first');
+    expect(await sendText(member, hub.id, 'second', { id })).toMatchObject({ body: 'first' });
+  });
+
+  test("another author's id is refused", async () => {
+    const { id } = await sendText(member, hub.id, 'first');
+    await expect(sendText(owner, hub.id, 'second', { id })).rejects.toMatchObject({ code: 'message_id_conflict' });
+  });
+
+  test('a resend does not restore a deleted message', async () => {
+    const message = await sendText(member, hub.id, 'regret');
+    await deleteMessage(moderator, message);
+
+    expect(await sendText(member, hub.id, 'regret', { id: message.id })).toMatchObject({ isRemoved: true, body: '' });
+    expect(await listMessageBodies(member, hub.id)).toEqual([]);
+  });
+
+  test('4,000 emoji are within the limit', async () => {
+    const body = '👍🏽'.repeat(4000);
+    expect(await sendText(member, hub.id, body)).toMatchObject({ body });
+  });
+
+  test.each([['blank', ' \n\u200b'], ['4,001-character', 'a'.repeat(4001)]])('a %s body is refused', async (_name, body) => {
+    await expect(sendText(member, hub.id, body)).rejects.toMatchObject({ code: 'invalid_request' });
+  });
+
+  test('a malformed push leaves the channel usable', async () => {
+    const channel = await member.join(topic);
+    await expect(channel.push('message:new', { id: 7, kind: [] })).rejects.toMatchObject({ code: 'invalid_request' });
+    expect(await channel.push('message:new', { id: randomUUID(), kind: 'text', body: 'ok' })).toMatchObject({ sequence: 1 });
+  });
+
+  test.each([
+    ['join', () => outsider.join(topic)],
+    ['read', () => listMessages(outsider, hub.id)],
+    ['send', () => sendText(outsider, hub.id, 'hi')],
+  ])('a non-member cannot %s', async (_name, sendRequest) => {
+    await expect(sendRequest()).rejects.toMatchObject({ code: 'not_a_member' });
+  });
+
+  test('a message of another conversation cannot be quoted', async () => {
+    const otherHub = await createHub(outsider);
+    const secret = await sendText(outsider, otherHub.id, 'secret');
+    await expect(sendText(member, hub.id, 'quote', { replyToId: secret.id })).rejects.toMatchObject({ code: 'message_not_found' });
+  });
+
+  test('the sent event lists only the other members who are mentioned', async () => {
+    const sentMessages = [];
+    server.context.events.subscribe(messageSentEvent, async (_transaction, sent) => sentMessages.push(sent));
+    await sendText(member, hub.id, `@${member.handle} @${outsider.handle} thanks @${owner.handle}.`);
+    expect(sentMessages).toMatchObject([{ hubId: hub.id, mentionedUserIds: [owner.id] }]);
+  });
+
+  test('mention suggestions are other members, recent authors first', async () => {
+    await sendText(moderator, hub.id, 'hi');
+    const { items } = await member.call(chatRoutes.suggestMentions, { params: { id: hub.id }, query: { q: '@USER_' } });
+    expect(items.map(user => user.id)).toEqual([moderator.id, owner.id]);
+  });
+
+  test('typing reaches other members', async () => {
+    const [typist, receiver] = await Promise.all([member.join(topic), owner.join(topic)]);
+    await typist.push('typing');
+    expect(await receiver.waitForEvent('typing')).toEqual({ id: member.id, displayName: member.displayName });
+  });
+});
+
+describe('media', () => {
+  const sendMedia = (author, kind, media) => sendText(author, hub.id, '', { kind, mediaId: media.id });
+
+  test('a voice message has its waveform', async () => {
+    const message = await sendMedia(member, 'voice', await uploadVoice(member, 'chat'));
+    expect(message.media.waveform.length).toBeGreaterThan(0);
+  });
+
+  test('deleting an image message stops serving its file', async () => {
+    const message = await sendMedia(member, 'image', await uploadPhoto(member, 'chat'));
+    expect((await fetch(message.mediaUrl, { method: 'HEAD' })).status).toBe(200);
+    await deleteMessage(member, message);
+    expect((await fetch(message.mediaUrl, { method: 'HEAD' })).status).toBe(404);
+  });
+
+  test('a resent image message returns the first result', async () => {
+    const first = await sendMedia(member, 'image', await uploadPhoto(member, 'chat'));
+    const repeat = await sendText(member, hub.id, '', { id: first.id, kind: 'image', mediaId: first.media.id });
+    expect(repeat).toMatchObject({ sequence: 1, media: { id: first.media.id } });
+  });
+
+  test('a photo is refused as a voice message', async () => {
+    await expect(sendMedia(member, 'voice', await uploadPhoto(member, 'chat'))).rejects.toMatchObject({ code: 'media_no_audio' });
+  });
+
+  test("another user's upload is refused", async () => {
+    await expect(sendMedia(member, 'image', await uploadPhoto(owner, 'chat'))).rejects.toMatchObject({ code: 'not_found' });
+  });
+});
+
+describe('history', () => {
+  async function collectSequences(direction, firstCursor) {
+    const pages = [];
+    let cursor = firstCursor;
+    do {
+      const page = await listMessages(member, hub.id, { [direction]: cursor });
+      pages.push(page.items.map(message => message.sequence));
+      cursor = page.nextCursor;
+    } while (cursor);
+    return (direction === 'before' ? pages.reverse() : pages).flat();
+  }
+
+  test('paging back returns every message once', async () => {
+    await insertMessages(server.db, hub.id, [owner.id], 120);
+    expect(await collectSequences('before', undefined)).toEqual(createRange(120));
+  });
+
+  test('paging after a deleted message returns every later one', async () => {
+    const anchor = await sendText(member, hub.id, 'anchor');
+    await insertMessages(server.db, hub.id, [owner.id], 120);
+    await deleteMessage(member, anchor);
+    expect(await collectSequences('after', anchor.id)).toEqual(createRange(121).slice(1));
+  });
+
+  test('around returns both sides of a message', async () => {
+    const messages = await sendTexts(member, [...'abcdefg']);
+    expect(await listMessages(member, hub.id, { around: messages[3].id, limit: 4 })).toMatchObject({
+      items: [...'cdef'].map(body => ({ body })),
+      hasOlder: true,
+      hasNewer: true,
+    });
+  });
+
+  test('changes list the latest state of each changed message', async () => {
+    const [reacted, deleted] = await sendTexts(member, ['reacted', 'deleted', 'unchanged']);
+    await pinMessage(owner, deleted);
+    await addReaction(owner, reacted, '🔥');
+    await deleteMessage(member, deleted);
+
+    expect((await listChanges(0)).changes).toEqual([
+      expect.objectContaining({ id: reacted.id, revision: 2 }),
+      { id: deleted.id, revision: 3 },
+    ]);
+  });
+
+  test('changes past the limit are reported as incomplete', async () => {
+    await insertMessages(server.db, hub.id, [owner.id], MAX_CHANGE_COUNT + 1);
+    await server.db.execute(sql`UPDATE messages SET revision = sequence WHERE conversation_id = ${hub.id}`);
+    expect(await listChanges(0)).toMatchObject({ changes: [], isComplete: false });
+  });
+});
+
+describe('pins', () => {
+  test('a member cannot pin', async () => {
+    await expect(pinMessage(member, await sendText(member, hub.id, 'a'))).rejects.toMatchObject({ code: 'role_too_low' });
+  });
+
+  test('a fourth pin unpins the one that was pinned first', async () => {
+    const messages = await sendTexts(member, [...'abcd']);
+    for (const index of [2, 0, 1, 3]) await pinMessage(moderator, messages[index]);
+    expect(await listPinBodies()).toEqual([...'dba']);
+  });
+
+  test('concurrent pins by two moderators leave three', async () => {
+    const messages = await sendTexts(member, [...'abcdefgh']);
+    await Promise.all(messages.map((message, index) => pinMessage(index % 2 ? owner : moderator, message)));
+    expect(await listPinBodies()).toHaveLength(3);
+  });
+
+  test('a pin is broadcast as message:pin', async () => {
+    const message = await sendText(member, hub.id, 'a');
+    const channel = await member.join(topic);
+    await pinMessage(owner, message);
+    expect(await channel.waitForEvent('message:pin')).toMatchObject({ id: message.id, pinned: true });
+  });
+
+  test('a deleted message leaves the pins', async () => {
+    const message = await sendText(member, hub.id, 'a');
+    await pinMessage(owner, message);
+    await deleteMessage(member, message);
+    expect(await listPinBodies()).toEqual([]);
+  });
+});
+
+describe('deleting', () => {
+  test('a deleted message leaves its quotes', async () => {
+    const message = await sendText(member, hub.id, 'secret');
+    await sendText(owner, hub.id, 'reply', { replyToId: message.id });
+    await deleteMessage(member, message);
+    expect((await listMessages(owner, hub.id)).items).toMatchObject([{ replyToId: message.id, replyTo: null }]);
+  });
+
+  test.each([
+    ["a member cannot delete a moderator's message", () => [member, moderator]],
+    ["a moderator cannot delete the owner's message", () => [moderator, owner]],
+  ])('%s', async (_name, getUsers) => {
+    const [actor, author] = getUsers();
+    await expect(deleteMessage(actor, await sendText(author, hub.id, 'a'))).rejects.toMatchObject({ code: 'role_too_low' });
+  });
+});
+
+describe('reactions', () => {
+  test('a repeated reaction counts once', async () => {
+    const message = await sendText(member, hub.id, 'a');
+    await addReaction(owner, message, '❤️');
+    expect((await addReaction(owner, message, '❤️')).reactions).toEqual([{ emoji: '❤️', count: 1, includesViewer: true }]);
+  });
+
+  test('each subscriber is told whether the reaction is theirs', async () => {
+    const message = await sendText(member, hub.id, 'a');
+    const channels = await Promise.all([owner.join(topic), member.join(topic)]);
+    await addReaction(owner, message, '👍');
+    const updates = await Promise.all(channels.map(channel => channel.waitForEvent('message:update')));
+    expect(updates.map(update => update.reactions[0].includesViewer)).toEqual([true, false]);
+  });
+});
+
+describe('staff moderation', () => {
+  const setHidden = ({ id }, isHidden) => server.db.runTransaction(transaction => setMessageHidden(server.context, transaction, id, isHidden));
+
+  test('hiding removes a message from open channels', async () => {
+    const message = await sendText(member, hub.id, 'a');
+    const channel = await owner.join(topic);
+    await setHidden(message, true);
+    expect(await channel.waitForEvent('message:remove')).toEqual({ id: message.id, revision: 1 });
+  });
+
+  test('a restored message is listed again', async () => {
+    const message = await sendText(member, hub.id, 'a');
+    await setHidden(message, true);
+    expect(await listMessageBodies(owner, hub.id)).toEqual([]);
+    await setHidden(message, false);
+    expect(await listMessageBodies(owner, hub.id)).toEqual(['a']);
+  });
+
+  test('the context is the message and the five before it', async () => {
+    const messages = await sendTexts(member, [...'abcdefgh']);
+    const context = await listMessageWithContext(server.db, messages[6].id);
+    expect(context.map(message => message.body)).toEqual([...'bcdefg']);
+  });
+});
