@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { chatRoutes, getConversationTopic, MAX_CHANGE_COUNT } from '@afterglow/contract/chat';
 import { setUpTestServer, startTestServer } from '../../../test/support';
-import { createHub, getConversation, insertMessages, listMessageBodies, listMessages, sendText, setHubRole } from '../../../test/support/chat';
+import {
+  createHub,
+  getConversation,
+  insertMessages,
+  listMessageBodies,
+  listMessages,
+  sendText,
+  setHubRole,
+} from '../../../test/support/chat';
 import { uploadPhoto, uploadVoice } from '../../../test/support/media';
 import { sql } from '../../src/db';
 import { listMessageWithContext, messageSentEvent, setMessageHidden } from '../../src/modules/chat';
@@ -21,9 +29,11 @@ beforeEach(async () => {
 
 const pinMessage = (user, { id }) => user.call(chatRoutes.pinMessage, { params: { id } });
 const deleteMessage = (user, { id }) => user.call(chatRoutes.deleteMessage, { params: { id } });
-const addReaction = (user, { id }, emoji) => user.call(chatRoutes.addReaction, { params: { id, emoji } });
+const addReaction = (user, { id }, emoji) =>
+  user.call(chatRoutes.addReaction, { params: { id, emoji } });
 const listPinBodies = async () => (await getConversation(member, hub.id)).pins.map(pin => pin.body);
-const listChanges = afterRevision => member.call(chatRoutes.listMessageChanges, { params: { id: hub.id }, query: { afterRevision } });
+const listChanges = afterRevision =>
+  member.call(chatRoutes.listMessageChanges, { params: { id: hub.id }, query: { afterRevision } });
 const createRange = length => Array.from({ length }, (_value, index) => index + 1);
 
 async function sendTexts(author, bodies) {
@@ -38,7 +48,13 @@ describe('sending', () => {
     const id = randomUUID();
     const reply = await sender.push('message:new', { id, kind: 'text', body: ' Hello\r\nall ' });
 
-    expect(reply).toMatchObject({ id, authorId: member.id, body: 'Hello\nall', sequence: 1, pinned: false });
+    expect(reply).toMatchObject({
+      id,
+      authorId: member.id,
+      body: 'Hello\nall',
+      sequence: 1,
+      pinned: false,
+    });
     expect(await receiver.waitForEvent('message:new')).toEqual(reply);
   });
 
@@ -47,11 +63,15 @@ describe('sending', () => {
     try {
       const senders = [member, moderator.switchServer(otherServer)];
       const receivers = await Promise.all(senders.map(sender => sender.join(topic)));
-      await Promise.all(createRange(40).map(index => sendText(senders[index % 2], hub.id, `${index}`)));
+      await Promise.all(
+        createRange(40).map(index => sendText(senders[index % 2], hub.id, `${index}`)),
+      );
 
       for (const receiver of receivers) {
         await receiver.waitForEvent('message:new', message => message.sequence === 40);
-        expect(receiver.listPayloads('message:new').map(message => message.sequence)).toEqual(createRange(40));
+        expect(receiver.listPayloads('message:new').map(message => message.sequence)).toEqual(
+          createRange(40),
+        );
       }
     } finally {
       await otherServer.stop();
@@ -60,7 +80,9 @@ describe('sending', () => {
 
   test('concurrent repeats of an id store one message and use one sequence', async () => {
     const id = randomUUID();
-    const replies = await Promise.all(createRange(5).map(() => sendText(member, hub.id, 'once', { id })));
+    const replies = await Promise.all(
+      createRange(5).map(() => sendText(member, hub.id, 'once', { id })),
+    );
 
     expect(replies.map(reply => reply.sequence)).toEqual([1, 1, 1, 1, 1]);
     expect(await sendText(member, hub.id, 'next')).toMatchObject({ sequence: 2 });
@@ -73,14 +95,19 @@ describe('sending', () => {
 
   test("another author's id is refused", async () => {
     const { id } = await sendText(member, hub.id, 'first');
-    await expect(sendText(owner, hub.id, 'second', { id })).rejects.toMatchObject({ code: 'message_id_conflict' });
+    await expect(sendText(owner, hub.id, 'second', { id })).rejects.toMatchObject({
+      code: 'message_id_conflict',
+    });
   });
 
   test('a resend does not restore a deleted message', async () => {
     const message = await sendText(member, hub.id, 'regret');
     await deleteMessage(moderator, message);
 
-    expect(await sendText(member, hub.id, 'regret', { id: message.id })).toMatchObject({ isRemoved: true, body: '' });
+    expect(await sendText(member, hub.id, 'regret', { id: message.id })).toMatchObject({
+      isRemoved: true,
+      body: '',
+    });
     expect(await listMessageBodies(member, hub.id)).toEqual([]);
   });
 
@@ -89,14 +116,21 @@ describe('sending', () => {
     expect(await sendText(member, hub.id, body)).toMatchObject({ body });
   });
 
-  test.each([['blank', ' \n\u200b'], ['4,001-character', 'a'.repeat(4001)]])('a %s body is refused', async (_name, body) => {
+  test.each([
+    ['blank', ' \n\u200b'],
+    ['4,001-character', 'a'.repeat(4001)],
+  ])('a %s body is refused', async (_name, body) => {
     await expect(sendText(member, hub.id, body)).rejects.toMatchObject({ code: 'invalid_request' });
   });
 
   test('a malformed push leaves the channel usable', async () => {
     const channel = await member.join(topic);
-    await expect(channel.push('message:new', { id: 7, kind: [] })).rejects.toMatchObject({ code: 'invalid_request' });
-    expect(await channel.push('message:new', { id: randomUUID(), kind: 'text', body: 'ok' })).toMatchObject({ sequence: 1 });
+    await expect(channel.push('message:new', { id: 7, kind: [] })).rejects.toMatchObject({
+      code: 'invalid_request',
+    });
+    expect(
+      await channel.push('message:new', { id: randomUUID(), kind: 'text', body: 'ok' }),
+    ).toMatchObject({ sequence: 1 });
   });
 
   test.each([
@@ -110,31 +144,46 @@ describe('sending', () => {
   test('a message of another conversation cannot be quoted', async () => {
     const otherHub = await createHub(outsider);
     const secret = await sendText(outsider, otherHub.id, 'secret');
-    await expect(sendText(member, hub.id, 'quote', { replyToId: secret.id })).rejects.toMatchObject({ code: 'message_not_found' });
+    await expect(sendText(member, hub.id, 'quote', { replyToId: secret.id })).rejects.toMatchObject(
+      { code: 'message_not_found' },
+    );
   });
 
   test('the sent event lists only the other members who are mentioned', async () => {
     const sentMessages = [];
-    server.context.events.subscribe(messageSentEvent, async (_transaction, sent) => sentMessages.push(sent));
-    await sendText(member, hub.id, `@${member.handle} @${outsider.handle} thanks @${owner.handle}.`);
+    server.context.events.subscribe(messageSentEvent, async (_transaction, sent) =>
+      sentMessages.push(sent),
+    );
+    await sendText(
+      member,
+      hub.id,
+      `@${member.handle} @${outsider.handle} thanks @${owner.handle}.`,
+    );
     expect(sentMessages).toMatchObject([{ hubId: hub.id, mentionedUserIds: [owner.id] }]);
   });
 
   test('mention suggestions are other members, recent authors first', async () => {
     await sendText(moderator, hub.id, 'hi');
-    const { items } = await member.call(chatRoutes.suggestMentions, { params: { id: hub.id }, query: { q: '@USER_' } });
+    const { items } = await member.call(chatRoutes.suggestMentions, {
+      params: { id: hub.id },
+      query: { q: '@USER_' },
+    });
     expect(items.map(user => user.id)).toEqual([moderator.id, owner.id]);
   });
 
   test('typing reaches other members', async () => {
     const [typist, receiver] = await Promise.all([member.join(topic), owner.join(topic)]);
     await typist.push('typing');
-    expect(await receiver.waitForEvent('typing')).toEqual({ id: member.id, displayName: member.displayName });
+    expect(await receiver.waitForEvent('typing')).toEqual({
+      id: member.id,
+      displayName: member.displayName,
+    });
   });
 });
 
 describe('media', () => {
-  const sendMedia = (author, kind, media) => sendText(author, hub.id, '', { kind, mediaId: media.id });
+  const sendMedia = (author, kind, media) =>
+    sendText(author, hub.id, '', { kind, mediaId: media.id });
 
   test('a voice message has its waveform', async () => {
     const message = await sendMedia(member, 'voice', await uploadVoice(member, 'chat'));
@@ -150,16 +199,24 @@ describe('media', () => {
 
   test('a resent image message returns the first result', async () => {
     const first = await sendMedia(member, 'image', await uploadPhoto(member, 'chat'));
-    const repeat = await sendText(member, hub.id, '', { id: first.id, kind: 'image', mediaId: first.media.id });
+    const repeat = await sendText(member, hub.id, '', {
+      id: first.id,
+      kind: 'image',
+      mediaId: first.media.id,
+    });
     expect(repeat).toMatchObject({ sequence: 1, media: { id: first.media.id } });
   });
 
   test('a photo is refused as a voice message', async () => {
-    await expect(sendMedia(member, 'voice', await uploadPhoto(member, 'chat'))).rejects.toMatchObject({ code: 'media_no_audio' });
+    await expect(
+      sendMedia(member, 'voice', await uploadPhoto(member, 'chat')),
+    ).rejects.toMatchObject({ code: 'media_no_audio' });
   });
 
   test("another user's upload is refused", async () => {
-    await expect(sendMedia(member, 'image', await uploadPhoto(owner, 'chat'))).rejects.toMatchObject({ code: 'not_found' });
+    await expect(
+      sendMedia(member, 'image', await uploadPhoto(owner, 'chat')),
+    ).rejects.toMatchObject({ code: 'not_found' });
   });
 });
 
@@ -210,14 +267,18 @@ describe('history', () => {
 
   test('changes past the limit are reported as incomplete', async () => {
     await insertMessages(server.db, hub.id, [owner.id], MAX_CHANGE_COUNT + 1);
-    await server.db.execute(sql`UPDATE messages SET revision = sequence WHERE conversation_id = ${hub.id}`);
+    await server.db.execute(
+      sql`UPDATE messages SET revision = sequence WHERE conversation_id = ${hub.id}`,
+    );
     expect(await listChanges(0)).toMatchObject({ changes: [], isComplete: false });
   });
 });
 
 describe('pins', () => {
   test('a member cannot pin', async () => {
-    await expect(pinMessage(member, await sendText(member, hub.id, 'a'))).rejects.toMatchObject({ code: 'role_too_low' });
+    await expect(pinMessage(member, await sendText(member, hub.id, 'a'))).rejects.toMatchObject({
+      code: 'role_too_low',
+    });
   });
 
   test('a fourth pin unpins the one that was pinned first', async () => {
@@ -228,7 +289,9 @@ describe('pins', () => {
 
   test('concurrent pins by two moderators leave three', async () => {
     const messages = await sendTexts(member, [...'abcdefgh']);
-    await Promise.all(messages.map((message, index) => pinMessage(index % 2 ? owner : moderator, message)));
+    await Promise.all(
+      messages.map((message, index) => pinMessage(index % 2 ? owner : moderator, message)),
+    );
     expect(await listPinBodies()).toHaveLength(3);
   });
 
@@ -236,7 +299,10 @@ describe('pins', () => {
     const message = await sendText(member, hub.id, 'a');
     const channel = await member.join(topic);
     await pinMessage(owner, message);
-    expect(await channel.waitForEvent('message:pin')).toMatchObject({ id: message.id, pinned: true });
+    expect(await channel.waitForEvent('message:pin')).toMatchObject({
+      id: message.id,
+      pinned: true,
+    });
   });
 
   test('a deleted message leaves the pins', async () => {
@@ -252,7 +318,9 @@ describe('deleting', () => {
     const message = await sendText(member, hub.id, 'secret');
     await sendText(owner, hub.id, 'reply', { replyToId: message.id });
     await deleteMessage(member, message);
-    expect((await listMessages(owner, hub.id)).items).toMatchObject([{ replyToId: message.id, replyTo: null }]);
+    expect((await listMessages(owner, hub.id)).items).toMatchObject([
+      { replyToId: message.id, replyTo: null },
+    ]);
   });
 
   test.each([
@@ -260,7 +328,9 @@ describe('deleting', () => {
     ["a moderator cannot delete the owner's message", () => [moderator, owner]],
   ])('%s', async (_name, getUsers) => {
     const [actor, author] = getUsers();
-    await expect(deleteMessage(actor, await sendText(author, hub.id, 'a'))).rejects.toMatchObject({ code: 'role_too_low' });
+    await expect(deleteMessage(actor, await sendText(author, hub.id, 'a'))).rejects.toMatchObject({
+      code: 'role_too_low',
+    });
   });
 });
 
@@ -268,20 +338,27 @@ describe('reactions', () => {
   test('a repeated reaction counts once', async () => {
     const message = await sendText(member, hub.id, 'a');
     await addReaction(owner, message, '❤️');
-    expect((await addReaction(owner, message, '❤️')).reactions).toEqual([{ emoji: '❤️', count: 1, includesViewer: true }]);
+    expect((await addReaction(owner, message, '❤️')).reactions).toEqual([
+      { emoji: '❤️', count: 1, includesViewer: true },
+    ]);
   });
 
   test('each subscriber is told whether the reaction is theirs', async () => {
     const message = await sendText(member, hub.id, 'a');
     const channels = await Promise.all([owner.join(topic), member.join(topic)]);
     await addReaction(owner, message, '👍');
-    const updates = await Promise.all(channels.map(channel => channel.waitForEvent('message:update')));
+    const updates = await Promise.all(
+      channels.map(channel => channel.waitForEvent('message:update')),
+    );
     expect(updates.map(update => update.reactions[0].includesViewer)).toEqual([true, false]);
   });
 });
 
 describe('staff moderation', () => {
-  const setHidden = ({ id }, isHidden) => server.db.runTransaction(transaction => setMessageHidden(server.context, transaction, id, isHidden));
+  const setHidden = ({ id }, isHidden) =>
+    server.db.runTransaction(transaction =>
+      setMessageHidden(server.context, transaction, id, isHidden),
+    );
 
   test('hiding removes a message from open channels', async () => {
     const message = await sendText(member, hub.id, 'a');

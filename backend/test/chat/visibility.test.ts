@@ -4,7 +4,14 @@ import { chatRoutes, getConversationTopic } from '@afterglow/contract/chat';
 import { hubRoutes } from '@afterglow/contract/hubs';
 import { peopleRoutes } from '@afterglow/contract/people';
 import { setUpTestServer } from '../../../test/support';
-import { createHub, getConversation, listMessageBodies, listMessages, openDirectConversation, sendText } from '../../../test/support/chat';
+import {
+  createHub,
+  getConversation,
+  listMessageBodies,
+  listMessages,
+  openDirectConversation,
+  sendText,
+} from '../../../test/support/chat';
 import { createPost } from '../../../test/support/posts';
 import { canReportMessage } from '../../src/modules/chat';
 
@@ -21,51 +28,72 @@ describe('direct conversations', () => {
   });
 
   const setDmPolicy = dmPolicy => recipient.call(accountRoutes.updateMe, { body: { dmPolicy } });
-  const followUser = (follower, { id }) => follower.call(peopleRoutes.followUser, { params: { id } });
-  const listConversations = async (user, query = {}) => (await user.call(chatRoutes.listDirectConversations, { query })).items;
+  const followUser = (follower, { id }) =>
+    follower.call(peopleRoutes.followUser, { params: { id } });
+  const listConversations = async (user, query = {}) =>
+    (await user.call(chatRoutes.listDirectConversations, { query })).items;
   const countUnread = async () => (await recipient.call(chatRoutes.countUnreadConversations)).count;
-  const markRead = sequence => recipient.call(chatRoutes.markConversationRead, { params: { id: conversationId }, body: { sequence } });
+  const markRead = sequence =>
+    recipient.call(chatRoutes.markConversationRead, {
+      params: { id: conversationId },
+      body: { sequence },
+    });
 
   test('opening from both sides at once gives one conversation', async () => {
     const other = await server.createUser();
-    const [first, second] = await Promise.all([openDirectConversation(sender, other), openDirectConversation(other, sender)]);
+    const [first, second] = await Promise.all([
+      openDirectConversation(sender, other),
+      openDirectConversation(other, sender),
+    ]);
     expect(first.id).toBe(second.id);
   });
 
   test('a third user gets not_found', async () => {
-    await expect(listMessages(await server.createUser(), conversationId)).rejects.toMatchObject({ code: 'not_found' });
+    await expect(listMessages(await server.createUser(), conversationId)).rejects.toMatchObject({
+      code: 'not_found',
+    });
   });
 
   test('a conversation is listed from its first message', async () => {
     expect(await listConversations(recipient)).toEqual([]);
     await sendText(sender, conversationId, 'hi');
-    expect(await listConversations(recipient)).toMatchObject([{ peer: { id: sender.id }, unreadCount: 1, lastMessage: { body: 'hi' } }]);
+    expect(await listConversations(recipient)).toMatchObject([
+      { peer: { id: sender.id }, unreadCount: 1, lastMessage: { body: 'hi' } },
+    ]);
   });
 
   test('the list is searched without regard to accents', async () => {
     const other = await server.createUser({ displayName: 'Zoé' });
     await sendText(other, (await openDirectConversation(other, recipient)).id, 'hi');
     await sendText(sender, conversationId, 'hi');
-    expect(await listConversations(recipient, { q: 'ZOE' })).toMatchObject([{ peer: { id: other.id } }]);
+    expect(await listConversations(recipient, { q: 'ZOE' })).toMatchObject([
+      { peer: { id: other.id } },
+    ]);
   });
 
   test('dmPolicy is checked on each message of an open channel', async () => {
     const channel = await sender.join(getConversationTopic(conversationId));
     await setDmPolicy('none');
-    await expect(channel.push('message:new', { id: randomUUID(), kind: 'text', body: 'hi' })).rejects.toMatchObject({ code: 'dm_not_allowed' });
+    await expect(
+      channel.push('message:new', { id: randomUUID(), kind: 'text', body: 'hi' }),
+    ).rejects.toMatchObject({ code: 'dm_not_allowed' });
   });
 
   test('dmPolicy following admits only people whom the recipient follows', async () => {
     await setDmPolicy('following');
     await followUser(sender, recipient);
-    await expect(sendText(sender, conversationId, 'hi')).rejects.toMatchObject({ code: 'dm_not_allowed' });
+    await expect(sendText(sender, conversationId, 'hi')).rejects.toMatchObject({
+      code: 'dm_not_allowed',
+    });
     await followUser(recipient, sender);
     expect(await sendText(sender, conversationId, 'hi')).toMatchObject({ sequence: 1 });
   });
 
   test('dmPolicy refuses a new conversation', async () => {
     await setDmPolicy('none');
-    await expect(openDirectConversation(await server.createUser(), recipient)).rejects.toMatchObject({ code: 'dm_not_allowed' });
+    await expect(
+      openDirectConversation(await server.createUser(), recipient),
+    ).rejects.toMatchObject({ code: 'dm_not_allowed' });
   });
 
   test('a resend after dmPolicy changed returns the stored message', async () => {
@@ -77,7 +105,9 @@ describe('direct conversations', () => {
   test('a block stops messages in both directions', async () => {
     await blockUser(recipient, sender);
     for (const user of [sender, recipient]) {
-      await expect(sendText(user, conversationId, 'hi')).rejects.toMatchObject({ code: 'not_found' });
+      await expect(sendText(user, conversationId, 'hi')).rejects.toMatchObject({
+        code: 'not_found',
+      });
     }
   });
 
@@ -94,7 +124,10 @@ describe('direct conversations', () => {
   });
 
   test("either person may pin the other's message", async () => {
-    for (const [author, pinner] of [[sender, recipient], [recipient, sender]]) {
+    for (const [author, pinner] of [
+      [sender, recipient],
+      [recipient, sender],
+    ]) {
       const { id } = await sendText(author, conversationId, 'hi');
       await pinner.call(chatRoutes.pinMessage, { params: { id } });
     }
@@ -103,14 +136,19 @@ describe('direct conversations', () => {
 
   test("nobody may delete the other's message", async () => {
     const { id } = await sendText(sender, conversationId, 'hi');
-    await expect(recipient.call(chatRoutes.deleteMessage, { params: { id } })).rejects.toMatchObject({ status: 403 });
+    await expect(
+      recipient.call(chatRoutes.deleteMessage, { params: { id } }),
+    ).rejects.toMatchObject({ status: 403 });
   });
 
   test('the sender is told how far the recipient has read', async () => {
     const channel = await sender.join(getConversationTopic(conversationId));
     await sendText(sender, conversationId, 'hi');
     await markRead(1);
-    expect(await channel.waitForEvent('message:read')).toEqual({ userId: recipient.id, readSequence: 1 });
+    expect(await channel.waitForEvent('message:read')).toEqual({
+      userId: recipient.id,
+      readSequence: 1,
+    });
   });
 
   test('a read position beyond the last message does not cover later ones', async () => {
@@ -123,18 +161,26 @@ describe('direct conversations', () => {
 
   test('a muted conversation is left out of the unread count', async () => {
     await sendText(sender, conversationId, 'hi');
-    await recipient.call(chatRoutes.setConversationMuted, { params: { id: conversationId }, body: { muted: true } });
+    await recipient.call(chatRoutes.setConversationMuted, {
+      params: { id: conversationId },
+      body: { muted: true },
+    });
     expect(await countUnread()).toBe(0);
   });
 
   test('a story reply refers to the story', async () => {
     const story = await createPost(server, recipient, { kind: 'story' });
-    expect(await sendText(sender, conversationId, 'nice', { storyId: story.id })).toMatchObject({ storyId: story.id });
+    expect(await sendText(sender, conversationId, 'nice', { storyId: story.id })).toMatchObject({
+      storyId: story.id,
+    });
   });
 
   test('a reply to a story that the sender may not see is sent without it', async () => {
     const story = await createPost(server, recipient, { kind: 'story', visibility: 'followers' });
-    expect(await sendText(sender, conversationId, 'nice', { storyId: story.id })).toMatchObject({ body: 'nice', storyId: null });
+    expect(await sendText(sender, conversationId, 'nice', { storyId: story.id })).toMatchObject({
+      body: 'nice',
+      storyId: null,
+    });
   });
 });
 
@@ -159,7 +205,10 @@ describe('a block in a shared hub', () => {
     const { id } = await sendText(blocker, hub.id, 'secret');
     await sendText(owner, hub.id, 'reply', { replyToId: id });
 
-    expect(await channel.waitForEvent('message:new')).toMatchObject({ body: 'reply', replyTo: null });
+    expect(await channel.waitForEvent('message:new')).toMatchObject({
+      body: 'reply',
+      replyTo: null,
+    });
     expect(channel.listPayloads('message:skip')).toEqual([{ sequence: 1 }]);
   });
 
@@ -178,18 +227,26 @@ describe('a block in a shared hub', () => {
   test('the hubs list neither shows nor counts messages of the other', async () => {
     await sendText(owner, hub.id, 'visible');
     await sendText(blocker, hub.id, 'secret');
-    expect((await blocked.call(hubRoutes.listJoinedHubs)).items).toMatchObject([{ unreadCount: 1, lastMessage: { body: 'visible' } }]);
+    expect((await blocked.call(hubRoutes.listJoinedHubs)).items).toMatchObject([
+      { unreadCount: 1, lastMessage: { body: 'visible' } },
+    ]);
   });
 
   test('the member list leaves the other out', async () => {
-    const { items } = await blocked.call(hubRoutes.listHubMembers, { params: { id: hub.id }, query: {} });
+    const { items } = await blocked.call(hubRoutes.listHubMembers, {
+      params: { id: hub.id },
+      query: {},
+    });
     expect(items.map(member => member.id)).toEqual([owner.id, blocked.id]);
   });
 
   test('a moderator still sees the messages and membership of a member who blocked them', async () => {
     await blockUser(blocker, owner);
     await sendText(blocker, hub.id, 'insult');
-    const { items } = await owner.call(hubRoutes.listHubMembers, { params: { id: hub.id }, query: {} });
+    const { items } = await owner.call(hubRoutes.listHubMembers, {
+      params: { id: hub.id },
+      query: {},
+    });
 
     expect(await listMessageBodies(owner, hub.id)).toEqual(['insult']);
     expect(items.map(member => member.id)).toContain(blocker.id);

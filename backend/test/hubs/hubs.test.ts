@@ -3,7 +3,13 @@ import { chatRoutes, getConversationTopic, MAX_UNREAD_COUNT } from '@afterglow/c
 import { getJoinedHubsTopic, hubRoutes } from '@afterglow/contract/hubs';
 import { peopleRoutes } from '@afterglow/contract/people';
 import { setUpTestServer } from '../../../test/support';
-import { createHub, insertMessages, listMessageBodies, sendText, setHubRole } from '../../../test/support/chat';
+import {
+  createHub,
+  insertMessages,
+  listMessageBodies,
+  sendText,
+  setHubRole,
+} from '../../../test/support/chat';
 import { sql } from '../../src/db';
 import { setAccountSuspension } from '../../src/modules/accounts';
 import { setHubClosed } from '../../src/modules/hubs';
@@ -21,17 +27,22 @@ beforeEach(async () => {
 const getHub = user => user.call(hubRoutes.getHub, { params });
 const joinHub = user => user.call(hubRoutes.joinHub, { params });
 const leaveHub = user => user.call(hubRoutes.leaveHub, { params });
-const banMember = (actor, target) => actor.call(hubRoutes.banHubMember, { params: { ...params, userId: target.id } });
+const banMember = (actor, target) =>
+  actor.call(hubRoutes.banHubMember, { params: { ...params, userId: target.id } });
 const listJoinedHubs = async user => (await user.call(hubRoutes.listJoinedHubs)).items;
 
 describe('editing', () => {
   test('a name is unique whatever its case, spacing or Unicode form', async () => {
     await createHub(owner, [], { name: 'Café Nights' });
-    await expect(createHub(member, [], { name: ' CAFE\u0301  nights ' })).rejects.toMatchObject({ code: 'hub_name_taken' });
+    await expect(createHub(member, [], { name: ' CAFE\u0301  nights ' })).rejects.toMatchObject({
+      code: 'hub_name_taken',
+    });
   });
 
   test('an edit keeps the fields that it omits', async () => {
-    expect(await owner.call(hubRoutes.updateHub, { params, body: { rules: 'Be kind' } })).toMatchObject({ name: hub.name, rules: 'Be kind' });
+    expect(
+      await owner.call(hubRoutes.updateHub, { params, body: { rules: 'Be kind' } }),
+    ).toMatchObject({ name: hub.name, rules: 'Be kind' });
   });
 
   test.each([
@@ -50,7 +61,10 @@ describe('editing', () => {
   });
 
   test('a hub that staff closed is unavailable until it is reopened', async () => {
-    const setClosed = isClosed => server.db.runTransaction(transaction => setHubClosed(server.context, transaction, hub.id, isClosed));
+    const setClosed = isClosed =>
+      server.db.runTransaction(transaction =>
+        setHubClosed(server.context, transaction, hub.id, isClosed),
+      );
     await sendText(member, hub.id, 'kept');
     await setClosed(true);
     await expect(listMessageBodies(member, hub.id)).rejects.toMatchObject({ code: 'not_found' });
@@ -70,19 +84,28 @@ describe('membership', () => {
 
   test('members are paged by role with their shared interests', async () => {
     const visitor = await server.createUser({ interests: ['art', 'books', 'pets'] });
-    const listMembers = cursor => visitor.call(hubRoutes.listHubMembers, { params, query: { limit: 2, cursor } });
+    const listMembers = cursor =>
+      visitor.call(hubRoutes.listHubMembers, { params, query: { limit: 2, cursor } });
     const firstPage = await listMembers(undefined);
     const secondPage = await listMembers(firstPage.nextCursor);
-    expect([...firstPage.items, ...secondPage.items]).toMatchObject([owner, moderator, member].map(({ id }) => ({ id, sharedInterests: ['art'] })));
+    expect([...firstPage.items, ...secondPage.items]).toMatchObject(
+      [owner, moderator, member].map(({ id }) => ({ id, sharedInterests: ['art'] })),
+    );
   });
 
   test('a removed member receives nothing more on an open channel', async () => {
     const topic = getConversationTopic(hub.id);
-    const [removedChannel, ownerChannel] = await Promise.all([member.join(topic), owner.join(topic)]);
+    const [removedChannel, ownerChannel] = await Promise.all([
+      member.join(topic),
+      owner.join(topic),
+    ]);
     await banMember(moderator, member);
     await sendText(owner, hub.id, 'after');
 
-    await Promise.all([removedChannel.waitForEvent('phx_error'), ownerChannel.waitForEvent('message:new')]);
+    await Promise.all([
+      removedChannel.waitForEvent('phx_error'),
+      ownerChannel.waitForEvent('message:new'),
+    ]);
     expect(removedChannel.listPayloads('message:new')).toEqual([]);
   });
 
@@ -108,7 +131,9 @@ describe('membership', () => {
   });
 
   test('a member who is suspended and then removed is subtracted once', async () => {
-    await server.db.runTransaction(transaction => setAccountSuspension(server.context, transaction, member.id, 'spam'));
+    await server.db.runTransaction(transaction =>
+      setAccountSuspension(server.context, transaction, member.id, 'spam'),
+    );
     await banMember(owner, member);
     expect(await getHub(owner)).toMatchObject({ memberCount: 2 });
   });
@@ -172,7 +197,9 @@ describe('unread counts', () => {
   });
 
   test("another user's hubs channel is refused", async () => {
-    await expect(member.join(getJoinedHubsTopic(owner.id))).rejects.toMatchObject({ code: 'forbidden' });
+    await expect(member.join(getJoinedHubsTopic(owner.id))).rejects.toMatchObject({
+      code: 'forbidden',
+    });
   });
 });
 
@@ -186,7 +213,10 @@ describe('discovery', () => {
     await createHub(owner, [], { name: 'Éclair' });
     const firstPage = await searchHubs({ q: ' ECLAIR ', limit: 2 });
     const secondPage = await searchHubs({ q: ' ECLAIR ', cursor: firstPage.nextCursor });
-    expect([firstPage, secondPage].map(listNames)).toEqual([['Éclair', 'Mini éclairs'], ['Bakers']]);
+    expect([firstPage, secondPage].map(listNames)).toEqual([
+      ['Éclair', 'Mini éclairs'],
+      ['Bakers'],
+    ]);
   });
 
   test('a percent sign is searched literally', async () => {
@@ -205,6 +235,8 @@ describe('discovery', () => {
     await createHub(owner, [member], { name: 'One shared', topic: 'tech' });
     await createHub(owner, [], { name: 'Two shared', topic: 'lifestyle' });
     await createHub(owner, [viewer], { name: 'Joined', topic: 'lifestyle' });
-    expect(listNames(await viewer.call(hubRoutes.listSuggestedHubs, { query: { limit: 2 } }))).toEqual(['Two shared', 'One shared']);
+    expect(
+      listNames(await viewer.call(hubRoutes.listSuggestedHubs, { query: { limit: 2 } })),
+    ).toEqual(['Two shared', 'One shared']);
   });
 });

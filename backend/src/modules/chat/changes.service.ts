@@ -91,7 +91,7 @@ export function deleteMessage(
 
     await changeStatus(context, transaction, message, 'deleted');
     await eraseContent(transaction, messageId);
- if (message.mediaId) await deleteMedia(context, transaction, [message.mediaId]);
+    if (message.mediaId) await deleteMedia(context, transaction, [message.mediaId]);
   });
 }
 
@@ -105,8 +105,8 @@ export async function setMessageHidden(
   const message = await lockMessage(transaction, messageId);
   if (message?.status !== (isHidden ? 'visible' : 'hidden')) return false;
   await changeStatus(context, transaction, message, isHidden ? 'hidden' : 'visible');
- if (message.mediaId) await setMediaHidden(transaction, [message.mediaId], isHidden);
- return true;
+  if (message.mediaId) await setMediaHidden(transaction, [message.mediaId], isHidden);
+  return true;
 }
 
 export function setMessagePinned(

@@ -13,8 +13,8 @@ export function createChatJobs(context: ServerContext): JobHandler[] {
       context.db.runTransaction(async transaction => {
         const messages = await deleteLatestMessages(transaction, conversationId, PURGE_BATCH_SIZE);
         const mediaIds = messages.flatMap(({ mediaId }) => mediaId ?? []);
- await deleteMedia(context, transaction, mediaIds);
- if (messages.length < PURGE_BATCH_SIZE)
+        await deleteMedia(context, transaction, mediaIds);
+        if (messages.length < PURGE_BATCH_SIZE)
           await deleteConversationRow(transaction, conversationId);
         else await enqueueJob(transaction, purgeConversationJob, { conversationId });
       }),

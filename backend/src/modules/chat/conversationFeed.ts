@@ -66,7 +66,6 @@ export class ConversationFeed {
       reactorIds.has(userId) || row.replyTo?.author.id === userId;
     const hasReferences = reactorIds.size > 0 || row.replyTo !== null;
     const needsOwnPayload = (viewer: Viewer): boolean =>
-      
       reactorIds.has(viewer.userId) ||
       (hasReferences && [...viewer.hiddenUserIds].some(isReferenced));
 

@@ -115,10 +115,11 @@ export async function listMessageChanges(
   );
   if (rows.length > MAX_CHANGE_COUNT) return { ...version, changes: [], isComplete: false };
 
-  
   const changes = rows
     .sort((first, second) => first.revision - second.revision)
-    .map(row => (canSeeMessage(access, row) ? toMessage(context, access, row) : toMessageRemoval(row)));
+    .map(row =>
+      canSeeMessage(access, row) ? toMessage(context, access, row) : toMessageRemoval(row),
+    );
   return { ...version, changes, isComplete: true };
 }
 

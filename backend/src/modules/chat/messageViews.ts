@@ -27,7 +27,8 @@ export function toMessage(context: ServerContext, viewer: Viewer, row: MessageRo
     row.replyTo && !viewer.hiddenUserIds.has(row.replyTo.author.id) ? row.replyTo : null;
   const media = row.media && !row.isRemoved ? toMedia(context, row.media) : null;
   return {
- id: row.id, conversationId: row.conversationId,
+    id: row.id,
+    conversationId: row.conversationId,
     sequence: row.sequence,
     revision: row.revision,
     authorId: row.author.id,
@@ -35,7 +36,8 @@ export function toMessage(context: ServerContext, viewer: Viewer, row: MessageRo
     authorRole: row.authorRole,
     kind: row.kind,
     body: row.isRemoved ? '' : row.body,
-    mediaUrl: media?.url ?? null, media,
+    mediaUrl: media?.url ?? null,
+    media,
     replyToId: row.replyToId,
     replyTo: quote && toMessagePreview(context, quote),
     storyId: row.storyId,
@@ -49,4 +51,3 @@ export function toMessage(context: ServerContext, viewer: Viewer, row: MessageRo
 export function toMessageRemoval({ id, revision }: MessageRow): MessageRemoval {
   return { id, revision };
 }
-

@@ -13,9 +13,17 @@ import { getMessage } from './history.service';
 import { filterMemberIds } from './members.queries';
 import { findMessage, findSequence, insertMessage } from './messages.queries';
 
-async function attachMessageMedia(transaction: Transaction, ownerId: string, message: NewMessage): Promise<void> {
+async function attachMessageMedia(
+  transaction: Transaction,
+  ownerId: string,
+  message: NewMessage,
+): Promise<void> {
   if (message.kind === 'text') return;
-  const [media] = await attachMedia(transaction, { ownerId, mediaIds: [message.mediaId], purpose: 'chat' });
+  const [media] = await attachMedia(transaction, {
+    ownerId,
+    mediaIds: [message.mediaId],
+    purpose: 'chat',
+  });
   if (message.kind === 'image' && media?.kind !== 'photo') throw new AppError('media_not_photo');
   if (message.kind === 'voice' && media?.kind !== 'audio') throw new AppError('media_no_audio');
 }
