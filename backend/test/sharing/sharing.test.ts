@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@afterglow/contract/accounts';
 import { setUpTestServer } from '../../../test/support';
+import { startLive } from '../../../test/support/live';
 import { createPost } from '../../../test/support/posts';
 
 const server = setUpTestServer(() => ({
@@ -11,13 +12,8 @@ async function getPage(path, expectedStatus = 200) {
   return (await server.http.get(path).expect(expectedStatus)).text;
 }
 
-async function startLive(host) {
-  return (await host.http.post('/live/start').send({ title: 'Evening set', mode: 'audio' })).body
-    .session;
-}
-
 test("a public post's page has a preview image", async () => {
-  const post = await createPost(await server.createUser());
+  const post = await createPost(server, await server.createUser());
   expect(await getPage(`/p/${post.id}`)).toContain('property="og:image"');
 });
 
@@ -43,7 +39,7 @@ test("a live session's page follows Accept-Language", async () => {
 });
 
 test('a followers-only post has the same page as a missing one', async () => {
-  const post = await createPost(await server.createUser(), { visibility: 'followers' });
+  const post = await createPost(server, await server.createUser(), { visibility: 'followers' });
   const missingId = randomUUID();
   expect((await getPage(`/p/${post.id}`, 404)).replace(post.id, missingId)).toBe(
     await getPage(`/p/${missingId}`, 404),
@@ -54,7 +50,7 @@ test('going private removes the previews of the profile, its posts and its live 
   const user = await server.createUser();
   const paths = [
     `/u/${user.handle}`,
-    `/p/${(await createPost(user)).id}`,
+    `/p/${(await createPost(server, user)).id}`,
     `/l/${(await startLive(user)).id}`,
   ];
   await user.call(accountRoutes.updateMe, { body: { isPrivate: true } });
