@@ -90,10 +90,18 @@ const IMPORT_ZONES = [
   { target: ['src', 'contract', 'console'], from: 'backend' },
   { target: 'contract', from: 'src' },
   { target: ['src', 'contract', 'backend/src'], from: 'console' },
+  { target: 'backend/src', from: 'src', except: ['./shared/theme'] },
+  // The console reuses the parts of the app that import no React Native.
   {
-    target: ['backend/src', 'console'],
+    target: 'console',
     from: 'src',
-    except: ['./shared/theme', './shared/streaming'],
+    except: [
+      './shared/theme',
+      './shared/streaming',
+      './shared/api/apiClient.ts',
+      './shared/api/errors.ts',
+      './shared/components/content/initials.ts',
+    ],
   },
   { target: ['src/core', 'src/features', 'src/shared'], from: 'src/native' },
   { target: ['src/features', 'src/shared', 'src/native'], from: 'src/core' },
