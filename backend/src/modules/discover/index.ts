@@ -1,5 +1,6 @@
 import type { ServerContext, ServerModule } from '../../context';
+import { createDiscoverRoutes } from './discover.router';
 
-export function createDiscoverModule(_context: ServerContext): ServerModule {
-  return {};
+export function createDiscoverModule(context: ServerContext): ServerModule {
+  return { routes: createDiscoverRoutes(context) };
 }
