@@ -1,7 +1,7 @@
+import type { ReportTargetType } from '@afterglow/contract/moderation';
+
 export type ModerationParams = {
-  Report: {
-    targetType: 'post' | 'comment' | 'message' | 'user' | 'hub' | 'session' | 'aiMessage';
-    targetId: string;
-    authorId?: string;
-  };
+  /** With `authorId`, the sheet offers to block that member. */
+  Report: { targetType: ReportTargetType; targetId: string; authorId?: string };
+  OwnReports: undefined;
 };
