@@ -8,6 +8,7 @@ CREATE TABLE media (
   size_bytes bigint NOT NULL,
   trim_start_sec double precision,
   trim_end_sec double precision,
+  is_muted boolean NOT NULL DEFAULT false,
   -- The lease of the request that is writing to the upload.
   lock_id uuid,
   lock_expires_at timestamptz(3),

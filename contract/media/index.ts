@@ -18,6 +18,8 @@ export const uploadMetadataSchema = z
     purpose: z.enum(MEDIA_PURPOSES),
     trimStart: trimPositionSchema,
     trimEnd: trimPositionSchema,
+    /** Removes a video's sound. */
+    muted: z.stringbool().optional(),
   })
   .refine(({ trimStart = 0, trimEnd = Infinity }) => trimEnd > trimStart, {
     path: ['trimEnd'],

@@ -22,6 +22,11 @@ export const MAX_DURATION_SEC: Record<MediaPurpose, number> = {
   chat: 300,
 };
 
+/** Rounds, because encoder padding makes a recording slightly longer than its content. */
+export function exceedsDurationLimit(durationSec: number, purpose: MediaPurpose): boolean {
+  return Math.round(durationSec) > MAX_DURATION_SEC[purpose];
+}
+
 const MEGABYTE = 1024 * 1024;
 
 export const MAX_FILE_BYTES: Record<MediaKind, number> = {
@@ -31,4 +36,3 @@ export const MAX_FILE_BYTES: Record<MediaKind, number> = {
 };
 
 export const MAX_PHOTO_PIXELS = 200_000_000;
-export const MAX_MEDIA_PER_POST = 10;

@@ -16,6 +16,7 @@ import { AudioPlayer, VideoView } from './players';
 import { rtc } from './rtc';
 import { shareSheet } from './shareSheet';
 import { StreamAudio, StreamView } from './streamViews';
+import { videoFrames } from './videoFrames';
 import { voiceRecorder } from './voiceRecorder';
 
 export function createNativeDevice(serverUrl: string): Device {
@@ -34,6 +35,7 @@ export function createNativeDevice(serverUrl: string): Device {
     keychain,
     permissions,
     mediaPicker,
+    videoFrames,
     files,
     voiceRecorder,
     rtc,

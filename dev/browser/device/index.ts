@@ -12,6 +12,7 @@ import { shareSheet } from './shareSheet';
 import { createAppleSignIn, createGoogleSignIn } from './signIn';
 import { createKeychain, createStorage } from './storage';
 import { StreamAudio, StreamView } from './streamViews';
+import { videoFrames } from './videoFrames';
 import { voiceRecorder } from './voiceRecorder';
 
 interface BrowserDeviceOptions {
@@ -33,6 +34,7 @@ export function createBrowserDevice({ namespace, serverUrl }: BrowserDeviceOptio
     appleSignIn: createAppleSignIn(serverUrl),
     googleSignIn: createGoogleSignIn(serverUrl),
     mediaPicker,
+    videoFrames,
     voiceRecorder,
     rtc,
     callSession,

@@ -5,7 +5,7 @@ type Measurements = Pick<PickedMedia, 'width' | 'height' | 'durationSec'>;
 
 const UNKNOWN_MEASUREMENTS: Measurements = { width: null, height: null, durationSec: null };
 
-function waitForMediaEvent(media: HTMLMediaElement, eventName: string): Promise<unknown> {
+export function waitForMediaEvent(media: HTMLMediaElement, eventName: string): Promise<unknown> {
   return new Promise((resolve, reject) => {
     media.addEventListener(eventName, resolve, { once: true });
     media.addEventListener('error', () => reject(media.error), { once: true });

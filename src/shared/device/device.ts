@@ -14,6 +14,7 @@ import type { ShareSheet } from './shareSheet';
 import type { AppleSignIn, GoogleSignIn } from './signIn';
 import type { Keychain, KeyValueStorage } from './storage';
 import type { StreamAudioProps, StreamViewProps } from './streamViews';
+import type { VideoFrames } from './videoFrames';
 import type { VoiceRecorder } from './voiceRecorder';
 
 export type DevicePlatform = 'ios' | 'android' | 'web';
@@ -29,6 +30,7 @@ export interface Device {
   keychain: Keychain;
   permissions: Permissions;
   mediaPicker: MediaPicker;
+  videoFrames: VideoFrames;
   files: Files;
   voiceRecorder: VoiceRecorder;
   rtc: Rtc;

@@ -16,4 +16,5 @@ export type * from './signIn';
 export type * from './storage';
 export type * from './streamViews';
 export type * from './subscription';
+export * from './videoFrames';
 export * from './voiceRecorder';

@@ -20,6 +20,7 @@ export const nativeModules = {
   IntentAndroid: { getInitialURL: async () => null },
   PermissionsAndroid: { requestPermission: async () => 'granted' },
 
+  CreateThumbnail: { create: jest.fn() },
   ImagePicker: { launchCamera: jest.fn(), launchImageLibrary: jest.fn() },
   InCallManager: { start: jest.fn(), stop: jest.fn() },
   NotifeeApiModule: {

@@ -1,6 +1,6 @@
-import type { MediaFailureCode, MediaPurpose, UploadMetadata } from '@afterglow/contract/media';
+import type { MediaFailureCode, UploadMetadata } from '@afterglow/contract/media';
 import { sql, type Queryable, type Transaction } from '../../db';
-import type { MediaProperties } from './processing/types';
+import type { MediaProperties, ProcessingRequest } from './processing/types';
 import type { RenditionSizes } from './renditions';
 
 export interface NewUpload extends UploadMetadata {
@@ -17,10 +17,11 @@ export async function insertUpload(
 ): Promise<void> {
   await db.execute(sql`
     INSERT INTO media (
-      id, owner_id, purpose, status, size_bytes, trim_start_sec, trim_end_sec, created_at, expires_at)
+      id, owner_id, purpose, status, size_bytes, trim_start_sec, trim_end_sec, is_muted,
+      created_at, expires_at)
     VALUES (
       ${upload.id}, ${upload.ownerId}, ${upload.purpose}, 'uploading', ${upload.sizeBytes},
-      ${upload.trimStart}, ${upload.trimEnd}, ${now}, ${expiresAt})`);
+      ${upload.trimStart}, ${upload.trimEnd}, ${upload.muted ?? false}, ${now}, ${expiresAt})`);
 }
 
 export async function countUnfinishedUploads(db: Queryable, ownerId: string): Promise<number> {
@@ -70,18 +71,12 @@ export async function markProcessing(db: Queryable, mediaId: string): Promise<bo
   return rowCount > 0;
 }
 
-export interface ProcessingRequest {
-  purpose: MediaPurpose;
-  trimStartSec: number | null;
-  trimEndSec: number | null;
-}
-
 export function findProcessingRequest(
   db: Queryable,
   mediaId: string,
 ): Promise<ProcessingRequest | null> {
   return db.queryOptional(sql`
-    SELECT purpose, trim_start_sec, trim_end_sec FROM media
+    SELECT purpose, trim_start_sec, trim_end_sec, is_muted FROM media
     WHERE id = ${mediaId} AND status = 'processing' AND deleted_at IS NULL`);
 }
 

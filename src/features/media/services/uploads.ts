@@ -23,11 +23,8 @@ export function transferFiles(
   return transferSources(sources, { ...sendContext, ...createConnection(sendContext.signal) });
 }
 
-export async function waitForMedia(mediaIds: string[], signal: AbortSignal): Promise<Media[]> {
-  const readyMedia: Media[] = [];
-  for (const mediaId of mediaIds)
-    readyMedia.push(await pollUntilReady(createConnection(signal), mediaId));
-  return readyMedia;
+export function waitForMedia(mediaId: string, signal: AbortSignal): Promise<Media> {
+  return pollUntilReady(createConnection(signal), mediaId);
 }
 
 /** For an outbox handler. Resolves once every file is processed. */
@@ -36,7 +33,8 @@ export async function uploadFiles(
   sendContext: SendContext<UploadCheckpoint>,
 ): Promise<[Media, ...Media[]]> {
   const mediaIds = await transferFiles(sources, sendContext);
-  return (await waitForMedia(mediaIds, sendContext.signal)) as [Media, ...Media[]];
+  const media = await Promise.all(mediaIds.map(id => waitForMedia(id, sendContext.signal)));
+  return media as [Media, ...Media[]];
 }
 
 export async function discardUploads(

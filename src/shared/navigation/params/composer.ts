@@ -1,4 +1,7 @@
+import type { PostKind } from '@afterglow/contract/posts';
+
 export type ComposerParams = {
   CreateMenu: undefined;
-  Composer: { kind: 'reel' | 'post' | 'story' | 'voice' };
+  /** `failedUploadId` reopens that outbox item for editing. */
+  Composer: { kind: PostKind; failedUploadId?: string };
 };

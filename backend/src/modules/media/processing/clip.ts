@@ -1,10 +1,8 @@
-import { MAX_DURATION_SEC } from '@afterglow/contract/media';
+import { exceedsDurationLimit } from '@afterglow/contract/media';
 import { MP4_OUTPUT_ARGUMENTS, runFfmpeg, type TimeRange } from './ffmpeg';
 import { probeFile, type Probe } from './probe';
 import { MediaRejection, type InputFile, type UploadConversion } from './types';
 
-// Encoder padding makes a recording that stopped at the limit slightly longer than the limit.
-const DURATION_TOLERANCE_SEC = 0.5;
 const MIN_TRIMMED_DURATION_SEC = 0.1;
 const TRUNCATION_PATTERN = /partial file|File ended prematurely/;
 
@@ -25,7 +23,7 @@ export function selectClip(
 
   if (isTrimmed && durationSec < MIN_TRIMMED_DURATION_SEC)
     throw new MediaRejection('media_invalid_trim');
-  if (durationSec > MAX_DURATION_SEC[purpose] + DURATION_TOLERANCE_SEC) {
+  if (exceedsDurationLimit(durationSec, purpose)) {
     throw new MediaRejection('media_too_long');
   }
   return { source, startSec, durationSec, isTrimmed };

@@ -52,7 +52,8 @@ export async function convertUpload(conversion: UploadConversion): Promise<Conve
   }
   if (source.video) {
     assertAllowed('video', purpose, sizeBytes);
-    return convertVideo(conversion, selectClip(conversion, source), source.video);
+    const audio = conversion.isMuted ? undefined : source.audio;
+    return convertVideo(conversion, selectClip(conversion, { ...source, audio }), source.video);
   }
   throw new MediaRejection('media_unsupported');
 }

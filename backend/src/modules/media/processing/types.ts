@@ -15,11 +15,14 @@ export interface Conversion extends InputFile {
   workDirectory: string;
 }
 
-export interface UploadConversion extends Conversion {
+export interface ProcessingRequest {
   purpose: MediaPurpose;
   trimStartSec: number | null;
   trimEndSec: number | null;
+  isMuted: boolean;
 }
+
+export type UploadConversion = Conversion & ProcessingRequest;
 
 export interface Size {
   width: number;
