@@ -8,7 +8,7 @@ export const MAX_LIVE_COMMENT_CHARACTERS = 200;
 export const LIVE_COMMENT_RETENTION_DAYS = 7;
 export const MAX_REACTIONS_PER_PUSH = 20;
 
-export const REACTION_KINDS = ['heart', 'fire', 'clap', 'laugh', 'wow'] as const;
+export const REACTION_KINDS = ['sparkles', 'thumbsUp', 'laugh', 'fire', 'heart'] as const;
 export type ReactionKind = (typeof REACTION_KINDS)[number];
 export type ReactionCounts = Partial<Record<ReactionKind, number>>;
 

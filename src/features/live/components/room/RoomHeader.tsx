@@ -1,0 +1,95 @@
+import type { LiveSession } from '@afterglow/contract/live';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PersonFollowButton, useProfile } from '#features/people';
+import { Avatar, Button, IconButton, LiveBadge, Text, Touchable } from '#shared/components';
+import { formatCount } from '#shared/format';
+import { useAppNavigation } from '#shared/navigation';
+import { useAction } from '../../hooks/useAction';
+import { confirmEndSession } from '../../services/hosting';
+import { leaveRoom } from '../../services/stageActions';
+import { useRoomStore } from '../../store/roomStore';
+import { AUDIENCE_ICONS } from '../modeIcons';
+import { HeaderPill } from './HeaderPill';
+import { CONTROL_VARIANTS } from './surfaces';
+
+interface RoomHeaderProps {
+  session: LiveSession;
+  onPressHost: () => void;
+  onPressAudience: () => void;
+}
+
+function HostPill({ session, onPressHost }: Omit<RoomHeaderProps, 'onPressAudience'>): ReactElement {
+  const { data: profile } = useProfile({ userId: session.hostId });
+  return (
+    <View className="shrink flex-row items-center rounded-full bg-scrim px-1">
+      <Touchable className="shrink flex-row items-center gap-2 pr-3" onPress={onPressHost}>
+        <Avatar user={session.host} size={36} />
+        <View className="shrink">
+          <Text variant="label" color="white" numberOfLines={1} className="text-left">{session.host.displayName}</Text>
+          <Text variant="small" numberOfLines={1} className="text-left">{session.title}</Text>
+        </View>
+      </Touchable>
+      {profile?.followState === 'none' && <PersonFollowButton person={profile} />}
+    </View>
+  );
+}
+
+function ExitButton({ session }: { session: LiveSession }): ReactElement {
+  const { t } = useTranslation('live');
+  const navigation = useAppNavigation();
+  const isHost = useRoomStore(state => state.isHost);
+  const endAction = useAction(() => confirmEndSession(session));
+  const variant = CONTROL_VARIANTS[session.mode];
+
+  function leaveAndGoBack(): void {
+    navigation.goBack();
+    leaveRoom();
+  }
+
+  return isHost ? (
+    <Button label={t('room.end')} icon="stop" variant={variant} size="small" {...endAction} />
+  ) : (
+    <IconButton icon="close" label={t('room.leave')} variant={variant} size="small" onPress={leaveAndGoBack} />
+  );
+}
+
+export function RoomHeader({ session, onPressHost, onPressAudience }: RoomHeaderProps): ReactElement {
+  const { t } = useTranslation('live');
+  const navigation = useAppNavigation();
+  const viewerCount = useRoomStore(state => state.viewerCount);
+  const { mode } = session;
+
+  const status = (
+    <View className="flex-row items-center gap-2">
+      <LiveBadge />
+      <HeaderPill
+        mode={mode}
+        icon={AUDIENCE_ICONS[mode]}
+        text={formatCount(viewerCount)}
+        label={t(`audience.count.${mode}`, { count: viewerCount })}
+        onPress={onPressAudience}
+      />
+    </View>
+  );
+
+  return (
+    <View className="pl-4 pr-3 pt-2">
+      <View className="flex-row items-center">
+        <View className="flex-1 flex-row pr-1">
+          {mode === 'video' ? <HostPill session={session} onPressHost={onPressHost} /> : status}
+        </View>
+        <IconButton
+          icon="chevron-down"
+          label={t('room.minimize')}
+          variant={CONTROL_VARIANTS[mode]}
+          size="small"
+          onPress={() => navigation.goBack()}
+        />
+        <ExitButton session={session} />
+      </View>
+      {mode === 'video' && status}
+    </View>
+  );
+}
