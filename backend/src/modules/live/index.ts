@@ -2,13 +2,15 @@ import type { ServerContext, ServerModule } from '../../context';
 import { busGapEvent } from '../../events';
 import { startPeriodicTask } from '../../jobs';
 import { accessChangedEvent, accountDeactivatedEvent, privacyChangedEvent } from '../accounts';
+import { hubClosingEvent } from '../hubs';
 import { endLivesOfHost } from './lifecycle.service';
 import { registerLiveChannel } from './live.channel';
 import { createLiveJobs, createLiveSweeps } from './live.jobs';
 import { createLiveRoutes } from './live.router';
 import { getStreaming } from './media.service';
-import { enforceAccess, restrictAudienceOfHost } from './participants.service';
+import { enforceAccess, restrictAudiences } from './participants.service';
 import { HEARTBEAT_INTERVAL_MS } from './presence.service';
+import { detachSessionsFromHub, listOpenSessionsOfHost } from './sessions.queries';
 
 export { selectJoinableLive } from './access.queries';
 export { requireLiveAccess } from './access.service';
@@ -24,7 +26,15 @@ function subscribeToAccessChanges(context: ServerContext): void {
     endLivesOfHost(context, transaction, userId),
   );
   events.subscribe(privacyChangedEvent, async (transaction, { userId, isPrivate }) => {
-    if (isPrivate) await restrictAudienceOfHost(context, transaction, userId);
+    if (!isPrivate) return;
+    await restrictAudiences(
+      context,
+      transaction,
+      await listOpenSessionsOfHost(transaction, userId),
+    );
+  });
+  events.subscribe(hubClosingEvent, async (transaction, { hubId }) => {
+    await restrictAudiences(context, transaction, await detachSessionsFromHub(transaction, hubId));
   });
   bus.subscribe(accessChangedEvent, ({ userIds }) =>
     db.runTransaction(transaction => enforceAccess(context, transaction, { userIds })),

@@ -12,13 +12,13 @@ import type { ServerContext } from '../../context';
 import type { Transaction } from '../../db';
 import { AppError } from '../../errors';
 import { textPostedEvent } from '../accounts';
+import { isHubMember } from '../hubs';
 import { liveEndedEvent, liveStartedEvent, roomClosedEvent } from './live.events';
 import { connectPublisher, scheduleMediaSync } from './media.service';
 import { admitParticipant, assignSeat } from './participants.queries';
 import {
   deleteAudience,
   insertScheduledSession,
-  isHubMember,
   listOpenSessionsOfHost,
   lockActiveHost,
   markSessionEnded,

@@ -18,7 +18,7 @@ import {
   updateFlag,
   type ParticipantFilter,
 } from './participants.queries';
-import { listOpenSessionsOfHost, lockRunningSession } from './sessions.queries';
+import { lockRunningSession } from './sessions.queries';
 
 type ParticipantUpdate = (
   transaction: Transaction,
@@ -100,16 +100,16 @@ export async function enforceAccess(
   }
 }
 
-export async function restrictAudienceOfHost(
+/** For sessions that fewer people may now see. */
+export async function restrictAudiences(
   context: ServerContext,
   transaction: Transaction,
-  hostId: string,
+  sessions: { id: string }[],
 ): Promise<void> {
-  const openSessions = await listOpenSessionsOfHost(transaction, hostId);
-  const sessionId = openSessions.find(session => session.state === 'live')?.id;
-  if (!sessionId) return;
-  await context.bus.publish(transaction, audienceRestrictedEvent, { sessionId });
-  await enforceAccess(context, transaction, { sessionId });
+  for (const { id: sessionId } of sessions) {
+    await context.bus.publish(transaction, audienceRestrictedEvent, { sessionId });
+    await enforceAccess(context, transaction, { sessionId });
+  }
 }
 
 export async function listAudience(

@@ -91,11 +91,13 @@ export async function lockRunningSession(
   return rowCount > 0;
 }
 
-export async function isHubMember(db: Queryable, hubId: string, userId: string): Promise<boolean> {
-  const rowCount = await db.execute(sql`
-    SELECT FROM hub_members JOIN hubs ON hubs.id = hub_id
-    WHERE hub_id = ${hubId} AND user_id = ${userId} AND closed_at IS NULL`);
-  return rowCount > 0;
+export function detachSessionsFromHub(
+  transaction: Transaction,
+  hubId: string,
+): Promise<{ id: string }[]> {
+  return transaction.queryRows(sql`
+    UPDATE live_sessions SET hub_id = NULL
+    WHERE hub_id = ${hubId} AND state IN ('scheduled', 'live') RETURNING id`);
 }
 
 /** `scheduledAt` is null for a session that starts in the same transaction. */

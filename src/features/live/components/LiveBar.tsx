@@ -34,8 +34,12 @@ function Bar({ session, status, children }: BarProps): ReactElement {
       >
         <Avatar user={session.host} size={46} ring="live" />
         <View className="flex-1">
-          <Text variant="label" numberOfLines={1} className="text-left">{session.title}</Text>
-          <Text variant="caption" color="live" numberOfLines={1}>{status}</Text>
+          <Text variant="label" numberOfLines={1} className="text-left">
+            {session.title}
+          </Text>
+          <Text variant="caption" color="live" numberOfLines={1}>
+            {status}
+          </Text>
         </View>
       </Touchable>
       {children}
@@ -62,7 +66,12 @@ function ActiveRoomBar({ session }: { session: LiveSession }): ReactElement {
   }
 
   return (
-    <Bar session={session} status={statusKey ? t(statusKey) : t(`audience.count.${session.mode}`, { count: viewerCount })}>
+    <Bar
+      session={session}
+      status={
+        statusKey ? t(statusKey) : t(`audience.count.${session.mode}`, { count: viewerCount })
+      }
+    >
       <MicrophoneButton sessionId={session.id} />
       {isHost ? (
         <IconButton icon="stop" color="danger" label={t('end.confirm')} onPress={openAndEnd} />

@@ -4,7 +4,10 @@ import { usePagedQuery, type PagedQueryResult } from '#shared/query';
 import { liveKeys, type AudienceGroup } from '../services/liveCache';
 
 const REFRESH_INTERVAL_MS = 5000;
-const ROUTES_BY_GROUP = { viewers: liveRoutes.listViewers, raisedHands: liveRoutes.listRaisedHands };
+const ROUTES_BY_GROUP = {
+  viewers: liveRoutes.listViewers,
+  raisedHands: liveRoutes.listRaisedHands,
+};
 
 export function useAudience(sessionId: string, group: AudienceGroup): PagedQueryResult<LiveViewer> {
   return usePagedQuery({

@@ -30,7 +30,8 @@ export function useCreateLive(
   openRoom: (sessionId: string) => void,
 ): UseMutationResult<LiveSession | null, Error, NewLive> {
   return useMutation({
-    mutationFn: ({ setup, scheduledAt }) => (scheduledAt ? scheduleLive(setup, scheduledAt) : startLive(setup, preview)),
+    mutationFn: ({ setup, scheduledAt }) =>
+      scheduledAt ? scheduleLive(setup, scheduledAt) : startLive(setup, preview),
     onSuccess: session => session && openRoom(session.id),
     onError(error) {
       showErrorToast(error);

@@ -15,7 +15,8 @@ export function useLives(filter: LiveFilter): PagedQueryResult<LiveSession> {
     enabled: useIsFocused(),
     staleTime: 0,
     refetchInterval: LIST_REFRESH_INTERVAL_MS[filter.state],
-    fetchPage: (cursor, signal) => callApi(liveRoutes.listLives, { query: { ...filter, cursor } }, { signal }),
+    fetchPage: (cursor, signal) =>
+      callApi(liveRoutes.listLives, { query: { ...filter, cursor } }, { signal }),
   });
 }
 
@@ -25,7 +26,8 @@ export function useLiveSession(sessionId: string): UseQueryResult<LiveSession> {
     queryKey: liveKeys.session(sessionId),
     enabled: useIsFocused(),
     queryFn: ({ signal }) => callApi(liveRoutes.getLive, { params: { id: sessionId } }, { signal }),
-    refetchInterval: ({ state: { data } }) => (data && data.state !== 'ended' ? SESSION_REFRESH_INTERVAL_MS : false),
+    refetchInterval: ({ state: { data } }) =>
+      data && data.state !== 'ended' ? SESSION_REFRESH_INTERVAL_MS : false,
   });
 }
 
@@ -35,7 +37,8 @@ export function useOwnRunningLive(): LiveSession | null {
     queryKey: liveKeys.ownRunning,
     staleTime: Infinity,
     queryFn: ({ signal }) => callApi(liveRoutes.listLives, { query: { hostId } }, { signal }),
-    refetchInterval: ({ state }) => (state.data?.items.length ? SESSION_REFRESH_INTERVAL_MS : false),
+    refetchInterval: ({ state }) =>
+      state.data?.items.length ? SESSION_REFRESH_INTERVAL_MS : false,
   });
   return data?.items[0] ?? null;
 }

@@ -33,7 +33,8 @@ export function usePersonMenu(session: LiveSession): (user: UserSummary) => Prom
         isOtherUser && {
           label: t('common:actions.report'),
           icon: 'flag-outline',
-          onPress: () => navigate('Report', { targetType: 'user', targetId: user.id, authorId: user.id }),
+          onPress: () =>
+            navigate('Report', { targetType: 'user', targetId: user.id, authorId: user.id }),
         },
         isOtherUser && {
           label: t('room.block'),

@@ -5,7 +5,15 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  Button, Card, FormField, Screen, ScreenHeader, SegmentedControl, Text, useDiscardConfirmation, useZodForm,
+  Button,
+  Card,
+  FormField,
+  Screen,
+  ScreenHeader,
+  SegmentedControl,
+  Text,
+  useDiscardConfirmation,
+  useZodForm,
 } from '#shared/components';
 import { useIsOnline } from '#shared/connectivity';
 import type { ScreenProps } from '#shared/navigation';
@@ -35,7 +43,9 @@ export function GoLiveScreen({ route, navigation }: ScreenProps<'GoLive'>): Reac
   const [mode, hubId] = useWatch({ control: form.control, name: ['mode', 'hubId'] });
   const [scheduledAt, setScheduledAt] = useState<Date | null>(null);
   const [sessionId, setSessionId] = useState<string | null>(null);
-  const preview = useCameraPreview(mode === 'video' && isFocused && !scheduledAt && !isAlreadyHosting);
+  const preview = useCameraPreview(
+    mode === 'video' && isFocused && !scheduledAt && !isAlreadyHosting,
+  );
   const createLive = useCreateLive(preview, setSessionId);
 
   useDiscardConfirmation(Boolean(form.formState.dirtyFields.title) && !sessionId);
@@ -63,7 +73,11 @@ export function GoLiveScreen({ route, navigation }: ScreenProps<'GoLive'>): Reac
   );
 
   return (
-    <Screen isScrollable header={<ScreenHeader leading="close" title={t('setup.title')} />} footer={footer}>
+    <Screen
+      isScrollable
+      header={<ScreenHeader leading="close" title={t('setup.title')} />}
+      footer={footer}
+    >
       <View className="grow gap-4">
         <SegmentedControl
           options={MODES.map(value => ({ value, label: t(`modes.${value}`) }))}

@@ -20,7 +20,10 @@ export function LiveListScreen({ route, navigation }: ScreenProps<'LiveList'>): 
             illustration="live"
             title={t(`lists.${state}.emptyTitle`)}
             message={t('lists.emptyMessage')}
-            action={{ label: t('setup.goLive'), onPress: () => navigation.navigate('GoLive', { hubId }) }}
+            action={{
+              label: t('setup.goLive'),
+              onPress: () => navigation.navigate('GoLive', { hubId }),
+            }}
           />
         }
       />

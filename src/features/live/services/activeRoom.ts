@@ -24,7 +24,7 @@ export function closeRoom(exit: RoomState['exit'] = null): void {
   resetRoomStore({ exit });
 }
 
-registerSessionReset(closeRoom);
+registerSessionReset(() => closeRoom());
 
 function showToastIfMinimized(message: string): void {
   if (navigationRef.getCurrentRoute()?.name !== 'LiveRoom') showToast(message);

@@ -58,11 +58,16 @@ function listStageCommands(participation: Participation): HostCommand[] {
 }
 
 /** The list is empty for a user who is no longer admitted to the session. */
-export async function fetchHostActions(session: LiveSession, user: UserSummary): Promise<SheetAction[]> {
+export async function fetchHostActions(
+  session: LiveSession,
+  user: UserSummary,
+): Promise<SheetAction[]> {
   const params = { id: session.id, userId: user.id };
-  const participation = await callApi(liveRoutes.getParticipation, { params }).catch((error: unknown) => {
-    if (!isApiError(error, 'not_found')) showErrorToast(error);
-  });
+  const participation = await callApi(liveRoutes.getParticipation, { params }).catch(
+    (error: unknown) => {
+      if (!isApiError(error, 'not_found')) showErrorToast(error);
+    },
+  );
   if (!participation) return [];
 
   const commands: HostCommand[] = [

@@ -11,7 +11,8 @@ export const liveKeys = {
   ownRunning: ['live', 'ownRunning'] as const,
   session: (sessionId: string) => ['live', 'session', sessionId] as const,
   audiences: ['live', 'audience'] as const,
-  audience: (sessionId: string, group: AudienceGroup) => ['live', 'audience', sessionId, group] as const,
+  audience: (sessionId: string, group: AudienceGroup) =>
+    ['live', 'audience', sessionId, group] as const,
   hubOptions: ['live', 'hubOptions'] as const,
 };
 

@@ -22,7 +22,10 @@ export class ReactionExchange {
   private readonly expectedEchoCounts: ReactionCounts = {};
 
   constructor(
-    private readonly pushReactions: (payload: { kind: ReactionKind; count: number }) => Promise<void>,
+    private readonly pushReactions: (payload: {
+      kind: ReactionKind;
+      count: number;
+    }) => Promise<void>,
   ) {}
 
   subscribe(listener: BurstListener): () => void {

@@ -53,7 +53,11 @@ export class RoomMedia {
   /** Takes ownership of the capture. */
   startPublishing({ stream, facing }: Capture, initialGrant?: StreamGrant): void {
     this.closePublisher();
-    useRoomStore.setState({ localStream: stream, cameraFacing: facing, publishState: 'connecting' });
+    useRoomStore.setState({
+      localStream: stream,
+      cameraFacing: facing,
+      publishState: 'connecting',
+    });
     this.publisher = publishStream({
       rtc: getDevice().rtc,
       localStream: stream,

@@ -11,10 +11,14 @@ const MIN_LEAD_MINUTES = 5;
 export function listTimeSlots(day: Date, now: Date): Date[] {
   const interval = { start: startOfDay(day), end: endOfDay(day) };
   const earliestTime = addMinutes(now, MIN_LEAD_MINUTES);
-  return eachMinuteOfInterval(interval, { step: SLOT_MINUTES }).filter(slot => slot >= earliestTime);
+  return eachMinuteOfInterval(interval, { step: SLOT_MINUTES }).filter(
+    slot => slot >= earliestTime,
+  );
 }
 
 export function listScheduleDays(now: Date): Date[] {
-  const days = Array.from({ length: MAX_SCHEDULE_DAYS }, (_, offset) => addDays(startOfDay(now), offset));
+  const days = Array.from({ length: MAX_SCHEDULE_DAYS }, (_, offset) =>
+    addDays(startOfDay(now), offset),
+  );
   return listTimeSlots(now, now).length > 0 ? days : days.slice(1);
 }

@@ -11,5 +11,7 @@ export function openSession(session: LiveSession): void {
 }
 
 export function shareSession({ id, title }: LiveSession): void {
-  getDevice().shareSheet.shareLink({ url: buildLiveLink(id), message: title }).catch(showErrorToast);
+  getDevice()
+    .shareSheet.shareLink({ url: buildLiveLink(id), message: title })
+    .catch(showErrorToast);
 }

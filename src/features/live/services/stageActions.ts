@@ -35,7 +35,9 @@ export function leaveStage(sessionId: string): Promise<void> {
 }
 
 function storeHandRaised(isHandRaised: boolean): void {
-  useRoomStore.setState(({ participation }) => ({ participation: { ...participation, isHandRaised } }));
+  useRoomStore.setState(({ participation }) => ({
+    participation: { ...participation, isHandRaised },
+  }));
 }
 
 export async function setHandRaised(sessionId: string, isHandRaised: boolean): Promise<void> {

@@ -54,7 +54,10 @@ export function resetRoomStore(overrides: Partial<RoomState> = {}): void {
   useRoomStore.setState({ ...useRoomStore.getInitialState(), ...overrides });
 }
 
-export function selectConnectionIssue({ playbackState, publishState }: RoomState): 'full' | 'reconnecting' | null {
+export function selectConnectionIssue({
+  playbackState,
+  publishState,
+}: RoomState): 'full' | 'reconnecting' | null {
   const streamStates = [playbackState, publishState];
   if (streamStates.includes('full')) return 'full';
   // Playback also reports a silent host. To someone who is publishing, only their own link matters.

@@ -13,7 +13,14 @@ export function EndedSession({ session }: { session: LiveSession }): ReactElemen
       session={session}
       title={t(session.endReason === 'cancelled' ? 'ended.cancelledTitle' : 'ended.title')}
       message={session.title}
-      footer={<Button label={t('ended.findMore')} variant="glass" size="large" onPress={() => navigateToTab('Discover')} />}
+      footer={
+        <Button
+          label={t('ended.findMore')}
+          variant="glass"
+          size="large"
+          onPress={() => navigateToTab('Discover')}
+        />
+      }
     >
       <HostCard host={session.host} />
     </SessionPage>

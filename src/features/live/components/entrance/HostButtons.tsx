@@ -23,7 +23,12 @@ export function HostButtons({ session }: { session: LiveSession }): ReactElement
         disabled={!isOnline}
         {...hostAction}
       />
-      <Button label={t(isScheduled ? 'cancel.confirm' : 'end.confirm')} variant="danger" disabled={!isOnline} {...endAction} />
+      <Button
+        label={t(isScheduled ? 'cancel.confirm' : 'end.confirm')}
+        variant="danger"
+        disabled={!isOnline}
+        {...endAction}
+      />
     </>
   );
 }

@@ -18,10 +18,17 @@ interface StatisticProps {
 function Statistic({ icon, label, value }: StatisticProps): ReactElement {
   const displayedValue = value ?? '–';
   return (
-    <Card accessible role="group" aria-label={`${label}: ${displayedValue}`} className="grow basis-2/5 gap-1">
+    <Card
+      accessible
+      role="group"
+      aria-label={`${label}: ${displayedValue}`}
+      className="grow basis-2/5 gap-1"
+    >
       <Icon name={icon} size={18} color="accent" />
       <Text variant="title">{displayedValue}</Text>
-      <Text variant="caption" color="secondary">{label}</Text>
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
     </Card>
   );
 }
@@ -37,16 +44,24 @@ export function HostSummary({ session }: { session: LiveSession }): ReactElement
       session={session}
       title={t('summary.title')}
       message={wasInterrupted ? t(`summary.${endReason}`) : session.title}
-      footer={<Button label={t('common:actions.done')} size="large" onPress={() => navigation.goBack()} />}
+      footer={
+        <Button label={t('common:actions.done')} size="large" onPress={() => navigation.goBack()} />
+      }
     >
       <View className="flex-row flex-wrap gap-3">
         <Statistic
           icon="time"
           label={t('summary.duration')}
-          value={startedAt && endedAt ? formatDuration(differenceInSeconds(endedAt, startedAt)) : null}
+          value={
+            startedAt && endedAt ? formatDuration(differenceInSeconds(endedAt, startedAt)) : null
+          }
         />
         <Statistic icon="people" label={t('summary.viewerPeak')} value={formatCount(viewerPeak)} />
-        <Statistic icon="chatbubble" label={t('summary.comments')} value={commentCount === null ? null : formatCount(commentCount)} />
+        <Statistic
+          icon="chatbubble"
+          label={t('summary.comments')}
+          value={commentCount === null ? null : formatCount(commentCount)}
+        />
       </View>
     </SessionPage>
   );

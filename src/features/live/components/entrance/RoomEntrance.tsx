@@ -28,5 +28,9 @@ export function RoomEntrance({ sessionId }: { sessionId: string }): ReactElement
   if (session.state === 'live') {
     return isHost ? <ResumeOffer session={session} /> : <ViewerEntrance session={session} />;
   }
-  return isHost && session.startedAt ? <HostSummary session={session} /> : <EndedSession session={session} />;
+  return isHost && session.startedAt ? (
+    <HostSummary session={session} />
+  ) : (
+    <EndedSession session={session} />
+  );
 }

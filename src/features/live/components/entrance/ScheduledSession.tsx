@@ -22,8 +22,18 @@ export function ScheduledSession({ session, isHost }: ScheduledSessionProps): Re
     <SessionPage
       session={session}
       title={session.title}
-      message={isHost ? t('scheduled.hostMessage') : t('scheduled.viewerMessage', { name: host.displayName })}
-      headerActions={<IconButton icon="share-outline" label={t('common:actions.share')} onPress={() => shareSession(session)} />}
+      message={
+        isHost
+          ? t('scheduled.hostMessage')
+          : t('scheduled.viewerMessage', { name: host.displayName })
+      }
+      headerActions={
+        <IconButton
+          icon="share-outline"
+          label={t('common:actions.share')}
+          onPress={() => shareSession(session)}
+        />
+      }
       footer={isHost && <HostButtons session={session} />}
     >
       <View className="flex-row flex-wrap justify-center gap-2">

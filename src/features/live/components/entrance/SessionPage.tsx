@@ -14,7 +14,14 @@ interface SessionPageProps {
 }
 
 /** The layout of a session that this device is not connected to. */
-export function SessionPage({ session, title, message, headerActions, footer, children }: SessionPageProps): ReactElement {
+export function SessionPage({
+  session,
+  title,
+  message,
+  headerActions,
+  footer,
+  children,
+}: SessionPageProps): ReactElement {
   const header = (
     <>
       <HostBackdrop hostId={session.hostId} />
@@ -25,9 +32,17 @@ export function SessionPage({ session, title, message, headerActions, footer, ch
     <Screen isScrollable header={header} footer={footer}>
       <View className="grow justify-center gap-6">
         <View className="items-center gap-2">
-          <Avatar user={session.host} size={104} ring={session.state === 'live' ? 'live' : 'accent'} />
-          <Text role="heading" variant="title" className="w-full pt-2 text-center">{title}</Text>
-          <Text color="secondary" className="w-full text-center">{message}</Text>
+          <Avatar
+            user={session.host}
+            size={104}
+            ring={session.state === 'live' ? 'live' : 'accent'}
+          />
+          <Text role="heading" variant="title" className="w-full pt-2 text-center">
+            {title}
+          </Text>
+          <Text color="secondary" className="w-full text-center">
+            {message}
+          </Text>
         </View>
         {children}
       </View>

@@ -34,11 +34,15 @@ export function ViewerEntrance({ session }: { session: LiveSession }): ReactElem
     <SessionPage
       session={session}
       title={session.title}
-      message={t(isHostElsewhere ? 'busy.hosting' : 'busy.speaking', { title: publishingSession.title })}
+      message={t(isHostElsewhere ? 'busy.hosting' : 'busy.speaking', {
+        title: publishingSession.title,
+      })}
       footer={
         <>
           <Button label={t('busy.return')} onPress={() => openSession(publishingSession)} />
-          {!isHostElsewhere && <Button label={t('busy.switch')} variant="glass" onPress={leaveRoom} />}
+          {!isHostElsewhere && (
+            <Button label={t('busy.switch')} variant="glass" onPress={leaveRoom} />
+          )}
         </>
       }
     />

@@ -13,7 +13,9 @@ export function HubLiveBanner({ hubId }: { hubId: string }): ReactElement | null
       onPress={() => openSession(session)}
     >
       <Avatar user={session.host} size={32} />
-      <Text variant="label" numberOfLines={1} className="flex-1 text-left">{session.title}</Text>
+      <Text variant="label" numberOfLines={1} className="flex-1 text-left">
+        {session.title}
+      </Text>
       <LiveBadge />
     </Touchable>
   );

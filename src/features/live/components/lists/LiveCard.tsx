@@ -28,17 +28,23 @@ export function LiveCard({ session }: { session: LiveSession }): ReactElement {
           <LiveBadge />
           <View className="flex-row items-center gap-1 rounded-full bg-scrim px-2 py-1">
             <Icon name={AUDIENCE_ICONS[mode]} size={12} color="white" />
-            <Text variant="small" color="white">{formatCount(viewerCount)}</Text>
+            <Text variant="small" color="white">
+              {formatCount(viewerCount)}
+            </Text>
           </View>
         </View>
         <View className="items-center py-2">
           <Avatar user={host} size={80} ring="live" />
         </View>
         <View className="grow justify-end">
-          <Text variant="bodyStrong" color="white" numberOfLines={2}>{title}</Text>
+          <Text variant="bodyStrong" color="white" numberOfLines={2}>
+            {title}
+          </Text>
           <View className="flex-row items-center gap-1.5">
             <Icon name={MODE_ICONS[mode]} size={13} color="foreground" />
-            <Text variant="caption" numberOfLines={1} className="shrink">{host.displayName}</Text>
+            <Text variant="caption" numberOfLines={1} className="shrink">
+              {host.displayName}
+            </Text>
           </View>
         </View>
       </View>

@@ -19,8 +19,12 @@ export function LiveRow({ session }: { session: LiveSession }): ReactElement {
     <Card className="mb-2 flex-row items-center gap-3" onPress={() => openSession(session)}>
       <Avatar user={host} size={52} ring={isLive ? 'live' : undefined} />
       <View className="flex-1">
-        <Text variant="label" color={isLive ? 'live' : 'accent'}>{status}</Text>
-        <Text variant="bodyStrong" numberOfLines={2} className="text-left">{session.title}</Text>
+        <Text variant="label" color={isLive ? 'live' : 'accent'}>
+          {status}
+        </Text>
+        <Text variant="bodyStrong" numberOfLines={2} className="text-left">
+          {session.title}
+        </Text>
         <Text variant="caption" color="muted" numberOfLines={1} className="text-left">
           {hubName ? `${host.displayName} · ${hubName}` : host.displayName}
         </Text>

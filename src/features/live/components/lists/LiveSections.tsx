@@ -21,7 +21,9 @@ function LiveSection(filter: LiveFilter): ReactElement | null {
         label={t(`lists.${filter.state}.title`)}
         action={sessions.length > MAX_ROW_COUNT ? seeAll : undefined}
       />
-      {sessions.slice(0, MAX_ROW_COUNT).map(session => <LiveRow key={session.id} session={session} />)}
+      {sessions.slice(0, MAX_ROW_COUNT).map(session => (
+        <LiveRow key={session.id} session={session} />
+      ))}
     </View>
   );
 }

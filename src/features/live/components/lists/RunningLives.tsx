@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Card, ListRow, QueryFallback, SectionLabel, Skeleton, SkeletonGroup } from '#shared/components';
+import {
+  Card,
+  ListRow,
+  QueryFallback,
+  SectionLabel,
+  Skeleton,
+  SkeletonGroup,
+} from '#shared/components';
 import { navigate } from '#shared/navigation';
 import { useLives } from '../../hooks/useLives';
 import { LiveCard } from './LiveCard';
@@ -25,7 +32,10 @@ export function RunningLives(): ReactElement {
 
   return (
     <View>
-      <SectionLabel label={t('lists.live.title')} action={sessions.length > 2 ? seeAll : undefined} />
+      <SectionLabel
+        label={t('lists.live.title')}
+        action={sessions.length > 2 ? seeAll : undefined}
+      />
       {!query.data && <QueryFallback query={query} skeleton={skeleton} isCompact />}
       {query.data && sessions.length === 0 && (
         <Card padding="rows">
@@ -40,7 +50,9 @@ export function RunningLives(): ReactElement {
       {sessions.length > 0 && (
         <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-gutter">
           <View className="flex-row gap-3 px-gutter">
-            {sessions.map(session => <LiveCard key={session.id} session={session} />)}
+            {sessions.map(session => (
+              <LiveCard key={session.id} session={session} />
+            ))}
           </View>
         </ScrollView>
       )}

@@ -2,7 +2,13 @@ import type { UserSummary } from '@afterglow/contract/accounts';
 import type { LiveSession } from '@afterglow/contract/live';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, PagedList, SegmentedControl, Sheet, type SheetProps } from '#shared/components';
+import {
+  EmptyState,
+  PagedList,
+  SegmentedControl,
+  Sheet,
+  type SheetProps,
+} from '#shared/components';
 import { useAudience } from '../../hooks/useAudience';
 import type { AudienceGroup } from '../../services/liveCache';
 import { ViewerRow } from './ViewerRow';
@@ -26,7 +32,9 @@ function AudienceList({ session, group, onPressUser }: AudienceListProps): React
     <PagedList
       query={query}
       keyExtractor={viewer => viewer.user.id}
-      renderItem={({ item }) => <ViewerRow session={session} viewer={item} onPress={() => onPressUser(item.user)} />}
+      renderItem={({ item }) => (
+        <ViewerRow session={session} viewer={item} onPress={() => onPressUser(item.user)} />
+      )}
       empty={
         <EmptyState
           illustration={group === 'viewers' ? 'people' : 'microphone'}
@@ -38,7 +46,13 @@ function AudienceList({ session, group, onPressUser }: AudienceListProps): React
   );
 }
 
-export function AudienceSheet({ session, group, onChangeGroup, onPressUser, ...sheetProps }: AudienceSheetProps): ReactElement {
+export function AudienceSheet({
+  session,
+  group,
+  onChangeGroup,
+  onPressUser,
+  ...sheetProps
+}: AudienceSheetProps): ReactElement {
   const { t } = useTranslation('live');
   return (
     <Sheet {...sheetProps} size="tall" title={t('audience.title')}>

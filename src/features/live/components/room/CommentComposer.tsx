@@ -46,7 +46,12 @@ export function CommentComposer({ mode, children }: CommentComposerProps): React
 
   return (
     <View className="flex-row items-center gap-2 px-4 pb-2">
-      <View className={clsx('flex-1 flex-row items-center gap-2 rounded-full border border-glass-strong px-4', SURFACE_CLASSES[mode])}>
+      <View
+        className={clsx(
+          'flex-1 flex-row items-center gap-2 rounded-full border border-glass-strong px-4',
+          SURFACE_CLASSES[mode],
+        )}
+      >
         <TextInput
           aria-label={t('comments.label')}
           placeholder={t(isMuted ? 'comments.muted' : 'comments.placeholder')}
@@ -64,7 +69,13 @@ export function CommentComposer({ mode, children }: CommentComposerProps): React
         )}
       </View>
       {text ? (
-        <IconButton icon="arrow-up" label={t('common:actions.send')} variant="gradient" disabled={!canSend} onPress={sendComment} />
+        <IconButton
+          icon="arrow-up"
+          label={t('common:actions.send')}
+          variant="gradient"
+          disabled={!canSend}
+          onPress={sendComment}
+        />
       ) : (
         children
       )}

@@ -13,7 +13,12 @@ interface CommentRowProps {
   onPressUser: (user: UserSummary) => void;
 }
 
-export const CommentRow = memo(function CommentRow({ comment, roleLabel, isOverVideo, onPressUser }: CommentRowProps): ReactElement {
+export const CommentRow = memo(function CommentRow({
+  comment,
+  roleLabel,
+  isOverVideo,
+  onPressUser,
+}: CommentRowProps): ReactElement {
   const { author, text } = comment;
   // Rows are reused, so this one can show another comment by the time the finger lifts.
   const pressedAuthorRef = useRef<UserSummary | null>(null);
@@ -36,7 +41,12 @@ export const CommentRow = memo(function CommentRow({ comment, roleLabel, isOverV
         <Avatar user={author} size={30} />
       </View>
       <View className="shrink">
-        <Text variant="small" color={roleLabel ? 'accent' : 'secondary'} numberOfLines={1} className="text-left">
+        <Text
+          variant="small"
+          color={roleLabel ? 'accent' : 'secondary'}
+          numberOfLines={1}
+          className="text-left"
+        >
           {roleLabel ? `${author.displayName} · ${roleLabel}` : author.displayName}
         </Text>
         <Text color="white">{text}</Text>

@@ -21,7 +21,11 @@ interface CommentStreamProps {
  * While it follows the room, the list holds only enough rows to overflow, keyed by index so that
  * they are reused. Scrolling back pauses it on the whole history.
  */
-export function CommentStream({ hostId, isOverVideo, onPressUser }: CommentStreamProps): ReactElement {
+export function CommentStream({
+  hostId,
+  isOverVideo,
+  onPressUser,
+}: CommentStreamProps): ReactElement {
   const { t } = useTranslation('live');
   const listRef = useRef<FlatList<LiveComment>>(null);
   const comments = useRoomStore(state => state.comments);
@@ -35,14 +39,21 @@ export function CommentStream({ hostId, isOverVideo, onPressUser }: CommentStrea
 
   return (
     <View className="min-h-24 flex-1 justify-end">
-      <Pressable accessible={false} tabIndex={-1} className="absolute inset-0" onPress={Keyboard.dismiss} />
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        className="absolute inset-0"
+        onPress={Keyboard.dismiss}
+      />
       <View
         className={clsx('ml-4 mr-14 flex-1 justify-end', isOverVideo && 'max-h-[50%]')}
         onLayout={event => setListHeight(event.nativeEvent.layout.height)}
       >
         {comments.length === 0 ? (
           <View className={clsx('self-start rounded-card px-3 py-2', isOverVideo && 'bg-scrim')}>
-            <Text variant="caption" color={isOverVideo ? 'white' : 'muted'}>{t('comments.welcome')}</Text>
+            <Text variant="caption" color={isOverVideo ? 'white' : 'muted'}>
+              {t('comments.welcome')}
+            </Text>
           </View>
         ) : (
           <FlatList

@@ -27,11 +27,16 @@ export function ConnectionNotice({ mode }: { mode: StreamMode }): ReactElement |
     <View
       role="status"
       aria-live="polite"
-      className={clsx('mx-4 my-2 flex-row items-center gap-3 self-center rounded-card px-4 py-2', SURFACE_CLASSES[mode])}
+      className={clsx(
+        'mx-4 my-2 flex-row items-center gap-3 self-center rounded-card px-4 py-2',
+        SURFACE_CLASSES[mode],
+      )}
     >
       {isMuteNotice ? <Icon name="mic-off" size={16} color="white" /> : <Spinner color="white" />}
       <View className="max-w-56">
-        <Text variant="label" color="white">{t(`notices.${notice}`)}</Text>
+        <Text variant="label" color="white">
+          {t(`notices.${notice}`)}
+        </Text>
         {issue && <Text variant="caption">{t(`notices.${issue}Hint`)}</Text>}
       </View>
     </View>

@@ -16,12 +16,26 @@ interface HeaderPillProps {
   onPress: () => void;
 }
 
-export function HeaderPill({ mode, icon, iconColor = 'white', text, label = text, onPress }: HeaderPillProps): ReactElement {
+export function HeaderPill({
+  mode,
+  icon,
+  iconColor = 'white',
+  text,
+  label = text,
+  onPress,
+}: HeaderPillProps): ReactElement {
   return (
     <Touchable aria-label={label} className="shrink justify-center" onPress={onPress}>
-      <View className={clsx('flex-row items-center gap-1.5 rounded-full px-2.5 py-1', SURFACE_CLASSES[mode])}>
+      <View
+        className={clsx(
+          'flex-row items-center gap-1.5 rounded-full px-2.5 py-1',
+          SURFACE_CLASSES[mode],
+        )}
+      >
         <Icon name={icon} size={14} color={iconColor} />
-        <Text variant="label" color="white" numberOfLines={1} className="shrink">{text}</Text>
+        <Text variant="label" color="white" numberOfLines={1} className="shrink">
+          {text}
+        </Text>
       </View>
     </Touchable>
   );

@@ -10,7 +10,10 @@ interface MicrophoneButtonProps extends Pick<IconButtonProps, 'variant'> {
 }
 
 /** Renders nothing for a user who is not on stage. */
-export function MicrophoneButton({ sessionId, variant }: MicrophoneButtonProps): ReactElement | null {
+export function MicrophoneButton({
+  sessionId,
+  variant,
+}: MicrophoneButtonProps): ReactElement | null {
   const { t } = useTranslation('live');
   const isOnStage = useRoomStore(state => state.isHost || state.participation.seat !== null);
   const isOn = useRoomStore(state => state.isMicrophoneOn);

@@ -20,7 +20,12 @@ export function ReactionBar({ mode }: { mode: StreamMode }): ReactElement {
   return (
     <View className={clsx('mx-4 my-2 flex-row self-end rounded-full', SURFACE_CLASSES[mode])}>
       {REACTION_KINDS.map(kind => (
-        <Touchable key={kind} aria-label={t(`reactions.${kind}`)} className="items-center justify-center" onPress={() => sendReaction(kind)}>
+        <Touchable
+          key={kind}
+          aria-label={t(`reactions.${kind}`)}
+          className="items-center justify-center"
+          onPress={() => sendReaction(kind)}
+        >
           <ReactionDisc kind={kind} />
         </Touchable>
       ))}

@@ -2,7 +2,13 @@ import type { ReactionKind } from '@afterglow/contract/live';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
-  Easing, interpolate, ReduceMotion, useAnimatedStyle, useReducedMotion, useSharedValue, withTiming,
+  Easing,
+  interpolate,
+  ReduceMotion,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
 } from 'react-native-reanimated';
 import { getActiveRoom } from '../../services/activeRoom';
 import type { ReactionBurst } from '../../services/reactionExchange';
@@ -34,23 +40,34 @@ function addParticles(particles: Particle[], { kind, count, isOwn }: ReactionBur
   const freeCount = MAX_PARTICLE_COUNT[isOwn ? 'own' : 'others'] - activeParticles.length;
   if (freeCount <= 0) return particles;
 
-  const newParticles = Array.from({ length: Math.min(count, freeCount, MAX_PARTICLES_PER_BURST) }, () => ({
-    id: nextParticleId++,
-    kind,
-    expiresAtMs: nowMs + FLIGHT_MS,
-    rise: 160 + Math.random() * 200,
-    drift: 10 - Math.random() * 60,
-  }));
+  const newParticles = Array.from(
+    { length: Math.min(count, freeCount, MAX_PARTICLES_PER_BURST) },
+    () => ({
+      id: nextParticleId++,
+      kind,
+      expiresAtMs: nowMs + FLIGHT_MS,
+      rise: 160 + Math.random() * 200,
+      drift: 10 - Math.random() * 60,
+    }),
+  );
   return [...activeParticles, ...newParticles];
 }
 
-const FloatingReaction = memo(function FloatingReaction({ kind, rise, drift }: Particle): ReactElement {
+const FloatingReaction = memo(function FloatingReaction({
+  kind,
+  rise,
+  drift,
+}: Particle): ReactElement {
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
 
   useEffect(() => {
     // With reduced motion the reaction still fades, but does not move.
-    const timing = { duration: FLIGHT_MS, easing: Easing.out(Easing.quad), reduceMotion: ReduceMotion.Never };
+    const timing = {
+      duration: FLIGHT_MS,
+      easing: Easing.out(Easing.quad),
+      reduceMotion: ReduceMotion.Never,
+    };
     progress.set(withTiming(1, timing));
   }, [progress]);
 
@@ -78,13 +95,18 @@ export function ReactionBursts(): ReactElement {
   const [particles, setParticles] = useState<Particle[]>([]);
 
   useEffect(
-    () => getActiveRoom()?.reactions.subscribe(burst => setParticles(current => addParticles(current, burst))),
+    () =>
+      getActiveRoom()?.reactions.subscribe(burst =>
+        setParticles(current => addParticles(current, burst)),
+      ),
     [],
   );
 
   return (
     <View style={styles.origin}>
-      {particles.map(particle => <FloatingReaction key={particle.id} {...particle} />)}
+      {particles.map(particle => (
+        <FloatingReaction key={particle.id} {...particle} />
+      ))}
     </View>
   );
 }

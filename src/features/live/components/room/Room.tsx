@@ -34,12 +34,30 @@ export function Room({ session }: { session: LiveSession }): ReactElement {
       <HostBackdrop hostId={session.hostId} />
       {isVideo && <VideoSurface host={session.host} />}
       {/* The picture stays full-screen behind the keyboard; only the controls move. */}
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={{ flex: 1 }}
+      >
         <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-          <RoomHeader session={session} onPressHost={() => openPersonMenu(session.host)} onPressAudience={() => openAudience('viewers')} />
+          <RoomHeader
+            session={session}
+            onPressHost={() => openPersonMenu(session.host)}
+            onPressAudience={() => openAudience('viewers')}
+          />
           <ConnectionNotice mode={session.mode} />
-          {!isVideo && <AudioStage session={session} onPressUser={openPersonMenu} onOpenAudience={openAudience} />}
-          <CommentStream isOverVideo={isVideo} hostId={session.hostId} onPressUser={openPersonMenu} />
+          {!isVideo && (
+            <AudioStage
+              session={session}
+              onPressUser={openPersonMenu}
+              onOpenAudience={openAudience}
+            />
+          )}
+          <CommentStream
+            isOverVideo={isVideo}
+            hostId={session.hostId}
+            onPressUser={openPersonMenu}
+          />
           <InvitationCard session={session} />
           <ReactionBar mode={session.mode} />
           <CommentComposer mode={session.mode}>

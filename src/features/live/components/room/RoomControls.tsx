@@ -30,16 +30,22 @@ export function RoomControls({ session }: { session: LiveSession }): ReactElemen
           icon: 'arrow-down-circle-outline',
           onPress: () => leaveStage(sessionId).catch(showErrorToast),
         },
-        { label: t('common:actions.share'), icon: 'share-outline', onPress: () => shareSession(session) },
-        hubId !== null && hubName !== null && {
-          label: t('room.openHub', { name: hubName }),
-          icon: 'people-outline',
-          onPress: () => navigate('HubInfo', { hubId }),
+        {
+          label: t('common:actions.share'),
+          icon: 'share-outline',
+          onPress: () => shareSession(session),
         },
+        hubId !== null &&
+          hubName !== null && {
+            label: t('room.openHub', { name: hubName }),
+            icon: 'people-outline',
+            onPress: () => navigate('HubInfo', { hubId }),
+          },
         !isHost && {
           label: t('room.report'),
           icon: 'flag-outline',
-          onPress: () => navigate('Report', { targetType: 'session', targetId: sessionId, authorId: hostId }),
+          onPress: () =>
+            navigate('Report', { targetType: 'session', targetId: sessionId, authorId: hostId }),
         },
       ],
     });
@@ -49,7 +55,12 @@ export function RoomControls({ session }: { session: LiveSession }): ReactElemen
     <View className="flex-row gap-1.5">
       <MicrophoneButton sessionId={sessionId} variant={variant} />
       {isHost && mode === 'video' && (
-        <IconButton icon="camera-reverse" label={t('room.flipCamera')} variant={variant} {...flipAction} />
+        <IconButton
+          icon="camera-reverse"
+          label={t('room.flipCamera')}
+          variant={variant}
+          {...flipAction}
+        />
       )}
       {!isHost && !isSpeaker && mode === 'audio' && (
         <IconButton
@@ -59,7 +70,12 @@ export function RoomControls({ session }: { session: LiveSession }): ReactElemen
           onPress={() => setHandRaised(sessionId, !isHandRaised).catch(showErrorToast)}
         />
       )}
-      <IconButton icon="ellipsis-horizontal" label={t('common:actions.more')} variant={variant} onPress={openMenu} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('common:actions.more')}
+        variant={variant}
+        onPress={openMenu}
+      />
     </View>
   );
 }

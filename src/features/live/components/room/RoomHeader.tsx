@@ -20,15 +20,22 @@ interface RoomHeaderProps {
   onPressAudience: () => void;
 }
 
-function HostPill({ session, onPressHost }: Omit<RoomHeaderProps, 'onPressAudience'>): ReactElement {
+function HostPill({
+  session,
+  onPressHost,
+}: Omit<RoomHeaderProps, 'onPressAudience'>): ReactElement {
   const { data: profile } = useProfile({ userId: session.hostId });
   return (
     <View className="shrink flex-row items-center rounded-full bg-scrim px-1">
       <Touchable className="shrink flex-row items-center gap-2 pr-3" onPress={onPressHost}>
         <Avatar user={session.host} size={36} />
         <View className="shrink">
-          <Text variant="label" color="white" numberOfLines={1} className="text-left">{session.host.displayName}</Text>
-          <Text variant="small" numberOfLines={1} className="text-left">{session.title}</Text>
+          <Text variant="label" color="white" numberOfLines={1} className="text-left">
+            {session.host.displayName}
+          </Text>
+          <Text variant="small" numberOfLines={1} className="text-left">
+            {session.title}
+          </Text>
         </View>
       </Touchable>
       {profile?.followState === 'none' && <PersonFollowButton person={profile} />}
@@ -51,11 +58,21 @@ function ExitButton({ session }: { session: LiveSession }): ReactElement {
   return isHost ? (
     <Button label={t('room.end')} icon="stop" variant={variant} size="small" {...endAction} />
   ) : (
-    <IconButton icon="close" label={t('room.leave')} variant={variant} size="small" onPress={leaveAndGoBack} />
+    <IconButton
+      icon="close"
+      label={t('room.leave')}
+      variant={variant}
+      size="small"
+      onPress={leaveAndGoBack}
+    />
   );
 }
 
-export function RoomHeader({ session, onPressHost, onPressAudience }: RoomHeaderProps): ReactElement {
+export function RoomHeader({
+  session,
+  onPressHost,
+  onPressAudience,
+}: RoomHeaderProps): ReactElement {
   const { t } = useTranslation('live');
   const navigation = useAppNavigation();
   const viewerCount = useRoomStore(state => state.viewerCount);

@@ -11,7 +11,9 @@ interface ViewerRowProps {
   onPress: () => void;
 }
 
-function getStatus(participation: Participation): 'onStage' | 'invited' | 'handRaised' | 'commentsMuted' | null {
+function getStatus(
+  participation: Participation,
+): 'onStage' | 'invited' | 'handRaised' | 'commentsMuted' | null {
   if (participation.seat !== null) return 'onStage';
   if (participation.isInvited) return 'invited';
   if (participation.isHandRaised) return 'handRaised';
@@ -23,7 +25,8 @@ export function ViewerRow({ session, viewer, onPress }: ViewerRowProps): ReactEl
   const { user, participation } = viewer;
   const inviteAction = useAction(() => runHostCommand('invite', session.id, user));
   const status = participation && getStatus(participation);
-  const canInvite = session.mode === 'audio' && participation?.seat === null && !participation.isInvited;
+  const canInvite =
+    session.mode === 'audio' && participation?.seat === null && !participation.isInvited;
 
   return (
     <UserRow

@@ -1,6 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, OptionGroup, QueryView, Sheet, SkeletonRows, Text, TOPIC_ICONS, useSheet } from '#shared/components';
+import {
+  ListRow,
+  OptionGroup,
+  QueryView,
+  Sheet,
+  SkeletonRows,
+  Text,
+  TOPIC_ICONS,
+  useSheet,
+} from '#shared/components';
 import { useHubOptions } from '../../hooks/useHubOptions';
 
 const NO_HUB = 'none';
@@ -40,7 +49,11 @@ export function HubField({ hubId, onChange }: HubFieldProps): ReactElement {
                 value={hubId ?? NO_HUB}
                 options={[
                   { value: NO_HUB, label: t('setup.noHub'), icon: 'remove-circle-outline' },
-                  ...hubs.map(hub => ({ value: hub.id, label: hub.name, icon: TOPIC_ICONS[hub.topic] })),
+                  ...hubs.map(hub => ({
+                    value: hub.id,
+                    label: hub.name,
+                    icon: TOPIC_ICONS[hub.topic],
+                  })),
                 ]}
                 onChange={selectOption}
               />

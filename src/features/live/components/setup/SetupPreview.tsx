@@ -31,7 +31,11 @@ export function SetupPreview({ mode, preview }: SetupPreviewProps): ReactElement
       <HostBackdrop hostId={user.id} />
       {capture ? (
         <>
-          <StreamView stream={capture.stream} mirrored={capture.facing === 'user'} testID="camera-preview" />
+          <StreamView
+            stream={capture.stream}
+            mirrored={capture.facing === 'user'}
+            testID="camera-preview"
+          />
           <IconButton
             icon="camera-reverse"
             label={t('room.flipCamera')}
@@ -46,7 +50,14 @@ export function SetupPreview({ mode, preview }: SetupPreviewProps): ReactElement
           <Text variant="caption" color="secondary" className="max-w-64 text-center">
             {t(isUnavailable ? 'setup.cameraOff' : `setup.modeHint.${mode}`)}
           </Text>
-          {isUnavailable && <Button label={t('setup.turnOnCamera')} variant="glass" size="small" {...enableAction} />}
+          {isUnavailable && (
+            <Button
+              label={t('setup.turnOnCamera')}
+              variant="glass"
+              size="small"
+              {...enableAction}
+            />
+          )}
         </>
       )}
     </View>

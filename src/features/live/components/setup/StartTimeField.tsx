@@ -70,7 +70,13 @@ export function StartTimeField({ scheduledAt, onChange }: StartTimeProps): React
       <Sheet
         {...sheet.props}
         title={t('setup.chooseTime')}
-        footer={<Button label={t('scheduled.startNow')} variant="glass" onPress={() => selectTime(null)} />}
+        footer={
+          <Button
+            label={t('scheduled.startNow')}
+            variant="glass"
+            onPress={() => selectTime(null)}
+          />
+        }
       >
         <SlotPicker scheduledAt={scheduledAt} onChange={selectTime} />
       </Sheet>

@@ -54,10 +54,15 @@ interface AudioStageProps {
   onOpenAudience: (group: AudienceGroup) => void;
 }
 
-export function AudioStage({ session, onPressUser, onOpenAudience }: AudioStageProps): ReactElement {
+export function AudioStage({
+  session,
+  onPressUser,
+  onOpenAudience,
+}: AudioStageProps): ReactElement {
   const { speakers, raisedHandCount } = useRoomStore(state => state.stage);
   const { height } = useWindowDimensions();
-  const { seatClassName, avatarSize, titleVariant } = LAYOUTS[height < MIN_REGULAR_WINDOW_HEIGHT ? 'compact' : 'regular'];
+  const { seatClassName, avatarSize, titleVariant } =
+    LAYOUTS[height < MIN_REGULAR_WINDOW_HEIGHT ? 'compact' : 'regular'];
 
   function renderSeat(seat: number): ReactElement {
     const speaker = speakers.find(candidate => candidate.seat === seat);
@@ -77,12 +82,20 @@ export function AudioStage({ session, onPressUser, onOpenAudience }: AudioStageP
       <View className="gap-3 px-4 py-2">
         <View>
           {session.hubName ? (
-            <Text variant="overline" color="accent" numberOfLines={1}>{session.hubName}</Text>
+            <Text variant="overline" color="accent" numberOfLines={1}>
+              {session.hubName}
+            </Text>
           ) : null}
-          <Text role="heading" variant={titleVariant} color="white" numberOfLines={2}>{session.title}</Text>
+          <Text role="heading" variant={titleVariant} color="white" numberOfLines={2}>
+            {session.title}
+          </Text>
         </View>
         <View className="flex-row flex-wrap justify-center gap-y-2">
-          {SEATS.map(seat => <View key={seat} className={seatClassName}>{renderSeat(seat)}</View>)}
+          {SEATS.map(seat => (
+            <View key={seat} className={seatClassName}>
+              {renderSeat(seat)}
+            </View>
+          ))}
         </View>
         <RaisedHandsRow onPress={() => onOpenAudience('raisedHands')} />
       </View>

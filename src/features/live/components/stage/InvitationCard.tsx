@@ -15,12 +15,31 @@ export function InvitationCard({ session }: { session: LiveSession }): ReactElem
   if (!isInvited) return null;
 
   return (
-    <View aria-live="assertive" className="mx-4 mt-2 gap-1 rounded-card border border-outline bg-surface-high px-4 pb-2 pt-3">
-      <Text variant="bodyStrong" numberOfLines={2}>{t('invitation.title', { name: session.host.displayName })}</Text>
-      <Text variant="caption" color="secondary">{t('invitation.message')}</Text>
+    <View
+      aria-live="assertive"
+      className="mx-4 mt-2 gap-1 rounded-card border border-outline bg-surface-high px-4 pb-2 pt-3"
+    >
+      <Text variant="bodyStrong" numberOfLines={2}>
+        {t('invitation.title', { name: session.host.displayName })}
+      </Text>
+      <Text variant="caption" color="secondary">
+        {t('invitation.message')}
+      </Text>
       <View className="flex-row gap-2">
-        <Button label={t('invitation.decline')} variant="glass" size="small" className="flex-1" {...declineAction} />
-        <Button label={t('invitation.accept')} icon="mic" size="small" className="flex-1" {...acceptAction} />
+        <Button
+          label={t('invitation.decline')}
+          variant="glass"
+          size="small"
+          className="flex-1"
+          {...declineAction}
+        />
+        <Button
+          label={t('invitation.accept')}
+          icon="mic"
+          size="small"
+          className="flex-1"
+          {...acceptAction}
+        />
       </View>
     </View>
   );

@@ -11,9 +11,16 @@ export function RaisedHandsRow({ onPress }: { onPress: () => void }): ReactEleme
 
   const label = t('stage.raisedHands', { count: raisedHandCount });
   return (
-    <Card padding="none" aria-label={label} className="flex-row items-center gap-2 px-3" onPress={onPress}>
+    <Card
+      padding="none"
+      aria-label={label}
+      className="flex-row items-center gap-2 px-3"
+      onPress={onPress}
+    >
       <Icon name="hand-left" size={16} color="accent" />
-      <Text variant="label" className="flex-1">{label}</Text>
+      <Text variant="label" className="flex-1">
+        {label}
+      </Text>
       <View className="flex-row">
         {raisedHands.map(user => (
           <View key={user.id} className="-ml-2 rounded-full border-2 border-surface">

@@ -22,7 +22,9 @@ export function SpeakerTile({ speaker, size, onPress }: SpeakerTileProps): React
   const isSelf = useCurrentUser().id === user.id;
   const isHost = seat === HOST_SEAT;
   const isSelfMuted = useRoomStore(state => (isSelf ? !state.isMicrophoneOn : speaker.isSelfMuted));
-  const hasSound = useRoomStore(state => (isSelf ? state.isSpeaking : state.speakingSeats.includes(seat)));
+  const hasSound = useRoomStore(state =>
+    isSelf ? state.isSpeaking : state.speakingSeats.includes(seat),
+  );
   const isMuted = isSelfMuted || speaker.isMutedByHost;
   const ringSize = size + 2 * RING_INSET;
   const labelParts = [user.displayName, t(isHost ? 'stage.host' : 'stage.speaker')];
@@ -37,7 +39,10 @@ export function SpeakerTile({ speaker, size, onPress }: SpeakerTileProps): React
         {hasSound && !isMuted && (
           <View testID={`speaking-ring-${seat}`} className="absolute left-0 top-0">
             <Pulse>
-              <View className="rounded-full border-[3px] border-live" style={{ width: ringSize, height: ringSize }} />
+              <View
+                className="rounded-full border-[3px] border-live"
+                style={{ width: ringSize, height: ringSize }}
+              />
             </Pulse>
           </View>
         )}
@@ -49,11 +54,20 @@ export function SpeakerTile({ speaker, size, onPress }: SpeakerTileProps): React
               isMuted ? 'bg-surface-highest' : 'bg-accent',
             )}
           >
-            <Icon name={isMuted ? 'mic-off' : 'star'} size={12} color={isMuted ? 'danger' : 'onAccent'} />
+            <Icon
+              name={isMuted ? 'mic-off' : 'star'}
+              size={12}
+              color={isMuted ? 'danger' : 'onAccent'}
+            />
           </View>
         )}
       </View>
-      <Text variant="label" color={isHost ? 'accent' : 'foreground'} numberOfLines={1} className="max-w-full px-0.5">
+      <Text
+        variant="label"
+        color={isHost ? 'accent' : 'foreground'}
+        numberOfLines={1}
+        className="max-w-full px-0.5"
+      >
         {isSelf ? t('stage.you') : user.displayName}
       </Text>
     </Touchable>
