@@ -13,6 +13,7 @@ export const STORY_LIFETIME_HOURS = 24;
 
 export const storySchema = postSchema.extend({
   isSeen: z.boolean(),
+  isExpired: z.boolean(),
   /** Null unless the viewer is the author. */
   viewCount: z.int().nullable(),
 });
@@ -57,6 +58,14 @@ export const storyRoutes = {
     access: 'member',
     query: pageQuerySchema,
     response: storyPageSchema,
+  }),
+  getStory: defineRoute({
+    method: 'get',
+    path: '/stories/:id',
+    summary: 'Get a story; its author also gets it after it has expired',
+    access: 'member',
+    params: idParamsSchema,
+    response: storySchema,
   }),
   viewStory: defineRoute({
     method: 'put',

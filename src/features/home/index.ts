@@ -1,4 +1,4 @@
-import { View } from 'react-native';
 import type { AppFeature } from '#shared/feature';
+import { HomeScreen } from './screens/HomeScreen';
 
-export const homeFeature: AppFeature = { tabs: { Home: { getComponent: () => View } } };
+export const homeFeature: AppFeature = { tabs: { Home: { getComponent: () => HomeScreen } } };

@@ -1,6 +1,6 @@
 import type { NewPost, PostKind, PostStatus, PostVisibility } from '@afterglow/contract/posts';
 import { extractTags } from '@afterglow/contract/text';
-import { sql, type Queryable, type Transaction } from '../../db';
+import { sql, type Queryable, type Sql, type Transaction } from '../../db';
 import { selectPostColumns, type PostRow } from './postView';
 
 export interface StoredPost {
@@ -115,7 +115,15 @@ export async function updatePostContent(
     WHERE id = ${id}`);
 }
 
-/** Lists those of the posts that the viewer may see, and their own in any status. */
+/** Selects those of the posts that the viewer may see, and their own in any status. */
+export function selectReadablePosts(viewerId: string | null, postIds: string[], now: Date): Sql {
+  return sql`
+    SELECT * FROM posts AS requested
+    WHERE id = ANY (${postIds}) AND (
+      author_id = ${viewerId}
+      OR (SELECT true FROM visible_posts(${viewerId}, ${now}) WHERE id = requested.id))`;
+}
+
 export function listPostRows(
   db: Queryable,
   viewerId: string | null,
@@ -123,10 +131,8 @@ export function listPostRows(
   now: Date,
 ): Promise<PostRow[]> {
   return db.queryRows(sql`
-    SELECT ${selectPostColumns(viewerId)} FROM posts AS post
-    WHERE post.id = ANY (${postIds}) AND (
-      post.author_id = ${viewerId}
-      OR (SELECT true FROM visible_posts(${viewerId}, ${now}) WHERE id = post.id))`);
+    SELECT ${selectPostColumns(viewerId)}
+    FROM (${selectReadablePosts(viewerId, postIds, now)}) AS post`);
 }
 
 /** Returns those of `userIds` who may see the post. */

@@ -8,8 +8,7 @@ import { likePost, listLikers, unlikePost } from './likes.service';
 import { deletePost, getPost, updatePost } from './posts.service';
 import { createPost } from './publishing.service';
 import {
-  getStoryRail,
-  listArchivedStories,
+  getStory, getStoryRail, listArchivedStories,
   listStoryViewers,
   listUserStories,
   viewStory,
@@ -73,7 +72,8 @@ export function createPostRoutes(context: ServerContext): RouteHandler[] {
     handleRoute(postRoutes.listArchivedStories, ({ userId, query }) =>
       listArchivedStories(context, userId, query),
     ),
-    handleRoute(postRoutes.viewStory, ({ userId, params }) =>
+    handleRoute(postRoutes.getStory, ({ userId, params }) => getStory(context, userId, params.id)),
+handleRoute(postRoutes.viewStory, ({ userId, params }) =>
       viewStory(context, userId, params.id),
     ),
     handleRoute(postRoutes.listStoryViewers, ({ userId, params, query }) =>

@@ -13,6 +13,7 @@ import { selectUserSummary, type UserSummaryRow } from '../accounts';
 import { selectIsUserActive } from './engagement.queries';
 import { buildPostPage } from './feeds.queries';
 import { limitRows, selectFollowedAuthors } from './fragments';
+import { selectReadablePosts } from './posts.queries';
 import { selectBlockedRowCount, selectPostColumns, type PostRow, type Viewer } from './postView';
 
 export type StoryRow = PostRow & Pick<Story, 'isSeen' | 'viewCount'>;
@@ -121,6 +122,16 @@ export function listArchivedStoryRows(
     WHERE author_id = ${viewerId} AND status <> 'deleted'
       AND (status <> 'ready' OR expires_at <= ${now})`;
   return listStoryRows(db, viewerId, stories, query);
+}
+
+export async function findStoryRow(
+  db: Queryable,
+  { viewerId, now }: Viewer,
+  storyId: string,
+): Promise<StoryRow | undefined> {
+  const stories = sql`${selectReadablePosts(viewerId, [storyId], now)} AND status = 'ready'`;
+  const { items } = await listStoryRows(db, viewerId, stories, { limit: 1 });
+  return items[0];
 }
 
 /** Returns false unless the viewer may see the story. A repeated view keeps the first time. */

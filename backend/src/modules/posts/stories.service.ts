@@ -8,8 +8,7 @@ import { isUserVisible } from './feeds.queries';
 import { findPosts } from './posts.service';
 import { createViewer, toPost } from './postView';
 import {
-  insertStoryView,
-  isOwnStory,
+  findStoryRow, insertStoryView, isOwnStory,
   listArchivedStoryRows,
   listRailRows,
   listStoryViewerRows,
@@ -18,7 +17,15 @@ import {
 } from './stories.queries';
 
 function toStory(context: ServerContext, row: StoryRow): Story {
-  return { ...toPost(context, row), isSeen: row.isSeen, viewCount: row.viewCount };
+  const { isSeen, viewCount, expiresAt } = row;
+  const isExpired = expiresAt !== null && new Date(expiresAt) <= context.clock.now();
+  return { ...toPost(context, row), isSeen, isExpired, viewCount };
+}
+
+export async function getStory(context: ServerContext, viewerId: string, storyId: string): Promise<Story> {
+  const row = await findStoryRow(context.db, createViewer(context, viewerId), storyId);
+  if (!row) throw new AppError('not_found');
+  return toStory(context, row);
 }
 
 /** Returns the stories that the viewer may see now, by id. An author also gets expired ones. */

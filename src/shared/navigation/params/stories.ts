@@ -1,4 +1,6 @@
 export type StoriesParams = {
-  StoryViewer: { authorId: string; storyId?: string };
+  /** Plays only `storyId` when given. Otherwise it continues through `authorIds`. */
+  StoryViewer: { authorId: string; storyId?: string; authorIds?: string[] };
   StoryArchive: undefined;
+  ArchivedStory: { storyId: string };
 };

@@ -1,0 +1,55 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { UploadProgressList } from '#features/composer';
+import { PostFeed, refreshFeed, type FeedName, type FeedPost } from '#features/posts';
+import { invalidateStories, StoryRail } from '#features/stories';
+import { Screen, SegmentedControl, showErrorToast } from '#shared/components';
+import { EmptyFeed } from '../components/EmptyFeed';
+import { HomeHeader } from '../components/HomeHeader';
+import { useSelectedFeed } from '../hooks/useSelectedFeed';
+
+const FEED_NAMES: FeedName[] = ['following', 'forYou'];
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation('home');
+  const listRef = useRef<FlashListRef<FeedPost>>(null);
+  const isScrolledToTop = (): boolean => (listRef.current?.getAbsoluteLastScrollOffset() ?? 0) < 1;
+  const { feedName, selectFeed, feedQuery } = useSelectedFeed(isScrolledToTop);
+  const refreshHome = (): Promise<unknown> => Promise.all([refreshFeed(feedName), invalidateStories()]);
+
+  // Pressing the Home tab scrolls to the top, and refreshes when already there.
+  const tabPressTargetRef = useRef<{ scrollToTop(): void }>(null);
+  useScrollToTop(tabPressTargetRef);
+  useImperativeHandle(tabPressTargetRef, () => ({
+    scrollToTop() {
+      if (isScrolledToTop()) refreshHome().catch(showErrorToast);
+      else listRef.current?.scrollToTop({ animated: true });
+    },
+  }));
+
+  return (
+    <Screen header={<HomeHeader />}>
+      <PostFeed
+        listRef={listRef}
+        query={feedQuery}
+        header={
+          <View className="gap-3 pb-3 pt-1">
+            <StoryRail />
+            <SegmentedControl
+              options={FEED_NAMES.map(value => ({ value, label: t(`${value}.title`) }))}
+              value={feedName}
+              onChange={selectFeed}
+              className="mx-3"
+            />
+            <UploadProgressList />
+          </View>
+        }
+        empty={<EmptyFeed feedName={feedName} />}
+        onRefresh={refreshHome}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
+import { buildTimeSliderProps } from '#features/media';
+import { Text } from '#shared/components';
+import { formatDuration } from '#shared/format';
+
+const SEEK_STEP_SEC = 5;
+
+/** The position arrives through a handle, so that playback re-renders only the bar. */
+export interface SeekBarHandle {
+  setPositionSec(positionSec: number): void;
+}
+
+interface SeekBarProps {
+  ref: Ref<SeekBarHandle>;
+  durationSec: number;
+  onSeek: (positionSec: number) => void;
+}
+
+export function SeekBar({ ref, durationSec, onSeek }: SeekBarProps): ReactElement {
+  const { t } = useTranslation('posts');
+  const [width, setWidth] = useState(1);
+  const [playedSec, setPlayedSec] = useState(0);
+  const [draggedSec, setDraggedSec] = useState<number | null>(null);
+  useImperativeHandle(ref, () => ({ setPositionSec: setPlayedSec }), []);
+
+  const positionSec = draggedSec ?? playedSec;
+  const getTouchedSec = ({ x }: { x: number }): number => clamp(x / width, 0, 1) * durationSec;
+
+  function seek(targetSec: number): void {
+    const clampedSec = clamp(targetSec, 0, durationSec);
+    setPlayedSec(clampedSec);
+    onSeek(clampedSec);
+  }
+
+  const gesture = Gesture.Race(
+    Gesture.Pan()
+      .activeOffsetX([-6, 6])
+      .runOnJS(true)
+      .onUpdate(touch => setDraggedSec(getTouchedSec(touch)))
+      .onEnd(touch => seek(getTouchedSec(touch)))
+      .onFinalize(() => setDraggedSec(null)),
+    Gesture.Tap().runOnJS(true).onStart(touch => seek(getTouchedSec(touch))),
+  );
+
+  return (
+    <View className="select-none flex-row items-center gap-3">
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          {...buildTimeSliderProps({ label: t('media.seek'), positionSec, durationSec, stepSec: SEEK_STEP_SEC, onChange: seek })}
+          className="min-h-touch flex-1 justify-center"
+          onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        >
+          <View className="overflow-hidden rounded-full bg-white/30" style={{ height: draggedSec === null ? 3 : 8 }}>
+            <View className="h-full bg-white" style={{ width: `${(positionSec / durationSec) * 100}%` }} />
+          </View>
+        </View>
+      </GestureDetector>
+      <Text aria-hidden variant="small" color="white" style={{ fontVariant: ['tabular-nums'] }}>
+        {formatDuration(positionSec)} / {formatDuration(Math.round(durationSec))}
+      </Text>
+    </View>
+  );
+}

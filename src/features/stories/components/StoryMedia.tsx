@@ -1,0 +1,94 @@
+import type { Media } from '@afterglow/contract/media';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { cancelAnimation, Easing, ReduceMotion, withTiming, type SharedValue } from 'react-native-reanimated';
+import { getAspectRatio, MediaImage, useExclusivePlayback, VideoPlayer } from '#features/media';
+import { chooseMediaFit, MediaBackdrop, useIsMuted } from '#features/posts';
+import { Spinner } from '#shared/components';
+import { PLAYBACK_PROGRESS_INTERVAL_MS, type PlayerHandle } from '#shared/device';
+
+const PHOTO_DURATION_MS = 6000;
+
+interface StoryMediaProps {
+  media: Media;
+  /** Inactive media is invisible and loads ahead. */
+  isActive: boolean;
+  isPaused: boolean;
+  /** Driven from 0 to 1 while active. */
+  progress: SharedValue<number>;
+  onEnd: () => void;
+}
+
+type PlaybackProps = StoryMediaProps & { fit: 'cover' | 'contain' };
+
+function animateProgress(progress: SharedValue<number>, target: number, duration: number): void {
+  // The bar shows the time that remains, so reduced motion must not skip it to the end.
+  progress.set(withTiming(target, { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never }));
+}
+
+function PhotoPlayback({ media, fit, isActive, isPaused, progress, onEnd }: PlaybackProps): ReactElement {
+  const [isLoaded, setIsLoaded] = useState(false);
+  const elapsedMsRef = useRef(0);
+  const isRunning = useExclusivePlayback(isActive && isLoaded && !isPaused, { isSilent: true });
+  const handleEnd = useEffectEvent(onEnd);
+
+  useEffect(() => {
+    if (!isActive) elapsedMsRef.current = 0;
+    if (!isRunning) return;
+    const startedAtMs = Date.now();
+    const remainingMs = PHOTO_DURATION_MS - elapsedMsRef.current;
+    const endTimer = setTimeout(() => handleEnd(), remainingMs);
+    animateProgress(progress, 1, remainingMs);
+    return () => {
+      elapsedMsRef.current += Date.now() - startedAtMs;
+      clearTimeout(endTimer);
+      cancelAnimation(progress);
+    };
+  }, [isActive, isRunning, progress]);
+
+  return (
+    <>
+      <MediaImage url={media.url} placeholder={media.placeholder} fit={fit} onLoad={() => setIsLoaded(true)} />
+      {isActive && !isLoaded && <Spinner size="large" color="white" />}
+    </>
+  );
+}
+
+function VideoPlayback({ progress, ...playerProps }: PlaybackProps): ReactElement {
+  const { media, isActive } = playerProps;
+  const playerRef = useRef<PlayerHandle>(null);
+  const isMuted = useIsMuted('fullScreen');
+
+  useEffect(() => {
+    if (!isActive) playerRef.current?.seek(0);
+  }, [isActive]);
+
+  function handleProgress(positionSec: number): void {
+    if (isActive) animateProgress(progress, positionSec / (media.durationSec ?? 1), PLAYBACK_PROGRESS_INTERVAL_MS);
+  }
+
+  return <VideoPlayer {...playerProps} ref={playerRef} shouldPreload muted={isMuted} onProgress={handleProgress} />;
+}
+
+export function StoryMedia(props: StoryMediaProps): ReactElement {
+  const { media, isActive, progress } = props;
+  const { width, height } = useWindowDimensions();
+  const fit = chooseMediaFit(getAspectRatio(media), width / height);
+  const Playback = media.kind === 'video' ? VideoPlayback : PhotoPlayback;
+
+  useEffect(() => {
+    if (isActive) return () => progress.set(0);
+  }, [isActive, progress]);
+
+  return (
+    <View
+      aria-hidden={!isActive}
+      pointerEvents={isActive ? 'auto' : 'none'}
+      className="absolute inset-0 items-center justify-center"
+      style={{ opacity: isActive ? 1 : 0 }}
+    >
+      {fit === 'contain' && <MediaBackdrop media={media} />}
+      <Playback {...props} fit={fit} />
+    </View>
+  );
+}
