@@ -8,7 +8,9 @@ import { likePost, listLikers, unlikePost } from './likes.service';
 import { deletePost, getPost, updatePost } from './posts.service';
 import { createPost } from './publishing.service';
 import {
-  getStory, getStoryRail, listArchivedStories,
+  getStory,
+  getStoryRail,
+  listArchivedStories,
   listStoryViewers,
   listUserStories,
   viewStory,
@@ -73,7 +75,7 @@ export function createPostRoutes(context: ServerContext): RouteHandler[] {
       listArchivedStories(context, userId, query),
     ),
     handleRoute(postRoutes.getStory, ({ userId, params }) => getStory(context, userId, params.id)),
-handleRoute(postRoutes.viewStory, ({ userId, params }) =>
+    handleRoute(postRoutes.viewStory, ({ userId, params }) =>
       viewStory(context, userId, params.id),
     ),
     handleRoute(postRoutes.listStoryViewers, ({ userId, params, query }) =>

@@ -8,7 +8,9 @@ import { isUserVisible } from './feeds.queries';
 import { findPosts } from './posts.service';
 import { createViewer, toPost } from './postView';
 import {
-  findStoryRow, insertStoryView, isOwnStory,
+  findStoryRow,
+  insertStoryView,
+  isOwnStory,
   listArchivedStoryRows,
   listRailRows,
   listStoryViewerRows,
@@ -22,7 +24,11 @@ function toStory(context: ServerContext, row: StoryRow): Story {
   return { ...toPost(context, row), isSeen, isExpired, viewCount };
 }
 
-export async function getStory(context: ServerContext, viewerId: string, storyId: string): Promise<Story> {
+export async function getStory(
+  context: ServerContext,
+  viewerId: string,
+  storyId: string,
+): Promise<Story> {
   const row = await findStoryRow(context.db, createViewer(context, viewerId), storyId);
   if (!row) throw new AppError('not_found');
   return toStory(context, row);

@@ -1,21 +1,32 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useUnreadConversationCount } from '#features/chat';
 import { IconButton, ScreenHeader, Wordmark } from '#shared/components';
 import { navigate } from '#shared/navigation';
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation('home');
-  const unreadConversationCount = useUnreadConversationCount();
   return (
     <ScreenHeader
       leading="none"
       actions={
         <View className="flex-row">
-          <IconButton icon="sparkles" color="accent" label={t('header.companion')} onPress={() => navigate('Companion')} />
-          <IconButton icon="notifications-outline" label={t('header.notifications')} onPress={() => navigate('Notifications')} />
-          <IconButton icon="paper-plane-outline" label={t('header.messages')} badgeCount={unreadConversationCount} onPress={() => navigate('Conversations')} />
+          <IconButton
+            icon="sparkles"
+            color="accent"
+            label={t('header.companion')}
+            onPress={() => navigate('Companion')}
+          />
+          <IconButton
+            icon="notifications-outline"
+            label={t('header.notifications')}
+            onPress={() => navigate('Notifications')}
+          />
+          <IconButton
+            icon="paper-plane-outline"
+            label={t('header.messages')}
+            onPress={() => navigate('Conversations')}
+          />
         </View>
       }
     >

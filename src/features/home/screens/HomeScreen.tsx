@@ -18,7 +18,8 @@ export function HomeScreen(): ReactElement {
   const listRef = useRef<FlashListRef<FeedPost>>(null);
   const isScrolledToTop = (): boolean => (listRef.current?.getAbsoluteLastScrollOffset() ?? 0) < 1;
   const { feedName, selectFeed, feedQuery } = useSelectedFeed(isScrolledToTop);
-  const refreshHome = (): Promise<unknown> => Promise.all([refreshFeed(feedName), invalidateStories()]);
+  const refreshHome = (): Promise<unknown> =>
+    Promise.all([refreshFeed(feedName), invalidateStories()]);
 
   // Pressing the Home tab scrolls to the top, and refreshes when already there.
   const tabPressTargetRef = useRef<{ scrollToTop(): void }>(null);

@@ -7,7 +7,13 @@ import { formatRelativeTime } from '#shared/format';
 import { useAppNavigation } from '#shared/navigation';
 
 /** The author's avatar and name with the post's age. It opens their profile. */
-export function AuthorLink({ post, isOverMedia = false }: { post: Post; isOverMedia?: boolean }): ReactElement {
+export function AuthorLink({
+  post,
+  isOverMedia = false,
+}: {
+  post: Post;
+  isOverMedia?: boolean;
+}): ReactElement {
   const { t } = useTranslation('posts');
   const navigation = useAppNavigation();
   const { author } = post;
@@ -17,18 +23,29 @@ export function AuthorLink({ post, isOverMedia = false }: { post: Post; isOverMe
   return (
     <Touchable
       role="link"
-      aria-label={[author.displayName, age, ...(isFollowersOnly ? [t('followersOnly')] : [])].join(', ')}
+      aria-label={[author.displayName, age, ...(isFollowersOnly ? [t('followersOnly')] : [])].join(
+        ', ',
+      )}
       className="shrink flex-row items-center gap-3"
       onPress={() => navigation.push('UserProfile', { userId: author.id })}
     >
       <Avatar user={author} size={38} />
       <View className="shrink">
-        <Text variant="bodyStrong" color={isOverMedia ? 'white' : 'foreground'} numberOfLines={1} className="text-left">
+        <Text
+          variant="bodyStrong"
+          color={isOverMedia ? 'white' : 'foreground'}
+          numberOfLines={1}
+          className="text-left"
+        >
           {author.displayName}
         </Text>
         <View className="flex-row items-center gap-1">
-          <Text variant="caption" color={detailColor} numberOfLines={1} className="shrink">@{author.handle}</Text>
-          <Text variant="caption" color={detailColor} className="shrink-0">· {age}</Text>
+          <Text variant="caption" color={detailColor} numberOfLines={1} className="shrink">
+            @{author.handle}
+          </Text>
+          <Text variant="caption" color={detailColor} className="shrink-0">
+            · {age}
+          </Text>
           {isFollowersOnly && <Icon name="people" size={13} color={detailColor} />}
         </View>
       </View>

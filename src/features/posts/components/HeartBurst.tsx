@@ -1,6 +1,12 @@
 import { useImperativeHandle, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withDelay, withSequence, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 import { Icon } from '#shared/components';
 import { durations } from '#shared/theme';
 
@@ -11,7 +17,10 @@ export interface HeartBurstHandle {
 /** The large heart that confirms a double tap, centred in its parent. */
 export function HeartBurst({ ref }: { ref: Ref<HeartBurstHandle> }): ReactElement {
   const scale = useSharedValue(0);
-  const style = useAnimatedStyle(() => ({ opacity: Math.min(1, scale.get()), transform: [{ scale: scale.get() }] }));
+  const style = useAnimatedStyle(() => ({
+    opacity: Math.min(1, scale.get()),
+    transform: [{ scale: scale.get() }],
+  }));
 
   useImperativeHandle(ref, () => ({
     play() {

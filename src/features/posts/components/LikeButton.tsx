@@ -1,6 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 import { Icon, Touchable } from '#shared/components';
 import { durations } from '#shared/theme';
 import type { LikeState } from '../hooks/useLike';
@@ -12,7 +17,11 @@ interface LikeButtonProps {
   children?: ReactNode;
 }
 
-export function LikeButton({ like: { isLiked, setLiked }, isOverMedia = false, children }: LikeButtonProps): ReactElement {
+export function LikeButton({
+  like: { isLiked, setLiked },
+  isOverMedia = false,
+  children,
+}: LikeButtonProps): ReactElement {
   const { t } = useTranslation('posts');
   const scale = useSharedValue(1);
   const style = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -21,13 +30,26 @@ export function LikeButton({ like: { isLiked, setLiked }, isOverMedia = false, c
   function toggleLike(): void {
     setLiked(!isLiked);
     if (isLiked) return;
-    scale.set(withSequence(withTiming(1.3, { duration: durations.fast }), withTiming(1, { duration: durations.normal })));
+    scale.set(
+      withSequence(
+        withTiming(1.3, { duration: durations.fast }),
+        withTiming(1, { duration: durations.normal }),
+      ),
+    );
   }
 
   return (
-    <Touchable aria-label={t(isLiked ? 'unlike' : 'like')} className="items-center justify-center" onPress={toggleLike}>
+    <Touchable
+      aria-label={t(isLiked ? 'unlike' : 'like')}
+      className="items-center justify-center"
+      onPress={toggleLike}
+    >
       <Animated.View style={style}>
-        <Icon name={isLiked || isOverMedia ? 'heart' : 'heart-outline'} size={isOverMedia ? 32 : 25} color={isLiked ? 'like' : idleColor} />
+        <Icon
+          name={isLiked || isOverMedia ? 'heart' : 'heart-outline'}
+          size={isOverMedia ? 32 : 25}
+          color={isLiked ? 'like' : idleColor}
+        />
       </Animated.View>
       {children}
     </Touchable>

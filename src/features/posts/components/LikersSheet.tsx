@@ -14,7 +14,13 @@ export function LikersSheet({ post, sheet }: { post: Post; sheet: SheetControlle
         query={likersQuery}
         keyExtractor={person => person.id}
         renderItem={({ item }) => <PersonRow person={item} onOpen={sheet.close} />}
-        empty={<EmptyState illustration="people" title={t('likers.emptyTitle')} message={t('likers.emptyMessage')} />}
+        empty={
+          <EmptyState
+            illustration="people"
+            title={t('likers.emptyTitle')}
+            message={t('likers.emptyMessage')}
+          />
+        }
       />
     </Sheet>
   );

@@ -15,10 +15,15 @@ export function MediaBadge({ icon, label, className }: MediaBadgeProps): ReactEl
     <View
       aria-hidden
       pointerEvents="none"
-      className={clsx('absolute flex-row items-center gap-1 rounded-full bg-scrim px-2 py-1', className)}
+      className={clsx(
+        'absolute flex-row items-center gap-1 rounded-full bg-scrim px-2 py-1',
+        className,
+      )}
     >
       {icon && <Icon name={icon} size={12} color="white" />}
-      <Text variant="small" color="white" maxFontSizeMultiplier={1.3}>{label}</Text>
+      <Text variant="small" color="white" maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
     </View>
   );
 }

@@ -14,11 +14,16 @@ interface PostCaptionProps {
   onExpandedChange?: (isExpanded: boolean) => void;
 }
 
-export function PostCaption({ caption, isOverMedia = false, onExpandedChange }: PostCaptionProps): ReactElement {
+export function PostCaption({
+  caption,
+  isOverMedia = false,
+  onExpandedChange,
+}: PostCaptionProps): ReactElement {
   const { t } = useTranslation(['posts', 'common']);
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [caption]);
   const isLong =
-    caption.split('\n').length > COLLAPSED_LINE_COUNT || countCharacters(caption) > MAX_UNCOLLAPSED_CHARACTERS;
+    caption.split('\n').length > COLLAPSED_LINE_COUNT ||
+    countCharacters(caption) > MAX_UNCOLLAPSED_CHARACTERS;
 
   function toggleExpanded(): void {
     setIsExpanded(!isExpanded);
@@ -27,11 +32,18 @@ export function PostCaption({ caption, isOverMedia = false, onExpandedChange }: 
 
   return (
     <View>
-      <RichText color={isOverMedia ? 'white' : 'foreground'} numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}>
+      <RichText
+        color={isOverMedia ? 'white' : 'foreground'}
+        numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
+      >
         {caption}
       </RichText>
       {isLong && (
-        <Touchable aria-expanded={isExpanded} className="-my-2 justify-center self-start" onPress={toggleExpanded}>
+        <Touchable
+          aria-expanded={isExpanded}
+          className="-my-2 justify-center self-start"
+          onPress={toggleExpanded}
+        >
           <Text variant="label" color={isOverMedia ? 'foreground' : 'muted'}>
             {t(isExpanded ? 'showLess' : 'common:actions.showMore')}
           </Text>

@@ -21,7 +21,13 @@ interface PostFeedProps {
   onRefresh: () => Promise<unknown>;
 }
 
-export function PostFeed({ listRef, query, header, empty, onRefresh }: PostFeedProps): ReactElement {
+export function PostFeed({
+  listRef,
+  query,
+  header,
+  empty,
+  onRefresh,
+}: PostFeedProps): ReactElement {
   const { activePostIds, updateActivePostIds } = useActivePostIds(listRef);
   const refreshControl = useRefreshControl(onRefresh);
   const renderCard: ListRenderItem<FeedPost> = useCallback(

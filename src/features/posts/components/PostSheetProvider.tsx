@@ -20,7 +20,11 @@ export function useOpenPostSheet(): (request: SheetRequest) => void {
   return openSheet;
 }
 
-function PostSheet({ name, post, onClosed }: SheetRequest & { onClosed: () => void }): ReactElement {
+function PostSheet({
+  name,
+  post,
+  onClosed,
+}: SheetRequest & { onClosed: () => void }): ReactElement {
   const sheet = useSheet({ isInitiallyVisible: true, onClosed });
   const SheetComponent = SHEET_COMPONENTS[name];
   return <SheetComponent post={post} sheet={sheet} />;
@@ -32,7 +36,10 @@ interface PostSheetProviderProps {
 }
 
 /** Hosts the sheets of a screen's posts outside its list, whose rows are recycled. */
-export function PostSheetProvider({ initialRequest, children }: PostSheetProviderProps): ReactElement {
+export function PostSheetProvider({
+  initialRequest,
+  children,
+}: PostSheetProviderProps): ReactElement {
   const [request, setRequest] = useState(initialRequest);
   return (
     <OpenSheetContext value={setRequest}>

@@ -6,7 +6,13 @@ import { Card, Sheet, Text, UserRow, type SheetController } from '#shared/compon
 import type { FeedPost } from '../services/postCache';
 import { formatFeedReason } from '../services/postText';
 
-export function ReasonSheet({ post, sheet }: { post: FeedPost; sheet: SheetController }): ReactElement {
+export function ReasonSheet({
+  post,
+  sheet,
+}: {
+  post: FeedPost;
+  sheet: SheetController;
+}): ReactElement {
   const { t } = useTranslation('posts');
   const { reason, author } = post;
   return (
@@ -16,7 +22,9 @@ export function ReasonSheet({ post, sheet }: { post: FeedPost; sheet: SheetContr
         <Card padding="rows">
           <UserRow user={author} trailing={<FollowButton userId={author.id} />} />
         </Card>
-        <Text variant="caption" color="muted">{t('reasons.howItWorks')}</Text>
+        <Text variant="caption" color="muted">
+          {t('reasons.howItWorks')}
+        </Text>
       </View>
     </Sheet>
   );

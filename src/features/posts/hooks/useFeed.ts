@@ -18,7 +18,8 @@ export function useFeed(feedName: FeedName): PagedQueryResult<FeedPost> {
     isPersisted: true,
     refetchOnWindowFocus: isFeedOutdated,
     refetchOnReconnect: isFeedOutdated,
-    fetchPage: (cursor, signal) => callApi(FEED_ROUTES[feedName], { query: { cursor } }, { signal }),
+    fetchPage: (cursor, signal) =>
+      callApi(FEED_ROUTES[feedName], { query: { cursor } }, { signal }),
   });
 }
 

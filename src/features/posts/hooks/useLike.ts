@@ -17,7 +17,8 @@ export function useLike(post: Post): LikeState {
 
   function setLiked(isNowLiked: boolean): void {
     if (isNowLiked) triggerHaptic('tap');
-    if (isNowLiked !== isLiked) void outbox.enqueue(likeHandler, { postId: post.id, isLiked: isNowLiked });
+    if (isNowLiked !== isLiked)
+      void outbox.enqueue(likeHandler, { postId: post.id, isLiked: isNowLiked });
   }
 
   return { isLiked, likeCount, setLiked };

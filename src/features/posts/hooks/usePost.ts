@@ -1,5 +1,10 @@
 import { postRoutes, type Post, type PostUpdate } from '@afterglow/contract/posts';
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { callApi, isApiError } from '#shared/api';
 import { showErrorToast } from '#shared/components';
 import { findCachedPost, postKeys, updateCachedPost } from '../services/postCache';
@@ -16,8 +21,8 @@ export function usePost(postId: string): { post: Post | undefined; query: UseQue
 }
 
 export function useUpdatePost(postId: string): UseMutationResult<Post, Error, PostUpdate> {
-  return useMutation({
-    mutationFn: (body: PostUpdate) => callApi(postRoutes.updatePost, { params: { id: postId }, body }),
+  return useMutation<Post, Error, PostUpdate>({
+    mutationFn: body => callApi(postRoutes.updatePost, { params: { id: postId }, body }),
     onSuccess: ({ caption, tags, visibility }) =>
       updateCachedPost(postId, post => ({ ...post, caption, tags, visibility })),
     onError: showErrorToast,

@@ -14,7 +14,11 @@ export function useUserPosts(userId: string, kind?: ListedPostKind): PagedQueryR
     queryKey: postKeys.userGrid(userId, kind),
     isPersisted: isOwnProfile && !kind,
     fetchPage: (cursor, signal) =>
-      callApi(postRoutes.listUserPosts, { params: { id: userId }, query: { kind, cursor, limit } }, { signal }),
+      callApi(
+        postRoutes.listUserPosts,
+        { params: { id: userId }, query: { kind, cursor, limit } },
+        { signal },
+      ),
   });
 }
 

@@ -20,11 +20,34 @@ export function usePostMenu(post: FeedPost, onDeleted?: () => void): () => void 
     const isPublished = post.status === 'ready';
     showActionSheet({
       actions: [
-        post.reason && { label: t('menu.explain'), icon: 'information-circle-outline', onPress: () => openSheet({ name: 'reason', post }) },
-        isPublished && { label: t('menu.copyLink'), icon: 'link-outline', onPress: () => copyPostLink(post) },
-        isOwnPost && isPublished && { label: t('common:actions.edit'), icon: 'create-outline', onPress: () => navigate('EditPost', { postId: post.id }) },
-        isOwnPost && { label: t('common:actions.delete'), icon: 'trash-outline', isDestructive: true, onPress: deletePost },
-        !isOwnPost && { label: t('common:actions.report'), icon: 'flag-outline', isDestructive: true, onPress: () => reportPost(post) },
+        post.reason && {
+          label: t('menu.explain'),
+          icon: 'information-circle-outline',
+          onPress: () => openSheet({ name: 'reason', post }),
+        },
+        isPublished && {
+          label: t('menu.copyLink'),
+          icon: 'link-outline',
+          onPress: () => copyPostLink(post),
+        },
+        isOwnPost &&
+          isPublished && {
+            label: t('common:actions.edit'),
+            icon: 'create-outline',
+            onPress: () => navigate('EditPost', { postId: post.id }),
+          },
+        isOwnPost && {
+          label: t('common:actions.delete'),
+          icon: 'trash-outline',
+          isDestructive: true,
+          onPress: deletePost,
+        },
+        !isOwnPost && {
+          label: t('common:actions.report'),
+          icon: 'flag-outline',
+          isDestructive: true,
+          onPress: () => reportPost(post),
+        },
       ],
     });
   };

@@ -19,7 +19,11 @@ export function useReels(firstReel: Post, isAuthorOnly: boolean, activeIndex: nu
     gcTime: 0,
     fetchPage: (cursor, signal) =>
       isAuthorOnly
-        ? callApi(postRoutes.listUserPosts, { params: { id: firstReel.authorId }, query: { kind: 'reel', cursor } }, { signal })
+        ? callApi(
+            postRoutes.listUserPosts,
+            { params: { id: firstReel.authorId }, query: { kind: 'reel', cursor } },
+            { signal },
+          )
         : callApi(postRoutes.getReelsFeed, { query: { cursor } }, { signal }),
   });
 

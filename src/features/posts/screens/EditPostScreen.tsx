@@ -5,7 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CaptionField, VisibilityPicker } from '#features/composer';
 import { MediaImage } from '#features/media';
-import { Button, Screen, ScreenHeader, showToast, useDiscardConfirmation, useZodForm } from '#shared/components';
+import {
+  Button,
+  Screen,
+  ScreenHeader,
+  showToast,
+  useDiscardConfirmation,
+  useZodForm,
+} from '#shared/components';
 import { useAppNavigation, type ScreenProps } from '#shared/navigation';
 import { FullScreenFallback } from '../components/FullScreenFallback';
 import { usePost, useUpdatePost } from '../hooks/usePost';
@@ -33,7 +40,13 @@ function EditPostForm({ post }: { post: Post }): ReactElement {
     <Screen
       header={<ScreenHeader title={t('edit.title')} leading="close" />}
       footer={
-        <Button label={t('common:actions.save')} size="large" disabled={!formState.isDirty} isLoading={isPending} onPress={handleSubmit(values => updatePost(values))} />
+        <Button
+          label={t('common:actions.save')}
+          size="large"
+          disabled={!formState.isDirty}
+          isLoading={isPending}
+          onPress={handleSubmit(values => updatePost(values))}
+        />
       }
       isScrollable
     >
@@ -41,16 +54,31 @@ function EditPostForm({ post }: { post: Post }): ReactElement {
         {post.kind !== 'voice' && (
           <View className="flex-row flex-wrap gap-2">
             {post.media.map(({ id, thumbnailUrl, placeholder }) => (
-              <MediaImage key={id} url={thumbnailUrl} placeholder={placeholder} className="h-16 w-12 rounded-field" />
+              <MediaImage
+                key={id}
+                url={thumbnailUrl}
+                placeholder={placeholder}
+                className="h-16 w-12 rounded-field"
+              />
             ))}
           </View>
         )}
         <Controller
           control={control}
           name="caption"
-          render={({ field, fieldState }) => <CaptionField value={field.value} onChangeText={field.onChange} error={fieldState.error?.message} />}
+          render={({ field, fieldState }) => (
+            <CaptionField
+              value={field.value}
+              onChangeText={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
         />
-        <Controller control={control} name="visibility" render={({ field }) => <VisibilityPicker value={field.value} onChange={field.onChange} />} />
+        <Controller
+          control={control}
+          name="visibility"
+          render={({ field }) => <VisibilityPicker value={field.value} onChange={field.onChange} />}
+        />
       </View>
     </Screen>
   );

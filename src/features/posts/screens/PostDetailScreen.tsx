@@ -26,7 +26,10 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
       onRefresh={query.refetch}
     >
       {post && !story ? (
-        <PostSheetProvider key={postId} initialRequest={showComments ? { name: 'comments', post } : undefined}>
+        <PostSheetProvider
+          key={postId}
+          initialRequest={showComments ? { name: 'comments', post } : undefined}
+        >
           <PostCard post={{ ...post, reason: undefined }} isActive onDeleted={navigation.goBack} />
         </PostSheetProvider>
       ) : (

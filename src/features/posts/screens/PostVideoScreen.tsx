@@ -9,5 +9,9 @@ export function PostVideoScreen({ route }: ScreenProps<'PostVideo'>): ReactEleme
   const { post, query } = usePost(route.params.postId);
   if (!post) return <FullScreenFallback query={query} />;
   const media = post.media.find(({ id }) => id === route.params.mediaId);
-  return <VideoScreenLayout>{media && <FullScreenVideo post={post} media={media} isActive />}</VideoScreenLayout>;
+  return (
+    <VideoScreenLayout>
+      {media && <FullScreenVideo post={post} media={media} isActive />}
+    </VideoScreenLayout>
+  );
 }

@@ -11,12 +11,20 @@ export function TagPostsScreen({ route, navigation }: ScreenProps<'TagPosts'>): 
   const { tag } = route.params;
   const postsQuery = useTagPosts(tag);
   const { data: count, refetch: refetchCount } = useTagPostCount(tag);
-  const subtitle = count ? t('tag.postCount', { count, formattedCount: formatCount(count) }) : undefined;
+  const subtitle = count
+    ? t('tag.postCount', { count, formattedCount: formatCount(count) })
+    : undefined;
   return (
     <Screen header={<ScreenHeader title={`#${tag}`} subtitle={subtitle} />}>
       <PostGrid
         query={postsQuery}
-        empty={<EmptyState illustration="posts" title={t('tag.emptyTitle')} message={t('tag.emptyMessage', { tag })} />}
+        empty={
+          <EmptyState
+            illustration="posts"
+            title={t('tag.emptyTitle')}
+            message={t('tag.emptyMessage', { tag })}
+          />
+        }
         onRefresh={refetchCount}
         onOpenPost={post => navigation.push('PostDetail', { postId: post.id })}
       />

@@ -27,7 +27,9 @@ export const commentHandler = defineOutboxHandler<QueuedComment, Comment>({
     adjustCachedCommentCount(postId, 1);
     prependPagedItem(queryKey, comment);
     // A fetch that started before the comment was stored would drop it from the list.
-    void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+    void queryClient
+      .cancelQueries({ queryKey })
+      .then(() => queryClient.invalidateQueries({ queryKey }));
   },
   onFailed(failure, { id }) {
     showErrorToast(failure);

@@ -10,8 +10,13 @@ export const likeHandler = defineOutboxHandler<{ postId: string; isLiked: boolea
   coalesce: (_queued, next) => next,
   discardOnFailure: true,
   send: ({ postId, isLiked }, { signal }) =>
-    callApi(isLiked ? postRoutes.likePost : postRoutes.unlikePost, { params: { id: postId } }, { signal }),
-  onSent: (_result, { postId, isLiked }) => updateCachedPost(postId, post => applyLike(post, isLiked)),
+    callApi(
+      isLiked ? postRoutes.likePost : postRoutes.unlikePost,
+      { params: { id: postId } },
+      { signal },
+    ),
+  onSent: (_result, { postId, isLiked }) =>
+    updateCachedPost(postId, post => applyLike(post, isLiked)),
   onFailed(failure, { postId }) {
     if (failure.code === 'not_found') removeCachedPost(postId);
     showErrorToast(failure);

@@ -9,7 +9,13 @@ export function getFrameHeight(aspectRatio: number, width: number, windowHeight:
 }
 
 /** Fills the frame unless that would crop more than a fifth of the picture. */
-export function chooseMediaFit(mediaAspectRatio: number, frameAspectRatio: number): 'cover' | 'contain' {
-  const cropRatio = Math.max(mediaAspectRatio / frameAspectRatio, frameAspectRatio / mediaAspectRatio);
+export function chooseMediaFit(
+  mediaAspectRatio: number,
+  frameAspectRatio: number,
+): 'cover' | 'contain' {
+  const cropRatio = Math.max(
+    mediaAspectRatio / frameAspectRatio,
+    frameAspectRatio / mediaAspectRatio,
+  );
   return cropRatio <= MAX_CROP_RATIO ? 'cover' : 'contain';
 }

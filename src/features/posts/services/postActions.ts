@@ -9,7 +9,9 @@ import { removeCachedPost } from './postCache';
 
 export function sharePost({ id, author }: Post): Promise<void> {
   const message = i18n.t('posts:shareMessage', { name: author.displayName });
-  return getDevice().shareSheet.shareLink({ url: buildPostLink(id), message }).catch(showErrorToast);
+  return getDevice()
+    .shareSheet.shareLink({ url: buildPostLink(id), message })
+    .catch(showErrorToast);
 }
 
 export function copyPostLink({ id }: Post): void {

@@ -14,7 +14,14 @@ export const postKeys = {
   feed: (feedName: FeedName): string[] => ['posts', 'lists', 'feed', feedName],
   reels: (firstPostId: string): string[] => ['posts', 'lists', 'reels', firstPostId],
   grids: ['posts', 'lists', 'grid'],
-  userGrid: (userId: string, kind?: ListedPostKind): string[] => ['posts', 'lists', 'grid', 'user', userId, kind ?? 'all'],
+  userGrid: (userId: string, kind?: ListedPostKind): string[] => [
+    'posts',
+    'lists',
+    'grid',
+    'user',
+    userId,
+    kind ?? 'all',
+  ],
   tagGrid: (tag: string): string[] => ['posts', 'lists', 'grid', 'tag', tag],
   tag: (tag: string): string[] => ['posts', 'tag', tag],
   comments: (postId: string): string[] => ['posts', 'comments', postId],
@@ -37,7 +44,9 @@ export function findCachedPost(postId: string): Post | undefined {
 /** A running fetch replaces its query with data from before the change, so `change` runs again after it. */
 function applyCacheChange(change: () => void): void {
   change();
-  const fetchingQueries = queryClient.getQueryCache().findAll({ queryKey: postKeys.all, fetchStatus: 'fetching' });
+  const fetchingQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: postKeys.all, fetchStatus: 'fetching' });
   for (const query of fetchingQueries) void query.promise?.then(change, change);
 }
 
@@ -54,7 +63,10 @@ export function removeCachedPost(postId: string): void {
   void queryClient.invalidateQueries({ queryKey: postKeys.detail(postId) });
 }
 
-export function applyLike<Item extends Pick<Post, 'isLiked' | 'likeCount'>>(post: Item, isLiked: boolean): Item {
+export function applyLike<Item extends Pick<Post, 'isLiked' | 'likeCount'>>(
+  post: Item,
+  isLiked: boolean,
+): Item {
   if (post.isLiked === isLiked) return post;
   return { ...post, isLiked, likeCount: post.likeCount + (isLiked ? 1 : -1) };
 }

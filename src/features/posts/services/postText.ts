@@ -2,10 +2,17 @@ import type { FeedReason, Post } from '@afterglow/contract/posts';
 import { i18n } from '#shared/i18n';
 
 export function formatPostLabel({ kind, author }: Post): string {
-  return i18n.t('posts:postLabel', { kind: i18n.t(`posts:kinds.${kind}`), name: author.displayName });
+  return i18n.t('posts:postLabel', {
+    kind: i18n.t(`posts:kinds.${kind}`),
+    name: author.displayName,
+  });
 }
 
-export function formatFeedReason(reason: FeedReason, authorName: string, form: 'summary' | 'explanation'): string {
+export function formatFeedReason(
+  reason: FeedReason,
+  authorName: string,
+  form: 'summary' | 'explanation',
+): string {
   const interests = reason.type === 'interests' ? reason.interests : [];
   return i18n.t(`posts:reasons.${reason.type}.${form}`, {
     name: authorName,

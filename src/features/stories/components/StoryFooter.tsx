@@ -25,7 +25,9 @@ function ReplyButton({ story }: { story: Story }): ReactElement {
       onPress={() => navigation.push('DirectChat', { userId: story.authorId, storyId: story.id })}
     >
       <Icon name="chatbubble-outline" size={18} color="white" />
-      <Text color="white" numberOfLines={1} className="shrink">{t('viewer.reply', { name: story.author.displayName })}</Text>
+      <Text color="white" numberOfLines={1} className="shrink">
+        {t('viewer.reply', { name: story.author.displayName })}
+      </Text>
     </Touchable>
   );
 }
@@ -61,7 +63,10 @@ export function StoryFooter({ story, onDialogChange, onDeleted }: StoryFooterPro
       {isOwnStory ? (
         <View className="flex-1 items-start">
           <Button
-            label={t('viewer.viewCount', { count: viewCount, formattedCount: formatCount(viewCount) })}
+            label={t('viewer.viewCount', {
+              count: viewCount,
+              formattedCount: formatCount(viewCount),
+            })}
             icon="eye-outline"
             variant="glass"
             size="small"
@@ -72,11 +77,28 @@ export function StoryFooter({ story, onDialogChange, onDeleted }: StoryFooterPro
       ) : (
         <ReplyButton story={story} />
       )}
-      {!story.isExpired && <IconButton icon="arrow-redo-outline" color="white" label={t('common:actions.share')} onPress={shareStory} />}
+      {!story.isExpired && (
+        <IconButton
+          icon="arrow-redo-outline"
+          color="white"
+          label={t('common:actions.share')}
+          onPress={shareStory}
+        />
+      )}
       {isOwnStory ? (
-        <IconButton icon="trash-outline" color="white" label={t('viewer.delete')} onPress={deleteStory} />
+        <IconButton
+          icon="trash-outline"
+          color="white"
+          label={t('viewer.delete')}
+          onPress={deleteStory}
+        />
       ) : (
-        <IconButton icon="flag-outline" color="white" label={t('common:actions.report')} onPress={() => reportPost(story)} />
+        <IconButton
+          icon="flag-outline"
+          color="white"
+          label={t('common:actions.report')}
+          onPress={() => reportPost(story)}
+        />
       )}
     </View>
   );

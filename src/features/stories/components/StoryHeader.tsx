@@ -12,7 +12,12 @@ interface StoryHeaderProps {
   onClose: () => void;
 }
 
-export function StoryHeader({ story, isPaused, onTogglePause, onClose }: StoryHeaderProps): ReactElement {
+export function StoryHeader({
+  story,
+  isPaused,
+  onTogglePause,
+  onClose,
+}: StoryHeaderProps): ReactElement {
   const { t } = useTranslation(['posts', 'common']);
   return (
     <View className="flex-row items-center pl-3 pr-1">
@@ -20,7 +25,12 @@ export function StoryHeader({ story, isPaused, onTogglePause, onClose }: StoryHe
         <AuthorLink post={story} isOverMedia />
       </View>
       {story.media.some(media => media.hasAudio) && <MuteButton scope="fullScreen" />}
-      <IconButton icon={isPaused ? 'play' : 'pause'} label={t(isPaused ? 'media.play' : 'media.pause')} color="white" onPress={onTogglePause} />
+      <IconButton
+        icon={isPaused ? 'play' : 'pause'}
+        label={t(isPaused ? 'media.play' : 'media.pause')}
+        color="white"
+        onPress={onTogglePause}
+      />
       <IconButton icon="close" label={t('common:actions.close')} color="white" onPress={onClose} />
     </View>
   );

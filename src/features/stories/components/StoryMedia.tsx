@@ -1,7 +1,13 @@
 import type { Media } from '@afterglow/contract/media';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { cancelAnimation, Easing, ReduceMotion, withTiming, type SharedValue } from 'react-native-reanimated';
+import {
+  cancelAnimation,
+  Easing,
+  ReduceMotion,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { getAspectRatio, MediaImage, useExclusivePlayback, VideoPlayer } from '#features/media';
 import { chooseMediaFit, MediaBackdrop, useIsMuted } from '#features/posts';
 import { Spinner } from '#shared/components';
@@ -23,10 +29,19 @@ type PlaybackProps = StoryMediaProps & { fit: 'cover' | 'contain' };
 
 function animateProgress(progress: SharedValue<number>, target: number, duration: number): void {
   // The bar shows the time that remains, so reduced motion must not skip it to the end.
-  progress.set(withTiming(target, { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never }));
+  progress.set(
+    withTiming(target, { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never }),
+  );
 }
 
-function PhotoPlayback({ media, fit, isActive, isPaused, progress, onEnd }: PlaybackProps): ReactElement {
+function PhotoPlayback({
+  media,
+  fit,
+  isActive,
+  isPaused,
+  progress,
+  onEnd,
+}: PlaybackProps): ReactElement {
   const [isLoaded, setIsLoaded] = useState(false);
   const elapsedMsRef = useRef(0);
   const isRunning = useExclusivePlayback(isActive && isLoaded && !isPaused, { isSilent: true });
@@ -48,7 +63,12 @@ function PhotoPlayback({ media, fit, isActive, isPaused, progress, onEnd }: Play
 
   return (
     <>
-      <MediaImage url={media.url} placeholder={media.placeholder} fit={fit} onLoad={() => setIsLoaded(true)} />
+      <MediaImage
+        url={media.url}
+        placeholder={media.placeholder}
+        fit={fit}
+        onLoad={() => setIsLoaded(true)}
+      />
       {isActive && !isLoaded && <Spinner size="large" color="white" />}
     </>
   );
@@ -64,10 +84,23 @@ function VideoPlayback({ progress, ...playerProps }: PlaybackProps): ReactElemen
   }, [isActive]);
 
   function handleProgress(positionSec: number): void {
-    if (isActive) animateProgress(progress, positionSec / (media.durationSec ?? 1), PLAYBACK_PROGRESS_INTERVAL_MS);
+    if (isActive)
+      animateProgress(
+        progress,
+        positionSec / (media.durationSec ?? 1),
+        PLAYBACK_PROGRESS_INTERVAL_MS,
+      );
   }
 
-  return <VideoPlayer {...playerProps} ref={playerRef} shouldPreload muted={isMuted} onProgress={handleProgress} />;
+  return (
+    <VideoPlayer
+      {...playerProps}
+      ref={playerRef}
+      shouldPreload
+      muted={isMuted}
+      onProgress={handleProgress}
+    />
+  );
 }
 
 export function StoryMedia(props: StoryMediaProps): ReactElement {

@@ -27,7 +27,12 @@ interface StoryPlayerProps {
   onPreviousAuthor?: () => void;
 }
 
-export function StoryPlayer({ stories, initialIndex = 0, onNextAuthor, onPreviousAuthor }: StoryPlayerProps): ReactElement {
+export function StoryPlayer({
+  stories,
+  initialIndex = 0,
+  onNextAuthor,
+  onPreviousAuthor,
+}: StoryPlayerProps): ReactElement {
   const { t } = useTranslation('stories');
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
@@ -53,7 +58,11 @@ export function StoryPlayer({ stories, initialIndex = 0, onNextAuthor, onPreviou
     else changeAuthor(step);
   }
 
-  const { gesture, dragStyle, isHeld } = useStoryGestures({ onTap: changeStory, onSwipeSideways: changeAuthor, onSwipeDown: closeViewer });
+  const { gesture, dragStyle, isHeld } = useStoryGestures({
+    onTap: changeStory,
+    onSwipeSideways: changeAuthor,
+    onSwipeDown: closeViewer,
+  });
 
   const handleStoryShown = useEffectEvent(() => (story ? markStorySeen(story) : changeAuthor(1)));
   useEffect(() => {
@@ -71,12 +80,18 @@ export function StoryPlayer({ stories, initialIndex = 0, onNextAuthor, onPreviou
           <View
             accessible
             role="slider"
-            aria-label={t('viewer.position', { name: story.author.displayName, position: index + 1, total: stories.length })}
+            aria-label={t('viewer.position', {
+              name: story.author.displayName,
+              position: index + 1,
+              total: stories.length,
+            })}
             aria-valuemin={1}
             aria-valuemax={stories.length}
             aria-valuenow={index + 1}
             accessibilityActions={ADJUST_ACTIONS}
-            onAccessibilityAction={({ nativeEvent }) => changeStory(nativeEvent.actionName === 'increment' ? 1 : -1)}
+            onAccessibilityAction={({ nativeEvent }) =>
+              changeStory(nativeEvent.actionName === 'increment' ? 1 : -1)
+            }
             className="flex-1"
           >
             {mountedMedia.map(media => (
@@ -91,14 +106,27 @@ export function StoryPlayer({ stories, initialIndex = 0, onNextAuthor, onPreviou
             ))}
           </View>
         </GestureDetector>
-        <View pointerEvents="box-none" className="absolute inset-0" style={{ opacity: isHeld ? 0 : 1 }}>
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-0"
+          style={{ opacity: isHeld ? 0 : 1 }}
+        >
           <EdgeOverlay edge="top">
             <StoryProgress storyCount={stories.length} currentIndex={index} progress={progress} />
-            <StoryHeader story={story} isPaused={isPausedByUser} onTogglePause={() => setIsPausedByUser(!isPausedByUser)} onClose={closeViewer} />
+            <StoryHeader
+              story={story}
+              isPaused={isPausedByUser}
+              onTogglePause={() => setIsPausedByUser(!isPausedByUser)}
+              onClose={closeViewer}
+            />
           </EdgeOverlay>
           <EdgeOverlay edge="bottom" className="px-4">
             <OverlayCaption caption={story.caption} onExpandedChange={setIsPausedByUser} />
-            <StoryFooter story={story} onDialogChange={setIsDialogOpen} onDeleted={() => stories.length === 1 && closeViewer()} />
+            <StoryFooter
+              story={story}
+              onDialogChange={setIsDialogOpen}
+              onDeleted={() => stories.length === 1 && closeViewer()}
+            />
           </EdgeOverlay>
         </View>
       </Animated.View>

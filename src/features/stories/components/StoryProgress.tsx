@@ -16,7 +16,11 @@ interface StoryProgressProps {
   progress: SharedValue<number>;
 }
 
-export function StoryProgress({ storyCount, currentIndex, progress }: StoryProgressProps): ReactElement {
+export function StoryProgress({
+  storyCount,
+  currentIndex,
+  progress,
+}: StoryProgressProps): ReactElement {
   const currentStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
   const currentBarIndex = currentIndex % MAX_BAR_COUNT;
   const barCount = Math.min(MAX_BAR_COUNT, storyCount - (currentIndex - currentBarIndex));

@@ -4,7 +4,16 @@ import { isFuture } from 'date-fns/isFuture';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Avatar, Gradient, Icon, Skeleton, SkeletonGroup, Text, Touchable, type IconName } from '#shared/components';
+import {
+  Avatar,
+  Gradient,
+  Icon,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+  Touchable,
+  type IconName,
+} from '#shared/components';
 import { navigate } from '#shared/navigation';
 import { useCurrentUser } from '#shared/session';
 import { useStoryRail } from '../hooks/useStories';
@@ -20,11 +29,23 @@ interface RailItemProps {
   children: ReactNode;
 }
 
-function RailItem({ caption, label, isDimmed = false, onPress, children }: RailItemProps): ReactElement {
+function RailItem({
+  caption,
+  label,
+  isDimmed = false,
+  onPress,
+  children,
+}: RailItemProps): ReactElement {
   return (
     <Touchable aria-label={label} className="w-20 items-center gap-1" onPress={onPress}>
       <View style={{ width: AVATAR_SIZE, height: AVATAR_SIZE }}>{children}</View>
-      <Text variant="small" color={isDimmed ? 'muted' : 'foreground'} numberOfLines={1} maxFontSizeMultiplier={1.3} className="px-1">
+      <Text
+        variant="small"
+        color={isDimmed ? 'muted' : 'foreground'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        className="px-1"
+      >
         {caption}
       </Text>
     </Touchable>
@@ -56,7 +77,9 @@ function AvatarWithAddBadge({ user }: { user: UserSummary }): ReactElement {
 function RailSkeleton(): ReactElement {
   return (
     <SkeletonGroup className="flex-row gap-4 px-2 pt-0.5">
-      {[0, 1, 2, 3].map(index => <Skeleton key={index} shape="circle" className="size-16" />)}
+      {[0, 1, 2, 3].map(index => (
+        <Skeleton key={index} shape="circle" className="size-16" />
+      ))}
     </SkeletonGroup>
   );
 }
@@ -89,7 +112,12 @@ export function StoryRail(): ReactElement {
     if (railQuery.isLoading) return <RailSkeleton />;
     if (!railQuery.isLoadingError) return null;
     return (
-      <RailItem caption={t('common:actions.retry')} label={t('rail.retry')} isDimmed onPress={() => railQuery.refetch()}>
+      <RailItem
+        caption={t('common:actions.retry')}
+        label={t('rail.retry')}
+        isDimmed
+        onPress={() => railQuery.refetch()}
+      >
         <IconDisc icon="refresh" />
       </RailItem>
     );
@@ -102,14 +130,21 @@ export function StoryRail(): ReactElement {
       keyExtractor={entry => entry.author.id}
       renderItem={renderEntry}
       ListHeaderComponent={
-        <RailItem caption={t(hasOwnStory ? 'rail.addShort' : 'rail.own')} label={t('rail.add')} isDimmed onPress={() => navigate('Composer', { kind: 'story' })}>
+        <RailItem
+          caption={t(hasOwnStory ? 'rail.addShort' : 'rail.own')}
+          label={t('rail.add')}
+          isDimmed
+          onPress={() => navigate('Composer', { kind: 'story' })}
+        >
           {hasOwnStory ? <IconDisc icon="add" /> : <AvatarWithAddBadge user={currentUser} />}
         </RailItem>
       }
       ListFooterComponent={renderStatus()}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.content}
-      onEndReached={() => railQuery.hasNextPage && railQuery.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() =>
+        railQuery.hasNextPage && railQuery.fetchNextPage({ cancelRefetch: false })
+      }
     />
   );
 }

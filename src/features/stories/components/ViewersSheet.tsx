@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, PagedList, Sheet, Text, UserRow, type SheetController } from '#shared/components';
+import {
+  EmptyState,
+  PagedList,
+  Sheet,
+  Text,
+  UserRow,
+  type SheetController,
+} from '#shared/components';
 import { formatRelativeTime } from '#shared/format';
 import { useAppNavigation } from '#shared/navigation';
 import { useStoryViewers } from '../hooks/useStories';
@@ -21,11 +28,23 @@ function ViewerList({ storyId, sheet }: ViewersSheetProps): ReactElement {
       renderItem={({ item: viewer }) => (
         <UserRow
           user={viewer}
-          trailing={<Text variant="caption" color="muted">{formatRelativeTime(viewer.viewedAt)}</Text>}
-          onPress={() => sheet.closeAndRun(() => navigation.push('UserProfile', { userId: viewer.id }))}
+          trailing={
+            <Text variant="caption" color="muted">
+              {formatRelativeTime(viewer.viewedAt)}
+            </Text>
+          }
+          onPress={() =>
+            sheet.closeAndRun(() => navigation.push('UserProfile', { userId: viewer.id }))
+          }
         />
       )}
-      empty={<EmptyState illustration="people" title={t('viewers.emptyTitle')} message={t('viewers.emptyMessage')} />}
+      empty={
+        <EmptyState
+          illustration="people"
+          title={t('viewers.emptyTitle')}
+          message={t('viewers.emptyMessage')}
+        />
+      }
     />
   );
 }

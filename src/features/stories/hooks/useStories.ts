@@ -1,5 +1,10 @@
 import { MAX_PAGE_SIZE, type Page } from '@afterglow/contract/core';
-import { postRoutes, type Story, type StoryRailEntry, type StoryViewer } from '@afterglow/contract/posts';
+import {
+  postRoutes,
+  type Story,
+  type StoryRailEntry,
+  type StoryViewer,
+} from '@afterglow/contract/posts';
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi } from '#shared/api';
@@ -54,7 +59,8 @@ export function useStoryRail(): PagedQueryResult<StoryRailEntry> {
     // While the screen is hidden, the rail only goes stale, and it is fetched on return.
     enabled: useIsFocused(),
     refetchInterval: RAIL_REFETCH_INTERVAL_MS,
-    fetchPage: (cursor, signal) => callApi(postRoutes.getStoryRail, { query: { cursor } }, { signal }),
+    fetchPage: (cursor, signal) =>
+      callApi(postRoutes.getStoryRail, { query: { cursor } }, { signal }),
   });
 }
 
@@ -62,7 +68,8 @@ export function useStoryArchive(): PagedQueryResult<Story> {
   return usePagedQuery({
     queryKey: storyKeys.archive,
     staleTime: 0,
-    fetchPage: (cursor, signal) => callApi(postRoutes.listArchivedStories, { query: { cursor } }, { signal }),
+    fetchPage: (cursor, signal) =>
+      callApi(postRoutes.listArchivedStories, { query: { cursor } }, { signal }),
   });
 }
 
@@ -70,6 +77,11 @@ export function useStoryViewers(storyId: string): PagedQueryResult<StoryViewer> 
   return usePagedQuery({
     queryKey: storyKeys.viewers(storyId),
     staleTime: 0,
-    fetchPage: (cursor, signal) => callApi(postRoutes.listStoryViewers, { params: { id: storyId }, query: { cursor } }, { signal }),
+    fetchPage: (cursor, signal) =>
+      callApi(
+        postRoutes.listStoryViewers,
+        { params: { id: storyId }, query: { cursor } },
+        { signal },
+      ),
   });
 }

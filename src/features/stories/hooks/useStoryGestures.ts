@@ -24,7 +24,11 @@ interface StoryGestures {
   isHeld: boolean;
 }
 
-export function useStoryGestures({ onTap, onSwipeSideways, onSwipeDown }: StoryGestureHandlers): StoryGestures {
+export function useStoryGestures({
+  onTap,
+  onSwipeSideways,
+  onSwipeDown,
+}: StoryGestureHandlers): StoryGestures {
   const { width, height } = useWindowDimensions();
   const [isPressed, setIsPressed] = useState(false);
   const [isDragged, setIsDragged] = useState(false);
@@ -46,7 +50,8 @@ export function useStoryGestures({ onTap, onSwipeSideways, onSwipeDown }: StoryG
       }
       offsetY.set(withTiming(0, { duration: durations.fast }));
       scheduleOnRN(setIsDragged, false);
-      if (isSideways && Math.abs(translationX) > SWIPE_DISTANCE) scheduleOnRN(onSwipeSideways, -Math.sign(translationX));
+      if (isSideways && Math.abs(translationX) > SWIPE_DISTANCE)
+        scheduleOnRN(onSwipeSideways, -Math.sign(translationX));
     });
   const longPress = Gesture.LongPress()
     .minDuration(HOLD_DELAY_MS)
@@ -62,5 +67,9 @@ export function useStoryGestures({ onTap, onSwipeSideways, onSwipeDown }: StoryG
     transform: [{ translateY: offsetY.get() }, { scale: 1 - offsetY.get() / (3 * height) }],
   }));
 
-  return { gesture: Gesture.Race(Gesture.Simultaneous(pan, longPress), tap), dragStyle, isHeld: isPressed || isDragged };
+  return {
+    gesture: Gesture.Race(Gesture.Simultaneous(pan, longPress), tap),
+    dragStyle,
+    isHeld: isPressed || isDragged,
+  };
 }

@@ -9,7 +9,10 @@ interface StorySequence {
 
 /** Tracks the current story by id, so that it stays current when a refetch adds or removes others. */
 export function useStorySequence(stories: Story[], initialIndex: number): StorySequence {
-  const [position, setPosition] = useState({ index: initialIndex, storyId: stories[initialIndex]?.id });
+  const [position, setPosition] = useState({
+    index: initialIndex,
+    storyId: stories[initialIndex]?.id,
+  });
   const foundIndex = stories.findIndex(story => story.id === position.storyId);
   return {
     index: foundIndex === -1 ? position.index : foundIndex,

@@ -8,5 +8,10 @@ export function ArchivedStoryScreen({ route }: ScreenProps<'ArchivedStory'>): Re
   const archiveQuery = useStoryArchive();
   if (!archiveQuery.data) return <FullScreenFallback query={archiveQuery} />;
   const stories = archiveQuery.items.filter(story => story.status === 'ready');
-  return <StoryPlayer stories={stories} initialIndex={stories.findIndex(story => story.id === route.params.storyId)} />;
+  return (
+    <StoryPlayer
+      stories={stories}
+      initialIndex={stories.findIndex(story => story.id === route.params.storyId)}
+    />
+  );
 }

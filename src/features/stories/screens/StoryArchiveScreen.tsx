@@ -24,7 +24,10 @@ export function StoryArchiveScreen({ navigation }: ScreenProps<'StoryArchive'>):
             illustration="stories"
             title={t('archive.emptyTitle')}
             message={t('archive.emptyMessage')}
-            action={{ label: t('archive.create'), onPress: () => navigation.navigate('Composer', { kind: 'story' }) }}
+            action={{
+              label: t('archive.create'),
+              onPress: () => navigation.navigate('Composer', { kind: 'story' }),
+            }}
           />
         }
         onOpenPost={openStory}

@@ -7,11 +7,18 @@ import { useAuthorStories, useStory } from '../hooks/useStories';
 
 function SingleStory({ storyId }: { storyId: string }): ReactElement {
   const query = useStory(storyId);
-  if (!query.data || isApiError(query.error, 'not_found')) return <FullScreenFallback query={query} />;
+  if (!query.data || isApiError(query.error, 'not_found'))
+    return <FullScreenFallback query={query} />;
   return <StoryPlayer stories={[query.data]} />;
 }
 
-function AuthorSequence({ firstAuthorId, authorIds }: { firstAuthorId: string; authorIds: string[] }): ReactElement {
+function AuthorSequence({
+  firstAuthorId,
+  authorIds,
+}: {
+  firstAuthorId: string;
+  authorIds: string[];
+}): ReactElement {
   const [authorId, setAuthorId] = useState(firstAuthorId);
   const authorIndex = authorIds.indexOf(authorId);
   const previousAuthorId = authorIds[authorIndex - 1];

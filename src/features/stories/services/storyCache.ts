@@ -15,7 +15,9 @@ export function invalidateStories(): Promise<void> {
 }
 
 export function removeCachedStory({ id, authorId }: Story): void {
-  queryClient.setQueryData<Story[]>(storyKeys.byAuthor(authorId), stories => stories?.filter(story => story.id !== id));
+  queryClient.setQueryData<Story[]>(storyKeys.byAuthor(authorId), stories =>
+    stories?.filter(story => story.id !== id),
+  );
   removePagedItems<Story>(storyKeys.archive, story => story.id === id);
   void queryClient.invalidateQueries({ queryKey: storyKeys.rail });
 }

@@ -8,16 +8,21 @@ export const storyViewHandler = defineOutboxHandler<{ storyId: string }>({
   kind: 'stories.view',
   getLane: () => 'storyViews',
   discardOnFailure: true,
-  send: ({ storyId }, { signal }) => callApi(postRoutes.viewStory, { params: { id: storyId } }, { signal }),
+  send: ({ storyId }, { signal }) =>
+    callApi(postRoutes.viewStory, { params: { id: storyId } }, { signal }),
   onSent: () => void queryClient.invalidateQueries({ queryKey: storyKeys.rail }),
 });
 
 export function markStorySeen({ id, authorId, isSeen, isExpired }: Story): void {
- if (isSeen || isExpired) return;
+  if (isSeen || isExpired) return;
   void outbox.enqueue(storyViewHandler, { storyId: id });
   const authorStories = queryClient.setQueryData<Story[]>(storyKeys.byAuthor(authorId), stories =>
     stories?.map(story => (story.id === id ? { ...story, isSeen: true } : story)),
   );
   if (!authorStories?.every(story => story.isSeen)) return;
-  updatePagedItems<StoryRailEntry>(storyKeys.rail, entry => entry.author.id === authorId, entry => ({ ...entry, hasUnseen: false }));
+  updatePagedItems<StoryRailEntry>(
+    storyKeys.rail,
+    entry => entry.author.id === authorId,
+    entry => ({ ...entry, hasUnseen: false }),
+  );
 }

@@ -21,7 +21,13 @@ function PageDots({ count, currentIndex }: { count: number; currentIndex: number
     <View pointerEvents="none" className="absolute inset-x-0 bottom-3 items-center">
       <View className="flex-row gap-1 rounded-full bg-scrim p-1.5">
         {Array.from({ length: count }, (_value, index) => (
-          <View key={index} className={clsx('h-1.5 rounded-full bg-white', index === currentIndex ? 'w-4' : 'w-1.5 opacity-50')} />
+          <View
+            key={index}
+            className={clsx(
+              'h-1.5 rounded-full bg-white',
+              index === currentIndex ? 'w-4' : 'w-1.5 opacity-50',
+            )}
+          />
         ))}
       </View>
     </View>
@@ -29,7 +35,12 @@ function PageDots({ count, currentIndex }: { count: number; currentIndex: number
 }
 
 /** The post's photos and videos, in a frame that has the shape of the first. */
-export function MediaCarousel({ post, width, isActive, onDoubleTap }: MediaCarouselProps): ReactElement | null {
+export function MediaCarousel({
+  post,
+  width,
+  isActive,
+  onDoubleTap,
+}: MediaCarouselProps): ReactElement | null {
   const { height: windowHeight } = useWindowDimensions();
   const [currentIndex, setCurrentIndex] = useRecyclingState(0, [post.id]);
   const heartBurstRef = useRef<HeartBurstHandle>(null);
@@ -59,17 +70,26 @@ export function MediaCarousel({ post, width, isActive, onDoubleTap }: MediaCarou
             pagingEnabled
             showsHorizontalScrollIndicator={false}
             scrollEventThrottle={32}
-            onScroll={({ nativeEvent }) => setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))}
+            onScroll={({ nativeEvent }) =>
+              setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))
+            }
           >
             {post.media.map((media, index) => (
               <View key={media.id} style={{ width, height }}>
                 {Math.abs(index - currentIndex) <= 1 && (
-                  <MediaSlide {...slideProps} media={media} isActive={isActive && index === currentIndex} />
+                  <MediaSlide
+                    {...slideProps}
+                    media={media}
+                    isActive={isActive && index === currentIndex}
+                  />
                 )}
               </View>
             ))}
           </ScrollView>
-          <MediaBadge label={`${currentIndex + 1}/${post.media.length}`} className="right-3 top-3" />
+          <MediaBadge
+            label={`${currentIndex + 1}/${post.media.length}`}
+            className="right-3 top-3"
+          />
           <PageDots count={post.media.length} currentIndex={currentIndex} />
         </>
       )}

@@ -27,15 +27,26 @@ type SlideContentProps = MediaSlideProps & { fit: 'cover' | 'contain' };
 function formatSlideLabel(post: Post, media: Media): string {
   const name = post.author.displayName;
   if (post.kind === 'reel') return i18n.t('posts:media.openReel', { name });
-  const label = i18n.t(media.kind === 'video' ? 'posts:media.openVideo' : 'posts:media.photo', { name });
+  const label = i18n.t(media.kind === 'video' ? 'posts:media.openVideo' : 'posts:media.photo', {
+    name,
+  });
   if (post.media.length === 1) return label;
-  return i18n.t('posts:media.position', { label, position: post.media.indexOf(media) + 1, total: post.media.length });
+  return i18n.t('posts:media.position', {
+    label,
+    position: post.media.indexOf(media) + 1,
+    total: post.media.length,
+  });
 }
 
 function PhotoSlide({ post, media, fit, onDoubleTap }: SlideContentProps): ReactElement {
   const handlePress = useDoubleTap(onDoubleTap);
   return (
-    <Pressable role="img" aria-label={formatSlideLabel(post, media)} className="flex-1" onPress={handlePress}>
+    <Pressable
+      role="img"
+      aria-label={formatSlideLabel(post, media)}
+      className="flex-1"
+      onPress={handlePress}
+    >
       <MediaImage url={media.url} placeholder={media.placeholder} fit={fit} />
     </Pressable>
   );
@@ -54,10 +65,25 @@ function VideoSlide({ post, media, fit, isActive, onDoubleTap }: SlideContentPro
 
   return (
     <>
-      <Pressable role="link" aria-label={formatSlideLabel(post, media)} className="flex-1" onPress={handlePress}>
-        <VideoPlayer media={media} fit={fit} isActive={isActive} muted={isMuted || !media.hasAudio} loop />
+      <Pressable
+        role="link"
+        aria-label={formatSlideLabel(post, media)}
+        className="flex-1"
+        onPress={handlePress}
+      >
+        <VideoPlayer
+          media={media}
+          fit={fit}
+          isActive={isActive}
+          muted={isMuted || !media.hasAudio}
+          loop
+        />
       </Pressable>
-      <MediaBadge icon="play" label={isReel ? `${t('kinds.reel')} · ${duration}` : duration} className="left-3 top-3" />
+      <MediaBadge
+        icon="play"
+        label={isReel ? `${t('kinds.reel')} · ${duration}` : duration}
+        className="left-3 top-3"
+      />
       {media.hasAudio && (
         <View className="absolute bottom-1 right-1">
           <MuteButton scope="feed" />
@@ -70,7 +96,8 @@ function VideoSlide({ post, media, fit, isActive, onDoubleTap }: SlideContentPro
 export function MediaSlide(props: MediaSlideProps): ReactElement {
   const { post, media, frameAspectRatio } = props;
   // A reel's card is a preview: the whole picture is one tap away.
-  const fit = post.kind === 'reel' ? 'cover' : chooseMediaFit(getAspectRatio(media), frameAspectRatio);
+  const fit =
+    post.kind === 'reel' ? 'cover' : chooseMediaFit(getAspectRatio(media), frameAspectRatio);
   const SlideContent = media.kind === 'video' ? VideoSlide : PhotoSlide;
   return (
     <>

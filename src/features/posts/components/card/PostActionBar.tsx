@@ -26,9 +26,16 @@ export function PostActionBar({ post, like }: { post: Post; like: LikeState }): 
         <Icon name="chatbubble-outline" />
         {commentCount > 0 && <Text variant="label">{formatCount(commentCount)}</Text>}
       </Touchable>
-      <IconButton icon="arrow-redo-outline" label={t('common:actions.share')} onPress={() => sharePost(post)} />
+      <IconButton
+        icon="arrow-redo-outline"
+        label={t('common:actions.share')}
+        onPress={() => sharePost(post)}
+      />
       {likeCount > 0 && (
-        <Touchable className="ml-auto shrink justify-center px-2" onPress={() => openSheet({ name: 'likers', post })}>
+        <Touchable
+          className="ml-auto shrink justify-center px-2"
+          onPress={() => openSheet({ name: 'likers', post })}
+        >
           <Text variant="label" color="secondary" numberOfLines={1}>
             {t('likeCount', { count: likeCount, formattedCount: formatCount(likeCount) })}
           </Text>

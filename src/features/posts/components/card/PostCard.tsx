@@ -24,7 +24,11 @@ interface PostCardProps {
   onDeleted?: () => void;
 }
 
-export const PostCard = memo(function PostCard({ post, isActive, onDeleted }: PostCardProps): ReactElement {
+export const PostCard = memo(function PostCard({
+  post,
+  isActive,
+  onDeleted,
+}: PostCardProps): ReactElement {
   const { t } = useTranslation();
   const { width: windowWidth } = useWindowDimensions();
   const like = useLike(post);
@@ -41,22 +45,41 @@ export const PostCard = memo(function PostCard({ post, isActive, onDeleted }: Po
       <ReasonLabel post={post} />
       <View className="flex-row items-center justify-between py-2 pl-3 pr-1">
         <AuthorLink post={post} />
-        <IconButton icon="ellipsis-horizontal" color="muted" label={t('actions.more')} onPress={openMenu} />
+        <IconButton
+          icon="ellipsis-horizontal"
+          color="muted"
+          label={t('actions.more')}
+          onPress={openMenu}
+        />
       </View>
       <StatusNotice post={post} />
       {firstMedia?.kind === 'audio' ? (
         <View className="px-3">
-          <VoiceNotePlayer url={firstMedia.url} durationSec={firstMedia.durationSec} waveform={firstMedia.waveform} isActive={isActive} />
+          <VoiceNotePlayer
+            url={firstMedia.url}
+            durationSec={firstMedia.durationSec}
+            waveform={firstMedia.waveform}
+            isActive={isActive}
+          />
         </View>
       ) : (
-        <MediaCarousel post={post} width={windowWidth - 2 * CARD_MARGIN} isActive={isActive} onDoubleTap={() => like.setLiked(true)} />
+        <MediaCarousel
+          post={post}
+          width={windowWidth - 2 * CARD_MARGIN}
+          isActive={isActive}
+          onDoubleTap={() => like.setLiked(true)}
+        />
       )}
       {post.caption ? (
         <View className="px-3 pt-3">
           <PostCaption caption={post.caption} />
         </View>
       ) : null}
-      {post.status === 'ready' ? <PostActionBar post={post} like={like} /> : <View className="h-3" />}
+      {post.status === 'ready' ? (
+        <PostActionBar post={post} like={like} />
+      ) : (
+        <View className="h-3" />
+      )}
     </View>
   );
 });

@@ -4,7 +4,11 @@ import { Icon, Text } from '#shared/components';
 import type { FeedPost } from '../../services/postCache';
 import { formatFeedReason } from '../../services/postText';
 
-const REASON_ICONS = { interests: 'color-wand', popular: 'trending-up', explore: 'compass' } as const;
+const REASON_ICONS = {
+  interests: 'color-wand',
+  popular: 'trending-up',
+  explore: 'compass',
+} as const;
 
 /** Marks a post from an account that the viewer does not follow. */
 export function ReasonLabel({ post: { reason, author } }: { post: FeedPost }): ReactElement | null {

@@ -18,7 +18,11 @@ interface CommentComposerProps {
   onSubmitted: () => void;
 }
 
-export function CommentComposer({ postId, inputRef, onSubmitted }: CommentComposerProps): ReactElement {
+export function CommentComposer({
+  postId,
+  inputRef,
+  onSubmitted,
+}: CommentComposerProps): ReactElement {
   const { t } = useTranslation('posts');
   const draft = useCommentDraft(postId);
   const { data: validText } = commentTextSchema.safeParse(draft);
@@ -34,8 +38,15 @@ export function CommentComposer({ postId, inputRef, onSubmitted }: CommentCompos
     <View className="gap-1">
       <View className="flex-row justify-between">
         {QUICK_EMOJI.map(emoji => (
-          <Touchable key={emoji} aria-label={t('comments.addEmoji', { emoji })} className="items-center justify-center" onPress={() => setCommentDraft(postId, draft + emoji)}>
-            <Text variant="title" allowFontScaling={false}>{emoji}</Text>
+          <Touchable
+            key={emoji}
+            aria-label={t('comments.addEmoji', { emoji })}
+            className="items-center justify-center"
+            onPress={() => setCommentDraft(postId, draft + emoji)}
+          >
+            <Text variant="title" allowFontScaling={false}>
+              {emoji}
+            </Text>
           </Touchable>
         ))}
       </View>
@@ -56,7 +67,13 @@ export function CommentComposer({ postId, inputRef, onSubmitted }: CommentCompos
             </View>
           )}
         </View>
-        <IconButton icon="arrow-up" variant="gradient" label={t('comments.send')} disabled={!validText} onPress={submitComment} />
+        <IconButton
+          icon="arrow-up"
+          variant="gradient"
+          label={t('comments.send')}
+          disabled={!validText}
+          onPress={submitComment}
+        />
       </View>
     </View>
   );

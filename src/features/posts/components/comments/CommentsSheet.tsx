@@ -10,7 +10,13 @@ import { CommentComposer } from './CommentComposer';
 import { CommentRow } from './CommentRow';
 import { QueuedCommentRow } from './QueuedCommentRow';
 
-export function CommentsSheet({ post, sheet }: { post: Post; sheet: SheetController }): ReactElement {
+export function CommentsSheet({
+  post,
+  sheet,
+}: {
+  post: Post;
+  sheet: SheetController;
+}): ReactElement {
   const { t } = useTranslation('posts');
   const listRef = useRef<FlashListRef<Comment>>(null);
   const inputRef = useRef<TextInput>(null);
@@ -30,19 +36,42 @@ export function CommentsSheet({ post, sheet }: { post: Post; sheet: SheetControl
       {...sheet.props}
       title={t('comments.title')}
       size="tall"
-      footer={<CommentComposer postId={post.id} inputRef={inputRef} onSubmitted={() => listRef.current?.scrollToTop({ animated: true })} />}
+      footer={
+        <CommentComposer
+          postId={post.id}
+          inputRef={inputRef}
+          onSubmitted={() => listRef.current?.scrollToTop({ animated: true })}
+        />
+      }
     >
       <PagedList
         ref={listRef}
         query={commentsQuery}
         keyExtractor={comment => comment.id}
         renderItem={({ item }) => (
-          <CommentRow comment={item} postAuthorId={post.authorId} sheet={sheet} onReply={startReply} />
+          <CommentRow
+            comment={item}
+            postAuthorId={post.authorId}
+            sheet={sheet}
+            onReply={startReply}
+          />
         )}
-        ListHeaderComponent={<View>{queuedComments.map(item => <QueuedCommentRow key={item.id} item={item} />)}</View>}
+        ListHeaderComponent={
+          <View>
+            {queuedComments.map(item => (
+              <QueuedCommentRow key={item.id} item={item} />
+            ))}
+          </View>
+        }
         empty={
-          queuedComments.length > 0 ? <View /> : (
-            <EmptyState illustration="chat" title={t('comments.emptyTitle')} message={t('comments.emptyMessage')} />
+          queuedComments.length > 0 ? (
+            <View />
+          ) : (
+            <EmptyState
+              illustration="chat"
+              title={t('comments.emptyTitle')}
+              message={t('comments.emptyMessage')}
+            />
           )
         }
       />

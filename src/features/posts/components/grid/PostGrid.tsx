@@ -35,7 +35,11 @@ function GridSkeleton(): ReactElement {
   );
 }
 
-export function PostGrid<Item extends Post>({ header, onOpenPost, ...listProps }: PostGridProps<Item>): ReactElement {
+export function PostGrid<Item extends Post>({
+  header,
+  onOpenPost,
+  ...listProps
+}: PostGridProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
   return (

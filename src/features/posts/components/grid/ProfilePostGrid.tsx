@@ -41,7 +41,12 @@ function EmptyGrid({ tab, userId }: { tab: GridTab; userId: string }): ReactElem
 }
 
 /** The scrolling list of a profile: `header`, then the user's posts by kind. */
-export function ProfilePostGrid({ userId, header, empty, onRefresh }: ProfilePostGridProps): ReactElement {
+export function ProfilePostGrid({
+  userId,
+  header,
+  empty,
+  onRefresh,
+}: ProfilePostGridProps): ReactElement {
   const { t } = useTranslation('posts');
   const navigation = useAppNavigation();
   const [tab, setTab] = useState<GridTab>('all');
@@ -49,7 +54,8 @@ export function ProfilePostGrid({ userId, header, empty, onRefresh }: ProfilePos
   const customEmpty = tab === 'all' && postsQuery.items.length === 0 ? empty : undefined;
 
   function openPost({ id: postId, kind, status }: Post): void {
-    if (kind === 'reel' && status === 'ready') navigation.push('Reels', { postId, isAuthorOnly: true });
+    if (kind === 'reel' && status === 'ready')
+      navigation.push('Reels', { postId, isAuthorOnly: true });
     else navigation.push('PostDetail', { postId });
   }
 

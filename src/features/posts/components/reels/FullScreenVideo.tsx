@@ -26,7 +26,12 @@ interface FullScreenVideoProps {
   shouldPreload?: boolean;
 }
 
-export const FullScreenVideo = memo(function FullScreenVideo({ post, media, isActive, shouldPreload }: FullScreenVideoProps): ReactElement {
+export const FullScreenVideo = memo(function FullScreenVideo({
+  post,
+  media,
+  isActive,
+  shouldPreload,
+}: FullScreenVideoProps): ReactElement {
   const { t } = useTranslation('posts');
   const { width, height } = useWindowDimensions();
   const playerRef = useRef<PlayerHandle>(null);
@@ -54,7 +59,12 @@ export const FullScreenVideo = memo(function FullScreenVideo({ post, media, isAc
   return (
     <View className="flex-1 overflow-hidden bg-background-deep">
       {fit === 'contain' && <MediaBackdrop media={media} />}
-      <Pressable role="button" aria-label={t(isPaused ? 'media.play' : 'media.pause')} className="flex-1 select-none items-center justify-center" onPress={handlePress}>
+      <Pressable
+        role="button"
+        aria-label={t(isPaused ? 'media.play' : 'media.pause')}
+        className="flex-1 select-none items-center justify-center"
+        onPress={handlePress}
+      >
         <VideoPlayer
           ref={playerRef}
           media={media}
@@ -84,7 +94,12 @@ export const FullScreenVideo = memo(function FullScreenVideo({ post, media, isAc
           </View>
           <VideoActions post={post} like={like} />
         </View>
-        <SeekBar ref={seekBarRef} durationSec={media.durationSec ?? 1} onSeek={positionSec => playerRef.current?.seek(positionSec)} /></EdgeOverlay>
+        <SeekBar
+          ref={seekBarRef}
+          durationSec={media.durationSec ?? 1}
+          onSeek={positionSec => playerRef.current?.seek(positionSec)}
+        />
+      </EdgeOverlay>
     </View>
   );
 });

@@ -4,7 +4,13 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useReels } from '../../hooks/useReels';
 import { FullScreenVideo } from './FullScreenVideo';
 
-export function ReelPager({ firstReel, isAuthorOnly }: { firstReel: Post; isAuthorOnly: boolean }): ReactElement {
+export function ReelPager({
+  firstReel,
+  isAuthorOnly,
+}: {
+  firstReel: Post;
+  isAuthorOnly: boolean;
+}): ReactElement {
   const [pageHeight, setPageHeight] = useState(useWindowDimensions().height);
   const [activeIndex, setActiveIndex] = useState(0);
   const reels = useReels(firstReel, isAuthorOnly, activeIndex);
@@ -14,7 +20,14 @@ export function ReelPager({ firstReel, isAuthorOnly }: { firstReel: Post; isAuth
     const isActive = index === activeIndex;
     return (
       <View aria-hidden={!isActive} style={{ height: pageHeight }}>
-        {media && <FullScreenVideo post={reel} media={media} isActive={isActive} shouldPreload={index === activeIndex + 1} />}
+        {media && (
+          <FullScreenVideo
+            post={reel}
+            media={media}
+            isActive={isActive}
+            shouldPreload={index === activeIndex + 1}
+          />
+        )}
       </View>
     );
   }
@@ -34,7 +47,9 @@ export function ReelPager({ firstReel, isAuthorOnly }: { firstReel: Post; isAuth
       scrollEventThrottle={32}
       // A screen that another one covers can report a height of 0.
       onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height || pageHeight)}
-      onScroll={({ nativeEvent }) => setActiveIndex(Math.round(nativeEvent.contentOffset.y / pageHeight))}
+      onScroll={({ nativeEvent }) =>
+        setActiveIndex(Math.round(nativeEvent.contentOffset.y / pageHeight))
+      }
     />
   );
 }

@@ -43,19 +43,33 @@ export function SeekBar({ ref, durationSec, onSeek }: SeekBarProps): ReactElemen
       .onUpdate(touch => setDraggedSec(getTouchedSec(touch)))
       .onEnd(touch => seek(getTouchedSec(touch)))
       .onFinalize(() => setDraggedSec(null)),
-    Gesture.Tap().runOnJS(true).onStart(touch => seek(getTouchedSec(touch))),
+    Gesture.Tap()
+      .runOnJS(true)
+      .onStart(touch => seek(getTouchedSec(touch))),
   );
 
   return (
     <View className="select-none flex-row items-center gap-3">
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
-          {...buildTimeSliderProps({ label: t('media.seek'), positionSec, durationSec, stepSec: SEEK_STEP_SEC, onChange: seek })}
+          {...buildTimeSliderProps({
+            label: t('media.seek'),
+            positionSec,
+            durationSec,
+            stepSec: SEEK_STEP_SEC,
+            onChange: seek,
+          })}
           className="min-h-touch flex-1 justify-center"
           onLayout={event => setWidth(event.nativeEvent.layout.width)}
         >
-          <View className="overflow-hidden rounded-full bg-white/30" style={{ height: draggedSec === null ? 3 : 8 }}>
-            <View className="h-full bg-white" style={{ width: `${(positionSec / durationSec) * 100}%` }} />
+          <View
+            className="overflow-hidden rounded-full bg-white/30"
+            style={{ height: draggedSec === null ? 3 : 8 }}
+          >
+            <View
+              className="h-full bg-white"
+              style={{ width: `${(positionSec / durationSec) * 100}%` }}
+            />
           </View>
         </View>
       </GestureDetector>

@@ -20,7 +20,11 @@ interface ActionButtonProps {
 }
 
 function ActionCount({ count }: { count: number }): ReactElement {
-  return <Text variant="label" color="white" maxFontSizeMultiplier={1.3}>{formatCount(count)}</Text>;
+  return (
+    <Text variant="label" color="white" maxFontSizeMultiplier={1.3}>
+      {formatCount(count)}
+    </Text>
+  );
 }
 
 function ActionButton({ icon, label, count, onPress }: ActionButtonProps): ReactElement {
@@ -44,9 +48,22 @@ export function VideoActions({ post, like }: { post: FeedPost; like: LikeState }
       <LikeButton like={like} isOverMedia>
         <ActionCount count={like.likeCount} />
       </LikeButton>
-      <ActionButton icon="chatbubble-ellipses" label={t('commentCount', { count: commentCount })} count={commentCount} onPress={() => openSheet({ name: 'comments', post })} />
-      <ActionButton icon="arrow-redo" label={t('common:actions.share')} onPress={() => sharePost(post)} />
-      <ActionButton icon="ellipsis-horizontal" label={t('common:actions.more')} onPress={openMenu} />
+      <ActionButton
+        icon="chatbubble-ellipses"
+        label={t('commentCount', { count: commentCount })}
+        count={commentCount}
+        onPress={() => openSheet({ name: 'comments', post })}
+      />
+      <ActionButton
+        icon="arrow-redo"
+        label={t('common:actions.share')}
+        onPress={() => sharePost(post)}
+      />
+      <ActionButton
+        icon="ellipsis-horizontal"
+        label={t('common:actions.more')}
+        onPress={openMenu}
+      />
     </View>
   );
 }
