@@ -6,6 +6,7 @@ import { caseDetailSchema, caseQuerySchema, caseSummarySchema, decisionSchema } 
 import {
   auditEntrySchema,
   auditQuerySchema,
+  badgeCountsSchema,
   filterWordSchema,
   hubListingQuerySchema,
   hubListingSchema,
@@ -70,7 +71,7 @@ export const consoleRoutes = {
     path: '/console/api/badges',
     summary: `Count the pending work, up to ${MAX_BADGE_COUNT} of each kind`,
     access: 'staff',
-    response: z.object({ openCaseCount: z.int(), runningLiveCount: z.int() }),
+    response: badgeCountsSchema,
   }),
   getOverview: defineRoute({
     method: 'get',

@@ -145,3 +145,10 @@ export const overviewSchema = z.object({
   days: z.array(overviewDaySchema),
 });
 export type Overview = z.output<typeof overviewSchema>;
+
+export const badgeCountsSchema = z.object({
+  openCaseCount: z.int(),
+  runningLiveCount: z.int(),
+  flaggedRefundCount: z.int(),
+});
+export type BadgeCounts = z.output<typeof badgeCountsSchema>;

@@ -1,15 +1,27 @@
-import type { Request } from 'express';
 import type { ServerContext, ServerModule } from '../../context';
-import type { Identity } from '../../http';
-import { AppError } from '../../errors';
+import { accountPurgingEvent } from '../accounts';
+import { purgeModerationRecords } from './cases.queries';
+import { createConsoleRoutes } from './console.router';
+import { createConsolePageRouter } from './consolePages.router';
+import { createReportRoutes } from './reports.router';
+import { createStaffRoutes } from './staff.router';
+import { subscribeToPostedText } from './textScreening.service';
 
-export async function authenticateStaff(
-  _context: ServerContext,
-  _request: Request,
-): Promise<Identity> {
-  throw new AppError('unauthorized');
-}
+export { runStaffCommand } from './staffCommand';
+export { grantStaffRole, revokeStaffRole } from './staffRole.service';
+export { authenticateStaff } from './staffSessions.service';
 
-export function createModerationModule(_context: ServerContext): ServerModule {
-  return {};
+export function createModerationModule(context: ServerContext): ServerModule {
+  subscribeToPostedText(context);
+  context.events.subscribe(accountPurgingEvent, (transaction, { userId }) =>
+    purgeModerationRecords(transaction, userId),
+  );
+  return {
+    routes: [
+      ...createReportRoutes(context),
+      ...createStaffRoutes(context),
+      ...createConsoleRoutes(context),
+    ],
+    routers: [createConsolePageRouter()],
+  };
 }
