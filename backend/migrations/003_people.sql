@@ -3,7 +3,8 @@ CREATE TABLE follows (
   followee_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   state text NOT NULL CHECK (state IN ('active', 'requested')),
   created_at timestamptz(3) NOT NULL,
-  PRIMARY KEY (follower_id, followee_id),
+  -- Without INCLUDE, the planner answers a pair lookup by scanning a list index instead.
+  PRIMARY KEY (follower_id, followee_id) INCLUDE (state),
   CHECK (follower_id <> followee_id)
 );
 CREATE INDEX follows_followee ON follows (followee_id, state, created_at DESC, follower_id DESC);

@@ -6,5 +6,4 @@ CREATE INDEX users_search_prefix ON users (search_text);
 CREATE INDEX users_search_trigrams ON users USING gin (search_text gin_trgm_ops)
   WITH (fastupdate = off);
 
-CREATE INDEX users_newest ON users (created_at DESC) WHERE handle IS NOT NULL;
 CREATE INDEX follow_counts_popularity ON follow_counts (follower_count DESC, user_id);

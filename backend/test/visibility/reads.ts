@@ -71,14 +71,15 @@ function listUserReads(model: Model, viewer: ModelUser, owner: ModelUser): Expec
 function listPostReads(viewer: ModelUser, post: ModelPost): ExpectedRead[] {
   const engagedUsers = [...post.engagedUsers].filter(user => canSeeUser(viewer, user));
   const comments = post.comments.filter(comment => canSeeUser(viewer, comment.author));
+  const isVisible = canSeePost(viewer, post);
   const reads = isListedKind(post)
     ? [
         {
           route: postRoutes.getPost,
           expected: { likeCount: engagedUsers.length, commentCount: comments.length },
         },
-        { route: postRoutes.listLikers, expected: buildList(engagedUsers) },
-        { route: postRoutes.listComments, expected: buildList(comments) },
+        { route: postRoutes.listLikers, expected: isVisible ? buildList(engagedUsers) : NOT_FOUND },
+        { route: postRoutes.listComments, expected: isVisible ? buildList(comments) : NOT_FOUND },
       ]
     : [
         { route: postRoutes.getPost, expected: { id: post.id } },

@@ -1,6 +1,6 @@
 import type { Interest } from '@afterglow/contract/core';
 import { sql, type Queryable } from '../../db';
-import { selectFollowState, selectPersonColumns, type PersonRow } from '../people';
+import { selectPersonColumns, type PersonRow } from '../people';
 
 const MAX_CANDIDATES_PER_SOURCE = sql`200`;
 
@@ -11,13 +11,13 @@ export function listSuggestedRows(
   limit: number,
 ): Promise<(PersonRow & { sharedInterests: Interest[] })[]> {
   return db.queryRows(sql`
-    WITH candidates AS (
-      (SELECT user_id AS id FROM follow_counts AS counts
-       WHERE ${selectFollowState(viewerId, sql`counts.user_id`)} NOT IN ('active', 'requested')
+    WITH followed AS (SELECT followee_id FROM follows WHERE follower_id = ${viewerId}),
+    candidates AS (
+      (SELECT user_id AS id FROM follow_counts
+       WHERE user_id NOT IN (TABLE followed)
        ORDER BY follower_count DESC, user_id LIMIT ${MAX_CANDIDATES_PER_SOURCE})
       UNION ALL
-      (SELECT id FROM users WHERE handle IS NOT NULL
-         AND ${selectFollowState(viewerId, sql`users.id`)} NOT IN ('active', 'requested')
+      (SELECT id FROM users WHERE handle IS NOT NULL AND id NOT IN (TABLE followed)
        ORDER BY created_at DESC LIMIT ${MAX_CANDIDATES_PER_SOURCE}))
     SELECT ${selectPersonColumns(viewerId)}, shared.interests AS shared_interests
     FROM visible_users(${viewerId}) AS person
