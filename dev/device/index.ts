@@ -1,8 +1,10 @@
 import type { Device } from '#shared/device';
+import { createLocalBilling } from './localBilling';
 
 /** Adds the local `Billing` and `PushChannel`, which talk to the dev server. */
 export function addStandIns(device: Device): Device {
   return {
     ...device,
+    billing: createLocalBilling(device),
   };
 }

@@ -1,3 +1,5 @@
+import type { StoreName } from '@afterglow/contract/coins';
+
 export interface StoreProduct {
   productId: string;
   /** Formatted by the store in the buyer's currency. */
@@ -5,7 +7,7 @@ export interface StoreProduct {
 }
 
 export interface StorePurchase {
-  store: 'apple' | 'google';
+  store: StoreName;
   productId: string;
   /** The App Store's signed transaction, or Google Play's purchase token. */
   receipt: string;
@@ -18,6 +20,7 @@ export type PurchaseResult =
   | { status: 'cancelled' };
 
 export interface Billing {
+  store: StoreName;
   /** Omits ids that the store doesn't sell. */
   listProducts(productIds: readonly string[]): Promise<StoreProduct[]>;
   /** `accountId` becomes Apple's appAccountToken or Google's obfuscated account id. */

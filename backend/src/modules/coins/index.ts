@@ -1,5 +1,15 @@
 import type { ServerContext, ServerModule } from '../../context';
+import { createCoinJobs, createCoinSweeps } from './coins.jobs';
+import { createCoinRoutes } from './coins.router';
 
-export function createCoinsModule(_context: ServerContext): ServerModule {
-  return {};
+export { COIN_PRODUCTS } from './catalog';
+export { dismissRefundFlag } from './refunds.queries';
+export { applyStoreRefund, listFlaggedRefunds } from './refunds.service';
+
+export function createCoinsModule(context: ServerContext): ServerModule {
+  return {
+    routes: createCoinRoutes(context),
+    jobs: createCoinJobs(context),
+    sweeps: createCoinSweeps(context),
+  };
 }

@@ -1,3 +1,4 @@
 export type CoinsParams = {
-  Wallet: undefined;
+  /** With `requiredCoins`, the screen closes after a purchase that brings the balance to it. */
+  Wallet: { requiredCoins: number } | undefined;
 };
