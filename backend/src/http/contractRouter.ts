@@ -19,6 +19,11 @@ function createAuthenticationMiddleware(
   };
 }
 
+// Express sends HEAD to GET routes, but HEAD /media/:id belongs to the tus router.
+const skipHeadRequest: RequestHandler = (request, _response, next) => {
+  next(request.method === 'HEAD' ? 'route' : undefined);
+};
+
 function createResponder({ route, handle }: RouteHandler): RequestHandler {
   return async (request, response) => {
     const result = await handle({
@@ -46,6 +51,7 @@ export function createContractRouter(
   for (const handler of handlers) {
     const { access, body, method, path, rateLimit } = handler.route;
     const middlewares: RequestHandler[] = [];
+    if (access !== 'public' && method === 'get') middlewares.push(skipHeadRequest);
     if (rateLimit) middlewares.push(rateLimiters[rateLimit]);
     if (access !== 'public')
       middlewares.push(createAuthenticationMiddleware(authenticators[access]));
