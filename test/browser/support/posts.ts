@@ -1,0 +1,17 @@
+import type { Page } from '@playwright/test';
+import { followUser } from '../../support/people';
+import { test as baseTest } from './index';
+
+/** Adds two users: the author Ana and her follower Ben. */
+export const test = baseTest.extend({
+  author: async ({ server }, use) => use(await server.createUser({ displayName: 'Ana' })),
+  async follower({ server, author }, use) {
+    const follower = await server.createUser({ displayName: 'Ben' });
+    await followUser(follower, author);
+    await use(follower);
+  },
+});
+
+export function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
