@@ -72,13 +72,14 @@ const newMessageFields = {
   storyId: idSchema.nullish(),
 };
 export const messageTextSchema = createTextSchema({ maxCharacters: MAX_MESSAGE_CHARACTERS });
+export const messageCaptionSchema = createTextSchema({ maxCharacters: MAX_MESSAGE_CHARACTERS, allowEmpty: true });
 export const newMessageSchema = z.discriminatedUnion('kind', [
   z.object({ ...newMessageFields, kind: z.literal('text'), body: messageTextSchema }),
   z.object({
     ...newMessageFields,
     kind: z.enum(['image', 'voice']),
     mediaId: idSchema,
-    body: createTextSchema({ maxCharacters: MAX_MESSAGE_CHARACTERS, allowEmpty: true }).default(''),
+    body: messageCaptionSchema.default(''),
   }),
 ]);
 export type NewMessage = z.output<typeof newMessageSchema>;

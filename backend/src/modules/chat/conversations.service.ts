@@ -89,7 +89,9 @@ export async function setConversationMuted(
   muted: boolean,
 ): Promise<void> {
   const { db } = context;
-  await updateMemberMuted(db, await getAccess(db, conversationId, userId), muted);
+  const access = await getAccess(db, conversationId, userId);
+await updateMemberMuted(db, access, muted);
+if (access.peer) await publishConversationsChanged(context, db, [userId]);
   const payload = { conversationId, muted };
   await publishUserEvent(context, db, { userIds: [userId], event: 'conversation:muted', payload });
 }
@@ -116,7 +118,8 @@ export async function markConversationRead(
     payload: { conversationId, ...readState },
   });
   if (access.peer) {
-    await bus.publish(db, conversationSignalEvent, {
+await publishConversationsChanged(context, db, [userId]);
+ await bus.publish(db, conversationSignalEvent, {
       conversationId,
       senderId: userId,
       event: 'message:read',
