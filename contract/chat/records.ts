@@ -72,7 +72,10 @@ const newMessageFields = {
   storyId: idSchema.nullish(),
 };
 export const messageTextSchema = createTextSchema({ maxCharacters: MAX_MESSAGE_CHARACTERS });
-export const messageCaptionSchema = createTextSchema({ maxCharacters: MAX_MESSAGE_CHARACTERS, allowEmpty: true });
+export const messageCaptionSchema = createTextSchema({
+  maxCharacters: MAX_MESSAGE_CHARACTERS,
+  allowEmpty: true,
+});
 export const newMessageSchema = z.discriminatedUnion('kind', [
   z.object({ ...newMessageFields, kind: z.literal('text'), body: messageTextSchema }),
   z.object({

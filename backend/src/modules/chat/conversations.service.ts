@@ -90,8 +90,8 @@ export async function setConversationMuted(
 ): Promise<void> {
   const { db } = context;
   const access = await getAccess(db, conversationId, userId);
-await updateMemberMuted(db, access, muted);
-if (access.peer) await publishConversationsChanged(context, db, [userId]);
+  await updateMemberMuted(db, access, muted);
+  if (access.peer) await publishConversationsChanged(context, db, [userId]);
   const payload = { conversationId, muted };
   await publishUserEvent(context, db, { userIds: [userId], event: 'conversation:muted', payload });
 }
@@ -118,8 +118,8 @@ export async function markConversationRead(
     payload: { conversationId, ...readState },
   });
   if (access.peer) {
-await publishConversationsChanged(context, db, [userId]);
- await bus.publish(db, conversationSignalEvent, {
+    await publishConversationsChanged(context, db, [userId]);
+    await bus.publish(db, conversationSignalEvent, {
       conversationId,
       senderId: userId,
       event: 'message:read',

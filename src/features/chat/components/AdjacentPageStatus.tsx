@@ -7,7 +7,15 @@ import type { AdjacentPage } from '../hooks/useAdjacentPage';
 export function AdjacentPageStatus({ page }: { page: AdjacentPage }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (!isOnline) return <Text variant="caption" color="muted">{t('states.offlineMore')}</Text>;
-  if (page.hasFailed) return <Button label={t('actions.retry')} variant="glass" size="small" onPress={page.loadPage} />;
+  if (!isOnline)
+    return (
+      <Text variant="caption" color="muted">
+        {t('states.offlineMore')}
+      </Text>
+    );
+  if (page.hasFailed)
+    return (
+      <Button label={t('actions.retry')} variant="glass" size="small" onPress={page.loadPage} />
+    );
   return <Spinner />;
 }

@@ -14,7 +14,14 @@ export interface ChatHeaderProps {
   onPress: () => void;
 }
 
-export function ChatHeader({ conversationId, icon, title, subtitle, actions, onPress }: ChatHeaderProps): ReactElement {
+export function ChatHeader({
+  conversationId,
+  icon,
+  title,
+  subtitle,
+  actions,
+  onPress,
+}: ChatHeaderProps): ReactElement {
   const { t } = useTranslation('chat');
   const typistNames = useTypistNames(conversationId);
   const isTyping = typistNames.length > 0;
@@ -23,8 +30,15 @@ export function ChatHeader({ conversationId, icon, title, subtitle, actions, onP
       <Touchable className="flex-row items-center gap-3" onPress={onPress}>
         {icon}
         <View className="flex-1">
-          <Text role="heading" variant="heading" numberOfLines={1} className="text-left">{title}</Text>
-          <Text variant="caption" color={isTyping ? 'accent' : 'muted'} numberOfLines={1} className="text-left">
+          <Text role="heading" variant="heading" numberOfLines={1} className="text-left">
+            {title}
+          </Text>
+          <Text
+            variant="caption"
+            color={isTyping ? 'accent' : 'muted'}
+            numberOfLines={1}
+            className="text-left"
+          >
             {isTyping ? t('typing', { count: typistNames.length, name: typistNames[0] }) : subtitle}
           </Text>
         </View>

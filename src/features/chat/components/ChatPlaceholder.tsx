@@ -7,9 +7,16 @@ import { useIsOnline } from '#shared/connectivity';
 import { translateError } from '#shared/i18n';
 
 /** The loading, offline or error state of a chat that has nothing cached. */
-export function ChatPlaceholder({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
+export function ChatPlaceholder({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => void;
+}): ReactElement {
   const isOnline = useIsOnline();
-  if (error || !isOnline) return <ErrorState error={error} isOffline={!isOnline} onRetry={onRetry} />;
+  if (error || !isOnline)
+    return <ErrorState error={error} isOffline={!isOnline} onRetry={onRetry} />;
   return (
     <View className="flex-1 justify-end">
       <SkeletonGroup className="gap-3 p-3">
@@ -22,13 +29,21 @@ export function ChatPlaceholder({ error, onRetry }: { error: unknown; onRetry: (
   );
 }
 
-export function ChatRefusal({ refusal, isCompact }: { refusal: unknown; isCompact?: boolean }): ReactElement {
+export function ChatRefusal({
+  refusal,
+  isCompact,
+}: {
+  refusal: unknown;
+  isCompact?: boolean;
+}): ReactElement {
   const { t } = useTranslation('chat');
   return (
     <EmptyState
       illustration="lock"
       title={t('unavailable.title')}
-      message={isApiError(refusal, 'not_found') ? t('unavailable.message') : translateError(refusal)}
+      message={
+        isApiError(refusal, 'not_found') ? t('unavailable.message') : translateError(refusal)
+      }
       isCompact={isCompact}
     />
   );

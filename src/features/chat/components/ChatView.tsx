@@ -30,7 +30,15 @@ interface ChatViewProps {
 
 /** The screen of a hub's chat or of a direct conversation. Give it `conversationId` as its key. */
 export function ChatView(props: ChatViewProps): ReactElement {
-  const { conversationId, header, emptyMessage, initialMessageId, storyId, onRemoveStory, createExtraAction } = props;
+  const {
+    conversationId,
+    header,
+    emptyMessage,
+    initialMessageId,
+    storyId,
+    onRemoveStory,
+    createExtraAction,
+  } = props;
   const { t } = useTranslation('chat');
   const inputRef = useRef<TextInput>(null);
   const session = useConversationSession(conversationId, initialMessageId);
@@ -62,9 +70,17 @@ export function ChatView(props: ChatViewProps): ReactElement {
   }
 
   const footer = canSend ? (
-    <MessageComposer conversationId={conversationId} inputRef={inputRef} storyId={storyId} onRemoveStory={onRemoveStory} onQueued={handleQueued} />
+    <MessageComposer
+      conversationId={conversationId}
+      inputRef={inputRef}
+      storyId={storyId}
+      onRemoveStory={onRemoveStory}
+      onQueued={handleQueued}
+    />
   ) : (
-    <Text variant="caption" color="muted" className="px-gutter py-2 text-center">{t('errors.dm_not_allowed')}</Text>
+    <Text variant="caption" color="muted" className="px-gutter py-2 text-center">
+      {t('errors.dm_not_allowed')}
+    </Text>
   );
 
   const placeholder = snapshot ? (
@@ -76,13 +92,26 @@ export function ChatView(props: ChatViewProps): ReactElement {
   return (
     <Screen header={header} footer={refusal ? null : footer}>
       {snapshot && (
-        <PinnedBanner pins={snapshot.conversation.pins} canUnpin={canModerate(snapshot.conversation.role)} onOpen={actions.jumpToMessage} />
+        <PinnedBanner
+          pins={snapshot.conversation.pins}
+          canUnpin={canModerate(snapshot.conversation.role)}
+          onOpen={actions.jumpToMessage}
+        />
       )}
       {refusal ? <ChatRefusal refusal={refusal} isCompact={rows.length > 0} /> : null}
       {rows.length > 0 && (
-        <MessageList key={state.windowId} conversationId={conversationId} session={session} state={state} rows={rows} actions={actions} />
+        <MessageList
+          key={state.windowId}
+          conversationId={conversationId}
+          session={session}
+          state={state}
+          rows={rows}
+          actions={actions}
+        />
       )}
-      {rows.length === 0 && !refusal && <ScrollView contentContainerClassName="grow">{placeholder}</ScrollView>}
+      {rows.length === 0 && !refusal && (
+        <ScrollView contentContainerClassName="grow">{placeholder}</ScrollView>
+      )}
     </Screen>
   );
 }

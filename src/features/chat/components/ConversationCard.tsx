@@ -29,7 +29,10 @@ interface PreviewLine {
 }
 
 /** A failed message takes precedence over a draft, a queued message and the last message. */
-function usePreviewLine({ id, lastMessage }: ConversationSummary, showsAuthor: boolean): PreviewLine {
+function usePreviewLine(
+  { id, lastMessage }: ConversationSummary,
+  showsAuthor: boolean,
+): PreviewLine {
   const { t } = useTranslation('chat');
   const currentUser = useCurrentUser();
   const draftText = useDraft(id).text.trim();
@@ -38,18 +41,36 @@ function usePreviewLine({ id, lastMessage }: ConversationSummary, showsAuthor: b
   const unsentMessage = (failedItem ?? outboxItems.at(-1))?.payload;
 
   if (draftText && !failedItem) {
-    return { label: t('list.draft'), labelColor: 'accent', text: getPreviewText({ kind: 'text', body: draftText }) };
+    return {
+      label: t('list.draft'),
+      labelColor: 'accent',
+      text: getPreviewText({ kind: 'text', body: draftText }),
+    };
   }
   if (unsentMessage) {
-    const text = getPreviewText({ kind: unsentMessage.attachment?.kind ?? 'text', body: unsentMessage.body });
-    return failedItem ? { label: t('status.failed'), labelColor: 'danger', text } : { label: t('status.queued'), text };
+    const text = getPreviewText({
+      kind: unsentMessage.attachment?.kind ?? 'text',
+      body: unsentMessage.body,
+    });
+    return failedItem
+      ? { label: t('status.failed'), labelColor: 'danger', text }
+      : { label: t('status.queued'), text };
   }
   if (!lastMessage) return { text: t('empty.title') };
   const authorName = showsAuthor ? lastMessage.author.displayName : undefined;
-  return { label: lastMessage.author.id === currentUser.id ? t('list.you') : authorName, text: getPreviewText(lastMessage) };
+  return {
+    label: lastMessage.author.id === currentUser.id ? t('list.you') : authorName,
+    text: getPreviewText(lastMessage),
+  };
 }
 
-export function ConversationCard({ conversation, icon, title, showsAuthor = false, onPress }: ConversationCardProps): ReactElement {
+export function ConversationCard({
+  conversation,
+  icon,
+  title,
+  showsAuthor = false,
+  onPress,
+}: ConversationCardProps): ReactElement {
   const { t } = useTranslation('chat');
   const { label, labelColor = 'secondary', text } = usePreviewLine(conversation, showsAuthor);
   const { isMuted } = useMute(conversation.id, conversation.muted);
@@ -58,20 +79,45 @@ export function ConversationCard({ conversation, icon, title, showsAuthor = fals
   const sentAt = conversation.lastMessage?.createdAt;
   const time = sentAt && (isToday(sentAt) ? formatTime(sentAt) : formatDay(sentAt));
   const prefix = label ? t('list.prefix', { label }) : '';
-  const labelParts = [title, hasUnread && t('list.unread', { count: unreadCount }), isMuted && t('list.muted'), prefix + text, time];
+  const labelParts = [
+    title,
+    hasUnread && t('list.unread', { count: unreadCount }),
+    isMuted && t('list.muted'),
+    prefix + text,
+    time,
+  ];
 
   return (
-    <Card aria-label={labelParts.filter(Boolean).join(', ')} className="mb-3 flex-row items-center gap-3" onPress={onPress}>
+    <Card
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      className="mb-3 flex-row items-center gap-3"
+      onPress={onPress}
+    >
       {icon}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-1.5">
-          <Text variant="bodyStrong" numberOfLines={1} className="shrink">{title}</Text>
+          <Text variant="bodyStrong" numberOfLines={1} className="shrink">
+            {title}
+          </Text>
           {isMuted && <Icon name="notifications-off" size={13} color="muted" />}
-          <Text variant="small" color={hasUnread && !isMuted ? 'accent' : 'muted'} className="ml-auto shrink-0">{time}</Text>
+          <Text
+            variant="small"
+            color={hasUnread && !isMuted ? 'accent' : 'muted'}
+            className="ml-auto shrink-0"
+          >
+            {time}
+          </Text>
         </View>
         <View className="min-h-5 flex-row items-center gap-2">
-          <Text variant="caption" color={hasUnread ? 'foreground' : 'muted'} numberOfLines={1} className="flex-1 text-left">
-            <Text variant="label" color={labelColor}>{prefix}</Text>
+          <Text
+            variant="caption"
+            color={hasUnread ? 'foreground' : 'muted'}
+            numberOfLines={1}
+            className="flex-1 text-left"
+          >
+            <Text variant="label" color={labelColor}>
+              {prefix}
+            </Text>
             {text}
           </Text>
           <Badge count={unreadCount} isMuted={isMuted} />

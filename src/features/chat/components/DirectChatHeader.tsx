@@ -8,7 +8,13 @@ import type { DirectConversation } from '../hooks/useDirectConversations';
 import { useMute } from '../hooks/useMute';
 import { ChatHeader } from './ChatHeader';
 
-export function DirectChatHeader({ conversation, peer }: { conversation: DirectConversation; peer: UserSummary }): ReactElement {
+export function DirectChatHeader({
+  conversation,
+  peer,
+}: {
+  conversation: DirectConversation;
+  peer: UserSummary;
+}): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
   const navigation = useAppNavigation();
   const { isMuted, setMuted } = useMute(conversation.id, conversation.muted);
@@ -29,11 +35,20 @@ export function DirectChatHeader({ conversation, peer }: { conversation: DirectC
       title: peer.displayName,
       actions: [
         { label: t('direct.viewProfile'), icon: 'person-outline', onPress: openProfile },
-        { label: t(isMuted ? 'direct.unmute' : 'direct.mute'), icon: isMuted ? 'notifications-outline' : 'notifications-off-outline', onPress: toggleMuted },
+        {
+          label: t(isMuted ? 'direct.unmute' : 'direct.mute'),
+          icon: isMuted ? 'notifications-outline' : 'notifications-off-outline',
+          onPress: toggleMuted,
+        },
         {
           label: t('common:actions.report'),
           icon: 'flag-outline',
-          onPress: () => navigation.navigate('Report', { targetType: 'user', targetId: peer.id, authorId: peer.id }),
+          onPress: () =>
+            navigation.navigate('Report', {
+              targetType: 'user',
+              targetId: peer.id,
+              authorId: peer.id,
+            }),
         },
         { label: t('direct.block'), icon: 'ban-outline', isDestructive: true, onPress: blockPeer },
       ],
@@ -46,7 +61,9 @@ export function DirectChatHeader({ conversation, peer }: { conversation: DirectC
       icon={<Avatar user={peer} size={40} />}
       title={peer.displayName}
       subtitle={`@${peer.handle}`}
-      actions={<IconButton icon="ellipsis-vertical" label={t('common:actions.more')} onPress={openMenu} />}
+      actions={
+        <IconButton icon="ellipsis-vertical" label={t('common:actions.more')} onPress={openMenu} />
+      }
       onPress={openProfile}
     />
   );

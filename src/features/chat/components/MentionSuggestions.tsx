@@ -12,12 +12,20 @@ interface MentionSuggestionsProps {
   onSelect: (handle: string) => void;
 }
 
-export function MentionSuggestions({ conversationId, prefix, onSelect }: MentionSuggestionsProps): ReactElement | null {
+export function MentionSuggestions({
+  conversationId,
+  prefix,
+  onSelect,
+}: MentionSuggestionsProps): ReactElement | null {
   const debouncedPrefix = useDebouncedValue(prefix);
   const { data } = useQuery({
     queryKey: chatKeys.mentions(conversationId, debouncedPrefix),
     queryFn: ({ signal }) =>
-      callApi(chatRoutes.suggestMentions, { params: { id: conversationId }, query: { q: debouncedPrefix } }, { signal }),
+      callApi(
+        chatRoutes.suggestMentions,
+        { params: { id: conversationId }, query: { q: debouncedPrefix } },
+        { signal },
+      ),
     placeholderData: keepPreviousData,
   });
   if (!data?.items.length) return null;
@@ -25,10 +33,18 @@ export function MentionSuggestions({ conversationId, prefix, onSelect }: Mention
   return (
     <ScrollView keyboardShouldPersistTaps="always" className="max-h-28 rounded-card bg-surface">
       {data.items.map(user => (
-        <Touchable key={user.id} className="flex-row items-center gap-2 px-3" onPress={() => onSelect(user.handle)}>
+        <Touchable
+          key={user.id}
+          className="flex-row items-center gap-2 px-3"
+          onPress={() => onSelect(user.handle)}
+        >
           <Avatar user={user} size={28} />
-          <Text variant="label" numberOfLines={1} className="shrink">{user.displayName}</Text>
-          <Text variant="caption" color="muted" numberOfLines={1} className="shrink">@{user.handle}</Text>
+          <Text variant="label" numberOfLines={1} className="shrink">
+            {user.displayName}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={1} className="shrink">
+            @{user.handle}
+          </Text>
         </Touchable>
       ))}
     </ScrollView>

@@ -22,24 +22,40 @@ interface MessageAttachmentProps {
   onLongPress: () => void;
 }
 
-export function MessageAttachment({ message, attachment, onLongPress }: MessageAttachmentProps): ReactElement {
+export function MessageAttachment({
+  message,
+  attachment,
+  onLongPress,
+}: MessageAttachmentProps): ReactElement {
   const { t } = useTranslation('chat');
   const windowWidth = useWindowDimensions().width;
   const url = useStoredFileUri(attachment?.file) ?? message.mediaUrl;
   const measurements: Measurements = attachment ?? message.media ?? {};
- const { width = null, height = null, durationSec = null, waveform = null } = measurements;
+  const { width = null, height = null, durationSec = null, waveform = null } = measurements;
 
   if (message.kind === 'voice') {
-    return <VoiceNotePlayer variant="bubble" url={url} durationSec={durationSec} waveform={waveform} />;
+    return (
+      <VoiceNotePlayer variant="bubble" url={url} durationSec={durationSec} waveform={waveform} />
+    );
   }
   const photoWidth = Math.min(MAX_PHOTO_WIDTH, windowWidth * PHOTO_WINDOW_FRACTION);
- const aspectRatio = Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, getAspectRatio({ width, height })));
+  const aspectRatio = Math.min(
+    MAX_ASPECT_RATIO,
+    Math.max(MIN_ASPECT_RATIO, getAspectRatio({ width, height })),
+  );
   return (
     <Touchable
       aria-label={t('photo.open')}
       className="-mx-2 overflow-hidden rounded-field bg-glass"
       style={{ minWidth: photoWidth, height: photoWidth / aspectRatio }}
-      onPress={() => url && navigate('ChatPhoto', { url, authorName: message.author.displayName, createdAt: message.createdAt })}
+      onPress={() =>
+        url &&
+        navigate('ChatPhoto', {
+          url,
+          authorName: message.author.displayName,
+          createdAt: message.createdAt,
+        })
+      }
       onLongPress={onLongPress}
     >
       <MediaImage url={url} placeholder={message.media?.placeholder} />

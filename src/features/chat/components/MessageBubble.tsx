@@ -22,7 +22,10 @@ const STATUS_ICONS = {
 
 export type DeliveryStatus = keyof typeof STATUS_ICONS;
 
-interface MessageBubbleProps extends Pick<MessageRowData, 'message' | 'outboxItem' | 'startsGroup'> {
+interface MessageBubbleProps extends Pick<
+  MessageRowData,
+  'message' | 'outboxItem' | 'startsGroup'
+> {
   /** Null for another member's message. */
   deliveryStatus: DeliveryStatus | null;
   showsAuthor: boolean;
@@ -32,12 +35,26 @@ interface MessageBubbleProps extends Pick<MessageRowData, 'message' | 'outboxIte
 }
 
 export function MessageBubble(props: MessageBubbleProps): ReactElement {
-  const { message, outboxItem, startsGroup, deliveryStatus, showsAuthor, mentionsViewer, onOpenMenu, onOpenQuote } = props;
+  const {
+    message,
+    outboxItem,
+    startsGroup,
+    deliveryStatus,
+    showsAuthor,
+    mentionsViewer,
+    onOpenMenu,
+    onOpenQuote,
+  } = props;
   const { t } = useTranslation('chat');
   const { author, authorRole, replyTo } = message;
   const isOwn = deliveryStatus !== null;
   const time = formatTime(message.createdAt);
-  const details = [author.displayName, time, message.pinned && t('pins.pinned'), deliveryStatus && t(`status.${deliveryStatus}`)];
+  const details = [
+    author.displayName,
+    time,
+    message.pinned && t('pins.pinned'),
+    deliveryStatus && t(`status.${deliveryStatus}`),
+  ];
 
   return (
     // Not accessible itself, so that a screen reader reaches the links and controls inside it.
@@ -54,23 +71,51 @@ export function MessageBubble(props: MessageBubbleProps): ReactElement {
     >
       {showsAuthor && (
         <View className="flex-row items-center gap-2">
-          <Text variant="label" numberOfLines={1} className="shrink" style={{ color: getIdentityGradient(author.id)[0] }}>
+          <Text
+            variant="label"
+            numberOfLines={1}
+            className="shrink"
+            style={{ color: getIdentityGradient(author.id)[0] }}
+          >
             {author.displayName}
           </Text>
-          {authorRole !== 'member' && <Text variant="small" color="muted">{t(`roles.${authorRole}`)}</Text>}
+          {authorRole !== 'member' && (
+            <Text variant="small" color="muted">
+              {t(`roles.${authorRole}`)}
+            </Text>
+          )}
         </View>
       )}
-      {message.storyId !== null && <StoryQuote storyId={message.storyId} onLongPress={onOpenMenu} />}
+      {message.storyId !== null && (
+        <StoryQuote storyId={message.storyId} onLongPress={onOpenMenu} />
+      )}
       {replyTo && (
-        <Touchable accessibilityHint={t('quote.hint')} className="justify-center" onPress={() => onOpenQuote(replyTo.id)} onLongPress={onOpenMenu}>
+        <Touchable
+          accessibilityHint={t('quote.hint')}
+          className="justify-center"
+          onPress={() => onOpenQuote(replyTo.id)}
+          onLongPress={onOpenMenu}
+        >
           <Quote title={replyTo.author.displayName} text={getPreviewText(replyTo)} />
         </Touchable>
       )}
       {!replyTo && message.replyToId !== null && <Quote text={t('quote.unavailable')} />}
-      {message.kind !== 'text' && <MessageAttachment message={message} attachment={outboxItem?.payload.attachment} onLongPress={onOpenMenu} />}
-      {message.kind !== 'text' && outboxItem?.status === 'sending' && <ProgressBar progress={outboxItem.progress} label={t('status.uploading')} />}
+      {message.kind !== 'text' && (
+        <MessageAttachment
+          message={message}
+          attachment={outboxItem?.payload.attachment}
+          onLongPress={onOpenMenu}
+        />
+      )}
+      {message.kind !== 'text' && outboxItem?.status === 'sending' && (
+        <ProgressBar progress={outboxItem.progress} label={t('status.uploading')} />
+      )}
       <View className="flex-row flex-wrap items-end justify-end gap-x-2">
-        {message.body ? <RichText testID="message-body" className="shrink grow">{message.body}</RichText> : null}
+        {message.body ? (
+          <RichText testID="message-body" className="shrink grow">
+            {message.body}
+          </RichText>
+        ) : null}
         <View
           accessible
           role="img"
@@ -81,7 +126,9 @@ export function MessageBubble(props: MessageBubbleProps): ReactElement {
           onAccessibilityAction={onOpenMenu}
         >
           {message.pinned && <Icon name="pin" size={12} color="secondary" />}
-          <Text variant="small" color={isOwn ? 'secondary' : 'muted'}>{time}</Text>
+          <Text variant="small" color={isOwn ? 'secondary' : 'muted'}>
+            {time}
+          </Text>
           {deliveryStatus && <Icon size={14} {...STATUS_ICONS[deliveryStatus]} />}
         </View>
       </View>

@@ -27,18 +27,29 @@ function RemovableItem({ removeLabel, onRemove, children }: RemovableItemProps):
   return (
     <View className="flex-row items-center rounded-card bg-surface-low py-1 pl-3">
       <View className="flex-1">{children}</View>
-      <IconButton icon="close" label={removeLabel} size="small" color="secondary" onPress={onRemove} />
+      <IconButton
+        icon="close"
+        label={removeLabel}
+        size="small"
+        color="secondary"
+        onPress={onRemove}
+      />
     </View>
   );
 }
 
-export function MessageComposer({ inputRef, onRemoveStory, ...options }: MessageComposerProps): ReactElement {
+export function MessageComposer({
+  inputRef,
+  onRemoveStory,
+  ...options
+}: MessageComposerProps): ReactElement {
   const { conversationId, storyId } = options;
   const { t } = useTranslation(['chat', 'common']);
-  const { draft, photo, setPhoto, recorder, canSubmit, errorMessage, submitDraft } = useComposer(options);
+  const { draft, photo, setPhoto, recorder, canSubmit, errorMessage, submitDraft } =
+    useComposer(options);
   const notifyTyping = useTypingNotifier(conversationId);
   const [selectionEnd, setSelectionEnd] = useState(0);
- const cursorIndex = Math.min(selectionEnd, draft.text.length);
+  const cursorIndex = Math.min(selectionEnd, draft.text.length);
   const mentionPrefix = findMentionPrefix(draft.text, cursorIndex);
 
   function changeText(text: string): void {
@@ -53,15 +64,27 @@ export function MessageComposer({ inputRef, onRemoveStory, ...options }: Message
 
   return (
     <View className="gap-2 px-3">
-      {mentionPrefix !== null && <MentionSuggestions conversationId={conversationId} prefix={mentionPrefix} onSelect={selectMention} />}
+      {mentionPrefix !== null && (
+        <MentionSuggestions
+          conversationId={conversationId}
+          prefix={mentionPrefix}
+          onSelect={selectMention}
+        />
+      )}
       {storyId !== undefined && (
         <RemovableItem removeLabel={t('composer.removeStory')} onRemove={onRemoveStory}>
           <StoryQuote storyId={storyId} />
         </RemovableItem>
       )}
       {draft.replyTo && (
-        <RemovableItem removeLabel={t('composer.cancelReply')} onRemove={() => updateDraft(conversationId, { replyTo: undefined })}>
-          <Quote title={t('composer.replyingTo', { name: draft.replyTo.author.displayName })} text={getPreviewText(draft.replyTo)} />
+        <RemovableItem
+          removeLabel={t('composer.cancelReply')}
+          onRemove={() => updateDraft(conversationId, { replyTo: undefined })}
+        >
+          <Quote
+            title={t('composer.replyingTo', { name: draft.replyTo.author.displayName })}
+            text={getPreviewText(draft.replyTo)}
+          />
         </RemovableItem>
       )}
       {photo && (
@@ -84,16 +107,30 @@ export function MessageComposer({ inputRef, onRemoveStory, ...options }: Message
               value={draft.text}
               className="max-h-32 flex-1 py-[11px] pl-4 leading-[22px] web:[field-sizing:content]"
               onChangeText={changeText}
-              onSelectionChange={({ nativeEvent }) =>
-                setSelectionEnd(nativeEvent.selection.end)
-              }
+              onSelectionChange={({ nativeEvent }) => setSelectionEnd(nativeEvent.selection.end)}
             />
-            <IconButton icon="image-outline" label={t('composer.addPhoto')} color="secondary" onPress={() => choosePhoto(setPhoto)} />
+            <IconButton
+              icon="image-outline"
+              label={t('composer.addPhoto')}
+              color="secondary"
+              onPress={() => choosePhoto(setPhoto)}
+            />
           </View>
           {draft.text.trim() || photo ? (
-            <IconButton icon="send" label={t('common:actions.send')} variant="gradient" disabled={!canSubmit} onPress={submitDraft} />
+            <IconButton
+              icon="send"
+              label={t('common:actions.send')}
+              variant="gradient"
+              disabled={!canSubmit}
+              onPress={submitDraft}
+            />
           ) : (
-            <IconButton icon="mic" label={t('composer.record')} variant="glass" onPress={recorder.start} />
+            <IconButton
+              icon="mic"
+              label={t('composer.record')}
+              variant="glass"
+              onPress={recorder.start}
+            />
           )}
         </View>
       )}

@@ -1,4 +1,9 @@
-import { FlashList, type FlashListRef, type ListRenderItem, type ViewToken } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+  type ViewToken,
+} from '@shopify/flash-list';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
@@ -31,7 +36,13 @@ interface MessageListProps {
 const getRowKey = (row: MessageRowData): string => row.message.id;
 const getRowType = (row: MessageRowData): string => `${row.message.kind}:${row.startsGroup}`;
 
-export function MessageList({ conversationId, session, state, rows, actions }: MessageListProps): ReactElement {
+export function MessageList({
+  conversationId,
+  session,
+  state,
+  rows,
+  actions,
+}: MessageListProps): ReactElement {
   const { t } = useTranslation('chat');
   const currentUser = useCurrentUser();
   const { hasOlder = false, hasNewer = false } = state.snapshot?.timeline ?? {};
@@ -59,7 +70,8 @@ export function MessageList({ conversationId, session, state, rows, actions }: M
 
   const handleViewableItemsChanged = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<MessageRowData>[] }) => {
-      const message = viewableItems.filter(({ item }) => item && !item.outboxItem).at(-1)?.item.message;
+      const message = viewableItems.filter(({ item }) => item && !item.outboxItem).at(-1)
+        ?.item.message;
       if (!message) return;
       session.setVisibleMessage(message.id);
       setDisplayedSequence(sequence => Math.max(sequence, message.sequence));
@@ -74,7 +86,9 @@ export function MessageList({ conversationId, session, state, rows, actions }: M
   }
 
   const seenSequence = Math.max(displayedSequence, readSequence);
-  const unseenRows = rows.filter(({ message }) => message.sequence > seenSequence && message.authorId !== currentUser.id);
+  const unseenRows = rows.filter(
+    ({ message }) => message.sequence > seenSequence && message.authorId !== currentUser.id,
+  );
 
   return (
     <View className="flex-1">
@@ -86,7 +100,9 @@ export function MessageList({ conversationId, session, state, rows, actions }: M
         getItemType={getRowType}
         renderItem={renderRow}
         initialScrollIndex={initialScrollIndex}
-        initialScrollIndexParams={initialScrollIndex === undefined ? undefined : INITIAL_SCROLL_PARAMS}
+        initialScrollIndexParams={
+          initialScrollIndex === undefined ? undefined : INITIAL_SCROLL_PARAMS
+        }
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           // Following the end would skip each newer page as it loads.
@@ -103,10 +119,14 @@ export function MessageList({ conversationId, session, state, rows, actions }: M
         onEndReached={hasNewer ? newerPage.loadPage : undefined}
         onEndReachedThreshold={PREFETCH_THRESHOLD}
         ListHeaderComponent={
-          <View className="h-12 items-center justify-center">{hasOlder && <AdjacentPageStatus page={olderPage} />}</View>
+          <View className="h-12 items-center justify-center">
+            {hasOlder && <AdjacentPageStatus page={olderPage} />}
+          </View>
         }
         ListFooterComponent={
-          <View className="items-center py-1">{hasNewer && <AdjacentPageStatus page={newerPage} />}</View>
+          <View className="items-center py-1">
+            {hasNewer && <AdjacentPageStatus page={newerPage} />}
+          </View>
         }
       />
       {(isScrolledUp || hasNewer) && (

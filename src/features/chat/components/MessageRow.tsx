@@ -39,17 +39,38 @@ function SendFailure({ item }: { item: OutboxItem }): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="items-end pt-1">
-      <Text role="alert" variant="caption" color="danger" className="text-right">{translateError(item.failure)}</Text>
+      <Text role="alert" variant="caption" color="danger" className="text-right">
+        {translateError(item.failure)}
+      </Text>
       <View className="flex-row flex-wrap justify-end gap-x-2">
-        <Button label={t('actions.delete')} variant="danger" size="small" onPress={() => deleteUnsentMessage(item.id)} />
-        <Button label={t('actions.retry')} variant="glass" size="small" onPress={() => outbox.retry(item.id)} />
+        <Button
+          label={t('actions.delete')}
+          variant="danger"
+          size="small"
+          onPress={() => deleteUnsentMessage(item.id)}
+        />
+        <Button
+          label={t('actions.retry')}
+          variant="glass"
+          size="small"
+          onPress={() => outbox.retry(item.id)}
+        />
       </View>
     </View>
   );
 }
 
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactElement {
-  const { message, outboxItem, startsDay, startsUnread, startsGroup, isInHub, isHighlighted, actions } = props;
+  const {
+    message,
+    outboxItem,
+    startsDay,
+    startsUnread,
+    startsGroup,
+    isInHub,
+    isHighlighted,
+    actions,
+  } = props;
   const { t } = useTranslation('chat');
   const navigation = useAppNavigation();
   const currentUser = useCurrentUser();
@@ -68,12 +89,16 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
     <View testID="message" className={startsGroup ? 'pt-2' : 'pt-0'}>
       {startsDay && (
         <View className="mb-3 mt-2 self-center rounded-full bg-glass px-3 py-1">
-          <Text role="heading" aria-level={2} variant="overline" color="secondary">{formatDay(message.createdAt)}</Text>
+          <Text role="heading" aria-level={2} variant="overline" color="secondary">
+            {formatDay(message.createdAt)}
+          </Text>
         </View>
       )}
       {startsUnread && (
         <View className="mb-3 mt-1 items-center bg-surface-low py-1.5">
-          <Text variant="overline" color="accent">{t('unreadMarker')}</Text>
+          <Text variant="overline" color="accent">
+            {t('unreadMarker')}
+          </Text>
         </View>
       )}
       <SwipeToReply onReply={startReply && !outboxItem ? () => startReply(message) : undefined}>

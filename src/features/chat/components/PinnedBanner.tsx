@@ -41,26 +41,49 @@ export function PinnedBanner({ pins, canUnpin, onOpen }: PinnedBannerProps): Rea
           >
             <View className="w-[3px] gap-0.5">
               {pins.map(({ id }) => (
-                <View key={id} className={clsx('flex-1 rounded-full', id === currentPin.id ? 'bg-accent' : 'bg-outline')} />
+                <View
+                  key={id}
+                  className={clsx(
+                    'flex-1 rounded-full',
+                    id === currentPin.id ? 'bg-accent' : 'bg-outline',
+                  )}
+                />
               ))}
             </View>
             <View className="flex-1">
               <Text variant="label" color="accent" numberOfLines={1}>
                 {t('pins.banner', { count: pins.length, position: pinIndex + 1 })}
               </Text>
-              <Text variant="caption" numberOfLines={1} className="text-left">{getPreviewText(currentPin)}</Text>
+              <Text variant="caption" numberOfLines={1} className="text-left">
+                {getPreviewText(currentPin)}
+              </Text>
             </View>
           </Touchable>
-          <IconButton icon="list" label={t('pins.showAll')} color="secondary" onPress={sheet.open} />
+          <IconButton
+            icon="list"
+            label={t('pins.showAll')}
+            color="secondary"
+            onPress={sheet.open}
+          />
         </View>
       )}
       <Sheet title={t('pins.title')} {...sheet.props}>
         {pins.map(pin => (
           <View key={pin.id} className="flex-row items-center">
-            <Touchable className="flex-1 py-3" onPress={() => sheet.closeAndRun(() => onOpen(pin.id))}>
+            <Touchable
+              className="flex-1 py-3"
+              onPress={() => sheet.closeAndRun(() => onOpen(pin.id))}
+            >
               <Quote title={pin.author.displayName} text={getPreviewText(pin)} />
             </Touchable>
-            {canUnpin && <IconButton icon="remove-circle-outline" label={t('actions.unpin')} color="secondary" onPress={() => unpinMessage(pin.id)} />}
+            {canUnpin && (
+              <IconButton
+                icon="remove-circle-outline"
+                label={t('actions.unpin')}
+                color="secondary"
+                onPress={() => unpinMessage(pin.id)}
+              />
+            )}
           </View>
         ))}
       </Sheet>

@@ -13,13 +13,19 @@ export function Quote({ title, text, imageUrl }: QuoteProps): ReactElement {
   return (
     <View className="flex-row items-center gap-2">
       <View className="w-[3px] self-stretch rounded-full bg-accent" />
-      {imageUrl !== undefined && <MediaImage url={imageUrl} className="h-14 w-11 rounded-lg bg-glass" />}
+      {imageUrl !== undefined && (
+        <MediaImage url={imageUrl} className="h-14 w-11 rounded-lg bg-glass" />
+      )}
       <View className="shrink">
         {title ? (
-          <Text variant="label" color="accent" numberOfLines={1} className="text-left">{title}</Text>
+          <Text variant="label" color="accent" numberOfLines={1} className="text-left">
+            {title}
+          </Text>
         ) : null}
         {text ? (
-          <Text variant="caption" color="secondary" numberOfLines={1} className="text-left">{text}</Text>
+          <Text variant="caption" color="secondary" numberOfLines={1} className="text-left">
+            {text}
+          </Text>
         ) : null}
       </View>
     </View>

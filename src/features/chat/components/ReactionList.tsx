@@ -7,7 +7,13 @@ import { Text, Touchable } from '#shared/components';
 import { formatCount } from '#shared/format';
 import { toggleReaction } from '../services/messageMenu';
 
-export function ReactionList({ message, isOwn }: { message: Message; isOwn: boolean }): ReactElement {
+export function ReactionList({
+  message,
+  isOwn,
+}: {
+  message: Message;
+  isOwn: boolean;
+}): ReactElement {
   const { t } = useTranslation('chat');
   return (
     <View className={clsx('flex-row flex-wrap gap-x-1', isOwn && 'justify-end')}>
@@ -20,7 +26,12 @@ export function ReactionList({ message, isOwn }: { message: Message; isOwn: bool
           className="-mb-2 pt-1"
           onPress={() => toggleReaction(message, emoji)}
         >
-          <View className={clsx('min-h-7 justify-center rounded-full border px-2.5', includesViewer ? 'border-accent bg-accent-soft' : 'border-transparent bg-glass')}>
+          <View
+            className={clsx(
+              'min-h-7 justify-center rounded-full border px-2.5',
+              includesViewer ? 'border-accent bg-accent-soft' : 'border-transparent bg-glass',
+            )}
+          >
             <Text variant="label" color={includesViewer ? 'accent' : 'secondary'}>
               {emoji} {formatCount(count)}
             </Text>

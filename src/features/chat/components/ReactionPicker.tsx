@@ -19,17 +19,24 @@ export function ReactionPicker({ message, onSelect }: ReactionPickerProps): Reac
       <Quote title={message.author.displayName} text={getPreviewText(message)} />
       <View className="flex-row justify-between">
         {MESSAGE_REACTIONS.map(emoji => {
-          const isSelected = message.reactions.some(reaction => reaction.emoji === emoji && reaction.includesViewer);
+          const isSelected = message.reactions.some(
+            reaction => reaction.emoji === emoji && reaction.includesViewer,
+          );
           return (
             <Touchable
               key={emoji}
               role="checkbox"
               aria-checked={isSelected}
               aria-label={t('reactions.reactWith', { emoji })}
-              className={clsx('items-center justify-center rounded-full', isSelected ? 'bg-accent-strong' : 'bg-glass')}
+              className={clsx(
+                'items-center justify-center rounded-full',
+                isSelected ? 'bg-accent-strong' : 'bg-glass',
+              )}
               onPress={() => onSelect(emoji)}
             >
-              <Text variant="title" allowFontScaling={false}>{emoji}</Text>
+              <Text variant="title" allowFontScaling={false}>
+                {emoji}
+              </Text>
             </Touchable>
           );
         })}

@@ -9,7 +9,13 @@ import { useAppNavigation } from '#shared/navigation';
 import { chatKeys } from '../services/chatCache';
 import { Quote } from './Quote';
 
-export function StoryQuote({ storyId, onLongPress }: { storyId: string; onLongPress?: () => void }): ReactElement {
+export function StoryQuote({
+  storyId,
+  onLongPress,
+}: {
+  storyId: string;
+  onLongPress?: () => void;
+}): ReactElement {
   const { t } = useTranslation('chat');
   const navigation = useAppNavigation();
   const { data: story, error } = useQuery({
@@ -20,7 +26,11 @@ export function StoryQuote({ storyId, onLongPress }: { storyId: string; onLongPr
   if (!story || isRefusal(error)) {
     return (
       <View className="py-1">
-        <Quote title={t('story.reply')} text={error ? t('story.unavailable') : undefined} imageUrl={null} />
+        <Quote
+          title={t('story.reply')}
+          text={error ? t('story.unavailable') : undefined}
+          imageUrl={null}
+        />
       </View>
     );
   }
@@ -30,7 +40,11 @@ export function StoryQuote({ storyId, onLongPress }: { storyId: string; onLongPr
       onPress={() => navigation.push('StoryViewer', { authorId: story.authorId, storyId })}
       onLongPress={onLongPress}
     >
-      <Quote title={t('story.reply')} text={story.caption || t('story.view')} imageUrl={story.media[0]?.thumbnailUrl ?? null} />
+      <Quote
+        title={t('story.reply')}
+        text={story.caption || t('story.view')}
+        imageUrl={story.media[0]?.thumbnailUrl ?? null}
+      />
     </Touchable>
   );
 }

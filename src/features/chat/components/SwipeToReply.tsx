@@ -23,13 +23,18 @@ export function SwipeToReply({ onReply, children }: SwipeToReplyProps): ReactEle
 
   const [panResponder] = useState(() => {
     function resetPosition(): void {
-      Animated.timing(translateX, { toValue: 0, duration: durations.fast, useNativeDriver: true }).start(() => setIsSwiping(false));
+      Animated.timing(translateX, {
+        toValue: 0,
+        duration: durations.fast,
+        useNativeDriver: true,
+      }).start(() => setIsSwiping(false));
     }
     return PanResponder.create({
       onMoveShouldSetPanResponder: (_event, { dx, dy }) =>
         onReplyRef.current !== undefined && -dx > Math.max(ACTIVATION_DISTANCE, 2 * Math.abs(dy)),
       onPanResponderGrant: () => setIsSwiping(true),
-      onPanResponderMove: (_event, { dx }) => translateX.setValue(Math.max(-REPLY_DISTANCE, Math.min(0, dx))),
+      onPanResponderMove: (_event, { dx }) =>
+        translateX.setValue(Math.max(-REPLY_DISTANCE, Math.min(0, dx))),
       onPanResponderRelease(_event, { dx }) {
         resetPosition();
         if (-dx < REPLY_DISTANCE) return;

@@ -7,7 +7,10 @@ export interface AdjacentPage {
 }
 
 /** Loads one page at a time in `direction`. Offline, the request waits for the network. */
-export function useAdjacentPage(session: ConversationSession, direction: 'older' | 'newer'): AdjacentPage {
+export function useAdjacentPage(
+  session: ConversationSession,
+  direction: 'older' | 'newer',
+): AdjacentPage {
   const { mutate, isPending, isError } = useMutation({
     mutationFn: () => session.loadAdjacentPage(direction),
     networkMode: 'online',

@@ -35,7 +35,14 @@ export function useComposer({ conversationId, storyId, onQueued }: ComposerOptio
 
   function queueMessage(body: string, attachment?: Attachment): void {
     const { replyTo } = draft;
-    void outbox.enqueue(messageHandler, { id: createUuid(), conversationId, body, replyTo, storyId, attachment });
+    void outbox.enqueue(messageHandler, {
+      id: createUuid(),
+      conversationId,
+      body,
+      replyTo,
+      storyId,
+      attachment,
+    });
     updateDraft(conversationId, { text: '', replyTo: undefined });
     onQueued();
   }
@@ -44,7 +51,12 @@ export function useComposer({ conversationId, storyId, onQueued }: ComposerOptio
     setIsStoringPhoto(true);
     try {
       const file = await getDevice().files.storeFile(pickedPhoto);
-      queueMessage(caption, { kind: 'image', file, width: pickedPhoto.width, height: pickedPhoto.height });
+      queueMessage(caption, {
+        kind: 'image',
+        file,
+        width: pickedPhoto.width,
+        height: pickedPhoto.height,
+      });
       setPhoto(null);
     } finally {
       setIsStoringPhoto(false);
@@ -55,7 +67,10 @@ export function useComposer({ conversationId, storyId, onQueued }: ComposerOptio
     const { durationSec, waveform } = recording;
     getDevice()
       .files.storeFile(recording)
-      .then(file => queueMessage('', { kind: 'voice', file, durationSec, waveform }), showErrorToast);
+      .then(
+        file => queueMessage('', { kind: 'voice', file, durationSec, waveform }),
+        showErrorToast,
+      );
   });
 
   return {

@@ -4,7 +4,10 @@ import { socket } from '#shared/socket';
 import { readCachedSnapshot, registerSession } from '../services/chatCache';
 import { ConversationSession } from '../services/conversationSession';
 
-export function useConversationSession(conversationId: string, initialMessageId?: string): ConversationSession {
+export function useConversationSession(
+  conversationId: string,
+  initialMessageId?: string,
+): ConversationSession {
   const session = useMemo(
     () =>
       new ConversationSession({

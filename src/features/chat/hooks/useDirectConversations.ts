@@ -1,18 +1,31 @@
-import { chatRoutes, type ChatUserEvents, type Conversation, type DirectConversationSummary } from '@afterglow/contract/chat';
+import {
+  chatRoutes,
+  type ChatUserEvents,
+  type Conversation,
+  type DirectConversationSummary,
+} from '@afterglow/contract/chat';
 import type { Page } from '@afterglow/contract/core';
 import { useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
 import { callApi } from '#shared/api';
-import { persistedQueryOptions, queryClient, usePagedQuery, type PagedQueryResult } from '#shared/query';
+import {
+  persistedQueryOptions,
+  queryClient,
+  usePagedQuery,
+  type PagedQueryResult,
+} from '#shared/query';
 import { useUserChannel } from '#shared/socket';
 import { chatKeys } from '../services/chatCache';
 
 export type DirectConversation = Pick<Conversation, 'id' | 'peer' | 'muted'>;
 
-export function useDirectConversations(searchText: string): PagedQueryResult<DirectConversationSummary> {
+export function useDirectConversations(
+  searchText: string,
+): PagedQueryResult<DirectConversationSummary> {
   return usePagedQuery({
     queryKey: chatKeys.directList(searchText),
     isPersisted: searchText === '',
-    fetchPage: (cursor, signal) => callApi(chatRoutes.listDirectConversations, { query: { q: searchText, cursor } }, { signal }),
+    fetchPage: (cursor, signal) =>
+      callApi(chatRoutes.listDirectConversations, { query: { q: searchText, cursor } }, { signal }),
   });
 }
 
@@ -27,7 +40,9 @@ export function useUnreadConversationCount(): number {
 }
 
 function findListedConversation(userId: string): DirectConversation | undefined {
-  const list = queryClient.getQueryData<InfiniteData<Page<DirectConversationSummary>>>(chatKeys.directList(''));
+  const list = queryClient.getQueryData<InfiniteData<Page<DirectConversationSummary>>>(
+    chatKeys.directList(''),
+  );
   return list?.pages.flatMap(page => page.items).find(({ peer }) => peer.id === userId);
 }
 
@@ -45,7 +60,11 @@ export function useDirectConversation(userId: string): UseQueryResult<DirectConv
     ...persistedQueryOptions,
     queryKey,
     async queryFn({ signal }) {
-      const { id, peer, muted } = await callApi(chatRoutes.openDirectConversation, { body: { userId } }, { signal });
+      const { id, peer, muted } = await callApi(
+        chatRoutes.openDirectConversation,
+        { body: { userId } },
+        { signal },
+      );
       return { id, peer, muted };
     },
     initialData: () => findListedConversation(userId),

@@ -5,9 +5,16 @@ import { buildMessageRows, type MessageRowData } from '../services/messageRows';
 import { messageHandler, reactionHandler } from '../services/outboxHandlers';
 import type { Timeline } from '../services/timeline';
 
-export function useMessageRows(conversationId: string, timeline: Timeline | null, firstUnreadId: string | null): MessageRowData[] {
+export function useMessageRows(
+  conversationId: string,
+  timeline: Timeline | null,
+  firstUnreadId: string | null,
+): MessageRowData[] {
   const currentUser = useCurrentUser();
-  const outboxItems = useOutboxItems(messageHandler, message => message.conversationId === conversationId);
+  const outboxItems = useOutboxItems(
+    messageHandler,
+    message => message.conversationId === conversationId,
+  );
   const reactionItems = useOutboxItems(reactionHandler);
   return useMemo(() => {
     const queuedReactions = reactionItems.map(item => item.payload);

@@ -32,7 +32,12 @@ export function useMessageScroll(
   const scrollToTarget = useEffectEvent(() => {
     const index = findTargetIndex(rows, target);
     if (target.type === 'latest' || index === undefined) listRef.current?.scrollToEnd({ animated });
-    else void listRef.current?.scrollToIndex({ index, animated, viewPosition: VIEW_POSITIONS[target.type] });
+    else
+      void listRef.current?.scrollToIndex({
+        index,
+        animated,
+        viewPosition: VIEW_POSITIONS[target.type],
+      });
   });
 
   useEffect(() => {

@@ -15,7 +15,10 @@ interface ReadProgress {
 }
 
 /** Marks displayed messages as read, while the screen is focused and the app is active. */
-export function useReadReceipts(conversationId: string, { isLive, displayedSequence, readSequence }: ReadProgress): void {
+export function useReadReceipts(
+  conversationId: string,
+  { isLive, displayedSequence, readSequence }: ReadProgress,
+): void {
   const isScreenFocused = useIsFocused();
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const isReading = isLive && isScreenFocused && isAppActive;
@@ -24,7 +27,10 @@ export function useReadReceipts(conversationId: string, { isLive, displayedSeque
   const reportReadSequence = useEffectEvent(() => {
     if (displayedSequence <= Math.max(readSequence, reportedSequenceRef.current)) return;
     reportedSequenceRef.current = displayedSequence;
-    callApi(chatRoutes.markConversationRead, { params: { id: conversationId }, body: { sequence: displayedSequence } }).catch(() => {
+    callApi(chatRoutes.markConversationRead, {
+      params: { id: conversationId },
+      body: { sequence: displayedSequence },
+    }).catch(() => {
       reportedSequenceRef.current = 0;
     });
   });

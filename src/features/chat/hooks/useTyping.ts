@@ -1,4 +1,8 @@
-import { getConversationTopic, TYPING_INTERVAL_MS, type ConversationEvents } from '@afterglow/contract/chat';
+import {
+  getConversationTopic,
+  TYPING_INTERVAL_MS,
+  type ConversationEvents,
+} from '@afterglow/contract/chat';
 import { useEffect, useRef, useState } from 'react';
 import { isOnline } from '#shared/connectivity';
 import { socket, useChannel } from '#shared/socket';
@@ -14,9 +18,13 @@ export function useTypistNames(conversationId: string): string[] {
     events: {
       typing: typist => {
         const expiresAtMs = Date.now() + TYPING_TIMEOUT_MS;
-        setTypists(current => [...current.filter(({ id }) => id !== typist.id), { ...typist, expiresAtMs }]);
+        setTypists(current => [
+          ...current.filter(({ id }) => id !== typist.id),
+          { ...typist, expiresAtMs },
+        ]);
       },
-      'message:new': ({ authorId }) => setTypists(current => current.filter(({ id }) => id !== authorId)),
+      'message:new': ({ authorId }) =>
+        setTypists(current => current.filter(({ id }) => id !== authorId)),
     },
   });
 

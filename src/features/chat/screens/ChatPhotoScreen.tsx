@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { MediaImage } from '#features/media';
 import { Screen, ScreenHeader } from '#shared/components';
 import { formatDateTime } from '#shared/format';
@@ -26,7 +31,9 @@ export function ChatPhotoScreen({ route }: ScreenProps<'ChatPhoto'>): ReactEleme
   const offset = useSharedValue({ x: 0, y: 0 });
 
   const gesture = Gesture.Simultaneous(
-    Gesture.Pinch().onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE))),
+    Gesture.Pinch().onChange(({ scaleChange }) =>
+      scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)),
+    ),
     Gesture.Pan().onChange(({ changeX, changeY }) =>
       offset.set({
         x: clampOffset(offset.get().x + changeX, frameSize.get().width, scale.get()),
@@ -46,9 +53,22 @@ export function ChatPhotoScreen({ route }: ScreenProps<'ChatPhoto'>): ReactEleme
   }));
 
   return (
-    <Screen header={<ScreenHeader leading="close" title={authorName} subtitle={formatDateTime(createdAt)} />}>
+    <Screen
+      header={
+        <ScreenHeader leading="close" title={authorName} subtitle={formatDateTime(createdAt)} />
+      }
+    >
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} className="flex-1 overflow-hidden bg-background-deep" onLayout={event => frameSize.set({ width: event.nativeEvent.layout.width, height: event.nativeEvent.layout.height })}>
+        <View
+          collapsable={false}
+          className="flex-1 overflow-hidden bg-background-deep"
+          onLayout={event =>
+            frameSize.set({
+              width: event.nativeEvent.layout.width,
+              height: event.nativeEvent.layout.height,
+            })
+          }
+        >
           <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
             <MediaImage url={url} fit="contain" label={t('photo.from', { name: authorName })} />
           </Animated.View>

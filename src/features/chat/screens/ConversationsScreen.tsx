@@ -1,7 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, EmptyState, IconButton, PagedList, Screen, ScreenHeader, SearchField, useDebouncedValue } from '#shared/components';
+import {
+  Avatar,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  useDebouncedValue,
+} from '#shared/components';
 import type { ScreenProps } from '#shared/navigation';
 import { ConversationCard, ConversationListSkeleton } from '../components/ConversationCard';
 import { useDirectConversations } from '../hooks/useDirectConversations';
@@ -11,11 +20,21 @@ export function ConversationsScreen({ navigation }: ScreenProps<'Conversations'>
   const [typedText, setTypedText] = useState('');
   const searchText = useDebouncedValue(typedText.trim());
   const query = useDirectConversations(searchText);
-  const newMessageAction = { label: t('newMessage.title'), onPress: () => navigation.navigate('NewMessage') };
+  const newMessageAction = {
+    label: t('newMessage.title'),
+    onPress: () => navigation.navigate('NewMessage'),
+  };
   const emptyKey = searchText ? 'list.noMatch' : 'list.empty';
 
   return (
-    <Screen header={<ScreenHeader title={t('list.title')} actions={<IconButton icon="create-outline" {...newMessageAction} />} />}>
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('list.title')}
+          actions={<IconButton icon="create-outline" {...newMessageAction} />}
+        />
+      }
+    >
       <View className="px-gutter pb-4 pt-1">
         <SearchField placeholder={t('list.search')} value={typedText} onChangeText={setTypedText} />
       </View>
@@ -32,7 +51,12 @@ export function ConversationsScreen({ navigation }: ScreenProps<'Conversations'>
         )}
         skeleton={<ConversationListSkeleton />}
         empty={
-          <EmptyState illustration={searchText ? 'search' : 'chat'} title={t(`${emptyKey}.title`)} message={t(`${emptyKey}.message`)} action={newMessageAction} />
+          <EmptyState
+            illustration={searchText ? 'search' : 'chat'}
+            title={t(`${emptyKey}.title`)}
+            message={t(`${emptyKey}.message`)}
+            action={newMessageAction}
+          />
         }
       />
     </Screen>

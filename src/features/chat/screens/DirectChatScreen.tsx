@@ -16,7 +16,11 @@ export function DirectChatScreen({ route, navigation }: ScreenProps<'DirectChat'
   if (!conversation?.peer) {
     return (
       <Screen header={<ScreenHeader />}>
-        {isRefusal(error) ? <ChatRefusal refusal={error} /> : <ChatPlaceholder error={error} onRetry={refetch} />}
+        {isRefusal(error) ? (
+          <ChatRefusal refusal={error} />
+        ) : (
+          <ChatPlaceholder error={error} onRetry={refetch} />
+        )}
       </Screen>
     );
   }

@@ -4,7 +4,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { callApi } from '#shared/api';
-import { EmptyState, QueryView, Screen, ScreenHeader, SearchField, SkeletonRows, useDebouncedValue, UserRow } from '#shared/components';
+import {
+  EmptyState,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  SkeletonRows,
+  useDebouncedValue,
+  UserRow,
+} from '#shared/components';
 import type { ScreenProps } from '#shared/navigation';
 import { useCurrentUser } from '#shared/session';
 import { chatKeys } from '../services/chatCache';
@@ -19,7 +28,12 @@ export function NewMessageScreen({ navigation }: ScreenProps<'NewMessage'>): Rea
   const searchText = useDebouncedValue(typedText.trim());
   const query = useQuery({
     queryKey: chatKeys.recipients(searchText),
-    queryFn: ({ signal }) => callApi(discoverRoutes.search, { query: { q: searchText || FOLLOWED_PEOPLE_QUERY, type: 'people' } }, { signal }),
+    queryFn: ({ signal }) =>
+      callApi(
+        discoverRoutes.search,
+        { query: { q: searchText || FOLLOWED_PEOPLE_QUERY, type: 'people' } },
+        { signal },
+      ),
     select: ({ people }) => people.filter(person => person.id !== currentUser.id),
     placeholderData: keepPreviousData,
   });
@@ -27,14 +41,30 @@ export function NewMessageScreen({ navigation }: ScreenProps<'NewMessage'>): Rea
   return (
     <Screen isScrollable header={<ScreenHeader title={t('newMessage.title')} />}>
       <View className="pb-3 pt-1">
-        <SearchField autoFocus placeholder={t('newMessage.search')} value={typedText} onChangeText={setTypedText} />
+        <SearchField
+          autoFocus
+          placeholder={t('newMessage.search')}
+          value={typedText}
+          onChangeText={setTypedText}
+        />
       </View>
       <QueryView query={query} skeleton={<SkeletonRows />}>
         {people =>
           people.length > 0 ? (
-            people.map(person => <UserRow key={person.id} user={person} onPress={() => navigation.replace('DirectChat', { userId: person.id })} />)
+            people.map(person => (
+              <UserRow
+                key={person.id}
+                user={person}
+                onPress={() => navigation.replace('DirectChat', { userId: person.id })}
+              />
+            ))
           ) : (
-            <EmptyState isCompact illustration="people" title={t(searchText ? 'newMessage.noMatch' : 'newMessage.prompt')} message={t('newMessage.hint')} />
+            <EmptyState
+              isCompact
+              illustration="people"
+              title={t(searchText ? 'newMessage.noMatch' : 'newMessage.prompt')}
+              message={t('newMessage.hint')}
+            />
           )
         }
       </QueryView>

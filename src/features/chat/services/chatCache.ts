@@ -13,12 +13,16 @@ export const chatKeys = {
   directConversation: (userId: string) => ['chat', 'direct', userId] as const,
   snapshots: ['chat', 'snapshot'],
   snapshot: (conversationId: string) => ['chat', 'snapshot', conversationId] as const,
-  mentions: (conversationId: string, prefix: string) => ['chat', 'mentions', conversationId, prefix] as const,
+  mentions: (conversationId: string, prefix: string) =>
+    ['chat', 'mentions', conversationId, prefix] as const,
   recipients: (searchText: string) => ['chat', 'recipients', searchText] as const,
   story: (storyId: string) => ['chat', 'story', storyId] as const,
 };
 
-queryClient.setQueryDefaults(chatKeys.snapshots, { ...persistedQueryOptions, structuralSharing: false });
+queryClient.setQueryDefaults(chatKeys.snapshots, {
+  ...persistedQueryOptions,
+  structuralSharing: false,
+});
 
 const openSessions = new Map<ConversationSession, string>();
 
@@ -30,7 +34,10 @@ function cacheSnapshot(conversationId: string, snapshot: ConversationSnapshot | 
   const queryKey = chatKeys.snapshot(conversationId);
   if (!snapshot) return queryClient.removeQueries({ queryKey });
   if (snapshot.timeline.hasNewer) return;
-  const timeline = sliceTimeline(snapshot.timeline, snapshot.timeline.messages.length - CACHED_MESSAGE_COUNT);
+  const timeline = sliceTimeline(
+    snapshot.timeline,
+    snapshot.timeline.messages.length - CACHED_MESSAGE_COUNT,
+  );
   queryClient.setQueryData(queryKey, { ...snapshot, timeline });
 }
 
@@ -53,7 +60,10 @@ export function listOpenSessions(conversationId: string): ConversationSession[] 
 export function storeAcknowledgedMessage(message: Message): void {
   const snapshot = readCachedSnapshot(message.conversationId);
   if (snapshot) {
-    cacheSnapshot(message.conversationId, { ...snapshot, timeline: applyAcknowledgement(snapshot.timeline, message) });
+    cacheSnapshot(message.conversationId, {
+      ...snapshot,
+      timeline: applyAcknowledgement(snapshot.timeline, message),
+    });
   }
   for (const session of listOpenSessions(message.conversationId)) session.applyReply(message);
 }

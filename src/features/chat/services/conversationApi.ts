@@ -33,7 +33,11 @@ export class ConversationApi {
 
   fetchConversation(): Promise<Conversation> {
     const { signal } = this.abortController;
-    return this.callApi(chatRoutes.getConversation, { params: { id: this.conversationId } }, { signal });
+    return this.callApi(
+      chatRoutes.getConversation,
+      { params: { id: this.conversationId } },
+      { signal },
+    );
   }
 
   fetchLatestPage(): Promise<MessagePage> {
@@ -64,7 +68,8 @@ export class ConversationApi {
       { signal: this.abortController.signal },
     );
     if (!changes.isComplete || changes.visibilityKey !== timeline.visibilityKey) return null;
-    if (timeline.hasNewer || changes.lastSequence <= timeline.syncedSequence) return { changes, pages: [] };
+    if (timeline.hasNewer || changes.lastSequence <= timeline.syncedSequence)
+      return { changes, pages: [] };
 
     const pages: MessagePage[] = [];
     let cursor = findLastSyncedMessage(timeline)?.id ?? null;
@@ -80,6 +85,10 @@ export class ConversationApi {
 
   private requestPage(query: Partial<MessageQuery>): Promise<MessagePage> {
     const { signal } = this.abortController;
-    return this.callApi(chatRoutes.listMessages, { params: { id: this.conversationId }, query }, { signal });
+    return this.callApi(
+      chatRoutes.listMessages,
+      { params: { id: this.conversationId }, query },
+      { signal },
+    );
   }
 }

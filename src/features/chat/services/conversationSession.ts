@@ -18,7 +18,6 @@ import {
   type ScrollTarget,
 } from './conversationState';
 import {
-  
   appendLiveMessage,
   appendPage,
   applyAcknowledgement,
@@ -66,7 +65,9 @@ export class ConversationSession {
   /** Joins the channel, and returns the function that leaves it. */
   connect(): () => void {
     const handleChange = (change: MessageChange): void =>
-      this.enqueueEvent(snapshot => this.store.setState({ snapshot: applyLiveChange(snapshot, change) }));
+      this.enqueueEvent(snapshot =>
+        this.store.setState({ snapshot: applyLiveChange(snapshot, change) }),
+      );
     const topic = getConversationTopic(this.options.conversationId);
     const subscription = this.options.channels.join<ConversationEvents>(topic, {
       events: {
@@ -102,7 +103,8 @@ export class ConversationSession {
       if (!timeline || !(isOlder ? timeline.hasOlder : timeline.hasNewer)) return;
 
       const anchor = isOlder ? timeline.messages[0] : findLastSyncedMessage(timeline);
-      const page = anchor && (await this.api.fetchPage({ [isOlder ? 'before' : 'after']: anchor.id }));
+      const page =
+        anchor && (await this.api.fetchPage({ [isOlder ? 'before' : 'after']: anchor.id }));
       if (page) this.updateTimeline(current => (isOlder ? prependPage : appendPage)(current, page));
       else this.replaceWindow(await this.api.fetchLatestPage(), { type: 'latest' });
     });
@@ -110,10 +112,12 @@ export class ConversationSession {
 
   async jumpToMessage(messageId: string): Promise<void> {
     const scrollTarget: ScrollTarget = { type: 'highlight', messageId };
-    if (this.snapshot && isDisplayed(this.snapshot.timeline, messageId)) return this.store.setState({ scrollTarget });
+    if (this.snapshot && isDisplayed(this.snapshot.timeline, messageId))
+      return this.store.setState({ scrollTarget });
     await this.enqueueTask(async () => {
       const page = await this.api.fetchPage({ around: messageId });
-      if (!page?.items.some(({ id }) => id === messageId)) throw createApiError('message_not_found');
+      if (!page?.items.some(({ id }) => id === messageId))
+        throw createApiError('message_not_found');
       this.replaceWindow(page, scrollTarget);
     });
   }
@@ -121,20 +125,22 @@ export class ConversationSession {
   async jumpToLatest(): Promise<void> {
     const scrollTarget: ScrollTarget = { type: 'latest' };
     if (!this.snapshot?.timeline.hasNewer) return this.store.setState({ scrollTarget });
-    await this.enqueueTask(async () => this.replaceWindow(await this.api.fetchLatestPage(), scrollTarget));
+    await this.enqueueTask(async () =>
+      this.replaceWindow(await this.api.fetchLatestPage(), scrollTarget),
+    );
   }
 
   /** A reload keeps the reader's position, and messages far from it are unloaded. */
   setVisibleMessage(messageId: string): void {
     this.visibleMessageId = messageId;
-    void this.enqueueTask(() => this.updateTimeline(timeline => trimTimeline(timeline, this.visibleMessageId)));
+    void this.enqueueTask(() =>
+      this.updateTimeline(timeline => trimTimeline(timeline, this.visibleMessageId)),
+    );
   }
 
   /** Applies the reply to an own send or reaction synchronously, before the outbox drops its item. */
   applyReply(message: Message): void {
-    this.updateTimeline(timeline =>
-      applyAcknowledgement(timeline, message)
-    );
+    this.updateTimeline(timeline => applyAcknowledgement(timeline, message));
   }
 
   private get snapshot(): ConversationSnapshot | null {
@@ -148,13 +154,16 @@ export class ConversationSession {
   }
 
   private enqueueEvent(applyEvent: (snapshot: ConversationSnapshot) => Promise<void> | void): void {
-    void this.enqueueTask(() => (this.isSynced && this.snapshot ? applyEvent(this.snapshot) : undefined));
+    void this.enqueueTask(() =>
+      this.isSynced && this.snapshot ? applyEvent(this.snapshot) : undefined,
+    );
   }
 
   private updateTimeline(update: (timeline: Timeline) => Timeline): void {
     if (!this.snapshot) return;
     const timeline = update(this.snapshot.timeline);
-    if (timeline !== this.snapshot.timeline) this.store.setState({ snapshot: { ...this.snapshot, timeline } });
+    if (timeline !== this.snapshot.timeline)
+      this.store.setState({ snapshot: { ...this.snapshot, timeline } });
   }
 
   private receiveSequence(sequence: number, message: Message | null): void {
@@ -169,7 +178,9 @@ export class ConversationSession {
   private receivePeerRead(readSequence: number): void {
     this.enqueueEvent(({ conversation, timeline }) => {
       const peerReadSequence = Math.max(conversation.peerReadSequence, readSequence);
-      this.store.setState({ snapshot: { timeline, conversation: { ...conversation, peerReadSequence } } });
+      this.store.setState({
+        snapshot: { timeline, conversation: { ...conversation, peerReadSequence } },
+      });
     });
   }
 
@@ -192,7 +203,9 @@ export class ConversationSession {
     this.isSynced = false;
     if (!this.isJoined) return;
     try {
-      await (this.hasLoaded && this.snapshot ? this.catchUp(this.snapshot.timeline) : this.loadInitialWindow());
+      await (this.hasLoaded && this.snapshot
+        ? this.catchUp(this.snapshot.timeline)
+        : this.loadInitialWindow());
       this.hasLoaded = true;
       this.isSynced = this.isJoined;
       this.failureCount = 0;
@@ -207,7 +220,10 @@ export class ConversationSession {
   }
 
   private async loadInitialWindow(): Promise<void> {
-    const [conversation, latestPage] = await Promise.all([this.api.fetchConversation(), this.api.fetchLatestPage()]);
+    const [conversation, latestPage] = await Promise.all([
+      this.api.fetchConversation(),
+      this.api.fetchLatestPage(),
+    ]);
     const { initialMessageId } = this.options;
     const messageId = initialMessageId ?? conversation.firstUnreadId;
     if (!messageId) return this.replaceWindow(latestPage, null, conversation);
@@ -215,13 +231,22 @@ export class ConversationSession {
     const isInLatestPage = isDisplayed(createTimeline(latestPage, null), messageId);
     const page = isInLatestPage ? latestPage : await this.api.fetchPageAround(messageId);
     this.store.setState({ firstUnreadId: conversation.firstUnreadId });
-    this.replaceWindow(page, { type: initialMessageId ? 'highlight' : 'unread', messageId }, conversation);
+    this.replaceWindow(
+      page,
+      { type: initialMessageId ? 'highlight' : 'unread', messageId },
+      conversation,
+    );
   }
 
   private async catchUp(timeline: Timeline): Promise<void> {
-    const [conversation, updates] = await Promise.all([this.api.fetchConversation(), this.api.fetchMissedUpdates(timeline)]);
+    const [conversation, updates] = await Promise.all([
+      this.api.fetchConversation(),
+      this.api.fetchMissedUpdates(timeline),
+    ]);
     if (updates && this.snapshot) {
-      this.store.setState({ snapshot: { conversation, timeline: applyMissedUpdates(this.snapshot.timeline, updates) } });
+      this.store.setState({
+        snapshot: { conversation, timeline: applyMissedUpdates(this.snapshot.timeline, updates) },
+      });
     } else {
       this.replaceWindow(await this.api.fetchPageAround(this.visibleMessageId), null, conversation);
     }
@@ -237,9 +262,14 @@ export class ConversationSession {
     const previousTimeline = this.snapshot?.timeline ?? null;
     const snapshot = { conversation, timeline: createTimeline(page, previousTimeline) };
     const positionId = this.visibleMessageId ?? previousTimeline?.messages.at(-1)?.id;
-    if (!scrollTarget && positionId && isDisplayed(snapshot.timeline, positionId)) return this.store.setState({ snapshot });
+    if (!scrollTarget && positionId && isDisplayed(snapshot.timeline, positionId))
+      return this.store.setState({ snapshot });
 
     this.visibleMessageId = null;
-    this.store.setState(({ windowId }) => ({ snapshot, scrollTarget: scrollTarget ?? { type: 'latest' }, windowId: windowId + 1 }));
+    this.store.setState(({ windowId }) => ({
+      snapshot,
+      scrollTarget: scrollTarget ?? { type: 'latest' },
+      windowId: windowId + 1,
+    }));
   }
 }

@@ -1,6 +1,12 @@
 import type { Conversation } from '@afterglow/contract/chat';
 import type { MissedUpdates } from './conversationApi';
-import { appendPage, applyChange, applyPinChange, type MessageChange, type Timeline } from './timeline';
+import {
+  appendPage,
+  applyChange,
+  applyPinChange,
+  type MessageChange,
+  type Timeline,
+} from './timeline';
 
 /** A request to the list. Each one is a new object, so that a repeated jump scrolls again. */
 export type ScrollTarget = { type: 'latest' } | { type: 'unread' | 'highlight'; messageId: string };
@@ -37,7 +43,10 @@ export function createInitialState(snapshot: ConversationSnapshot | null): Conve
   };
 }
 
-export function applyMissedUpdates(timeline: Timeline, { changes, pages }: MissedUpdates): Timeline {
+export function applyMissedUpdates(
+  timeline: Timeline,
+  { changes, pages }: MissedUpdates,
+): Timeline {
   const changedTimeline = changes.changes.reduce(applyChange, timeline);
   return pages.reduce(appendPage, { ...changedTimeline, syncedRevision: changes.revision });
 }
@@ -54,6 +63,8 @@ export function applyLiveChange(
         ? { ...conversation, revision, pins: applyPinChange(conversation.pins, change) }
         : conversation,
     timeline:
-      revision > timeline.syncedRevision ? { ...applyChange(timeline, change), syncedRevision: revision } : timeline,
+      revision > timeline.syncedRevision
+        ? { ...applyChange(timeline, change), syncedRevision: revision }
+        : timeline,
   };
 }

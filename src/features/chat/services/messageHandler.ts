@@ -1,4 +1,9 @@
-import { getConversationTopic, type Message, type MessagePreview, type NewMessage } from '@afterglow/contract/chat';
+import {
+  getConversationTopic,
+  type Message,
+  type MessagePreview,
+  type NewMessage,
+} from '@afterglow/contract/chat';
 import type { UploadCheckpoint } from '#features/media';
 import type { StoredFile } from '#shared/device';
 import type { OutboxHandler, SendContext } from '#shared/outbox';
@@ -27,7 +32,11 @@ interface MessageHandlerOptions extends Pick<MessageHandler, 'onSent' | 'onDisca
   uploadFile(file: StoredFile, context: SendContext<UploadCheckpoint>): Promise<string>;
 }
 
-export function createMessageHandler({ channels, uploadFile, ...callbacks }: MessageHandlerOptions): MessageHandler {
+export function createMessageHandler({
+  channels,
+  uploadFile,
+  ...callbacks
+}: MessageHandlerOptions): MessageHandler {
   return {
     kind: 'chat.message',
     getLane: ({ conversationId }) => getConversationTopic(conversationId),

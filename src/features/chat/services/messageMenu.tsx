@@ -1,7 +1,22 @@
-import { canModerate, chatRoutes, hasHigherRole, MAX_PIN_COUNT, type Conversation, type Message, type MessageReaction } from '@afterglow/contract/chat';
+import {
+  canModerate,
+  chatRoutes,
+  hasHigherRole,
+  MAX_PIN_COUNT,
+  type Conversation,
+  type Message,
+  type MessageReaction,
+} from '@afterglow/contract/chat';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { callApi } from '#shared/api';
-import { confirmAction, showActionSheet, showErrorToast, showToast, triggerHaptic, type SheetAction } from '#shared/components';
+import {
+  confirmAction,
+  showActionSheet,
+  showErrorToast,
+  showToast,
+  triggerHaptic,
+  type SheetAction,
+} from '#shared/components';
 import { i18n } from '#shared/i18n';
 import { navigate } from '#shared/navigation';
 import { outbox } from '#shared/outbox';
@@ -10,7 +25,9 @@ import { ReactionPicker } from '../components/ReactionPicker';
 import { reactionHandler } from './outboxHandlers';
 
 export function toggleReaction(message: Message, emoji: MessageReaction): void {
-  const isAdded = !message.reactions.some(reaction => reaction.emoji === emoji && reaction.includesViewer);
+  const isAdded = !message.reactions.some(
+    reaction => reaction.emoji === emoji && reaction.includesViewer,
+  );
   triggerHaptic('tap');
   void outbox.enqueue(reactionHandler, { messageId: message.id, emoji, isAdded });
 }
@@ -25,7 +42,8 @@ function confirmDeletion(message: string): Promise<boolean> {
 }
 
 export async function deleteUnsentMessage(outboxItemId: string): Promise<void> {
-  if (await confirmDeletion(i18n.t('chat:delete.unsentMessage'))) await outbox.discard(outboxItemId);
+  if (await confirmDeletion(i18n.t('chat:delete.unsentMessage')))
+    await outbox.discard(outboxItemId);
 }
 
 async function deleteMessage({ id }: Message): Promise<void> {
@@ -34,7 +52,9 @@ async function deleteMessage({ id }: Message): Promise<void> {
 }
 
 export function setMessagePinned(id: string, isPinned: boolean): void {
-  callApi(isPinned ? chatRoutes.pinMessage : chatRoutes.unpinMessage, { params: { id } }).catch(showErrorToast);
+  callApi(isPinned ? chatRoutes.pinMessage : chatRoutes.unpinMessage, { params: { id } }).catch(
+    showErrorToast,
+  );
 }
 
 function createCopyAction({ body }: Message): SheetAction | null {
@@ -53,7 +73,12 @@ export function showUnsentMessageMenu(message: Message, outboxItemId: string): v
   showActionSheet({
     actions: [
       createCopyAction(message),
-      { label: i18n.t('actions.delete'), icon: 'trash-outline', isDestructive: true, onPress: () => deleteUnsentMessage(outboxItemId) },
+      {
+        label: i18n.t('actions.delete'),
+        icon: 'trash-outline',
+        isDestructive: true,
+        onPress: () => deleteUnsentMessage(outboxItemId),
+      },
     ],
   });
 }
@@ -64,7 +89,10 @@ interface MessageMenuOptions {
   onReply: () => void;
 }
 
-export function showMessageMenu(message: Message, { conversation, extraAction, onReply }: MessageMenuOptions): void {
+export function showMessageMenu(
+  message: Message,
+  { conversation, extraAction, onReply }: MessageMenuOptions,
+): void {
   const { role, canSend, pins } = conversation;
   const isOwn = message.authorId === getCurrentUser().id;
   const replacesPin = !message.pinned && pins.length >= MAX_PIN_COUNT;
@@ -80,7 +108,11 @@ export function showMessageMenu(message: Message, { conversation, extraAction, o
         />
       ),
     actions: [
-      canSend && { label: i18n.t('chat:actions.reply'), icon: 'arrow-undo-outline', onPress: onReply },
+      canSend && {
+        label: i18n.t('chat:actions.reply'),
+        icon: 'arrow-undo-outline',
+        onPress: onReply,
+      },
       createCopyAction(message),
       canModerate(role) && {
         label: i18n.t(message.pinned ? 'chat:actions.unpin' : 'chat:actions.pin'),
@@ -91,7 +123,12 @@ export function showMessageMenu(message: Message, { conversation, extraAction, o
       !isOwn && {
         label: i18n.t('actions.report'),
         icon: 'flag-outline',
-        onPress: () => navigate('Report', { targetType: 'message', targetId: message.id, authorId: message.authorId }),
+        onPress: () =>
+          navigate('Report', {
+            targetType: 'message',
+            targetId: message.id,
+            authorId: message.authorId,
+          }),
       },
       (isOwn || hasHigherRole(role, message.authorRole)) && {
         label: i18n.t('actions.delete'),

@@ -31,7 +31,10 @@ interface RowSources {
   currentUser: UserSummary;
 }
 
-function toProvisionalMessage({ payload, createdAt }: OutboxItem<OutgoingMessage>, author: UserSummary): Message {
+function toProvisionalMessage(
+  { payload, createdAt }: OutboxItem<OutgoingMessage>,
+  author: UserSummary,
+): Message {
   return {
     id: payload.id,
     conversationId: payload.conversationId,
@@ -54,12 +57,19 @@ function toProvisionalMessage({ payload, createdAt }: OutboxItem<OutgoingMessage
   };
 }
 
-function applyQueuedReaction(message: Message, { messageId, emoji, isAdded }: QueuedReaction): Message {
+function applyQueuedReaction(
+  message: Message,
+  { messageId, emoji, isAdded }: QueuedReaction,
+): Message {
   if (messageId !== message.id) return message;
   const current = message.reactions.find(reaction => reaction.emoji === emoji);
   if ((current?.includesViewer ?? false) === isAdded) return message;
 
-  const updated = { emoji, count: (current?.count ?? 0) + (isAdded ? 1 : -1), includesViewer: isAdded };
+  const updated = {
+    emoji,
+    count: (current?.count ?? 0) + (isAdded ? 1 : -1),
+    includesViewer: isAdded,
+  };
   const reactions = current
     ? message.reactions.map(reaction => (reaction === current ? updated : reaction))
     : [...message.reactions, updated];
@@ -71,7 +81,9 @@ export function buildMessageRows(sources: RowSources): MessageRowData[] {
   const { timeline, outboxItems, queuedReactions, firstUnreadId, currentUser } = sources;
   const storedMessages = timeline?.messages ?? [];
   const entries = [
-    ...storedMessages.map(message => ({ message: queuedReactions.reduce(applyQueuedReaction, message) })),
+    ...storedMessages.map(message => ({
+      message: queuedReactions.reduce(applyQueuedReaction, message),
+    })),
     ...outboxItems
       .filter(({ payload }) => !storedMessages.some(({ id }) => id === payload.id))
       .map(outboxItem => ({ message: toProvisionalMessage(outboxItem, currentUser), outboxItem })),
@@ -83,8 +95,15 @@ export function buildMessageRows(sources: RowSources): MessageRowData[] {
     const previousTimeMs = previousMessage ? Date.parse(previousMessage.createdAt) : 0;
     const startsDay = !isSameDay(timeMs, previousTimeMs);
     const startsUnread = entry.message.id === firstUnreadId;
-    const continuesGroup = previousMessage?.authorId === entry.message.authorId && timeMs - previousTimeMs < MAX_GROUP_GAP_MS;
-    return { ...entry, startsDay, startsUnread, startsGroup: startsDay || startsUnread || !continuesGroup };
+    const continuesGroup =
+      previousMessage?.authorId === entry.message.authorId &&
+      timeMs - previousTimeMs < MAX_GROUP_GAP_MS;
+    return {
+      ...entry,
+      startsDay,
+      startsUnread,
+      startsGroup: startsDay || startsUnread || !continuesGroup,
+    };
   });
   return rows.slice(timeline ? getFirstDisplayedIndex(timeline) : 0);
 }

@@ -19,7 +19,8 @@ export const messageHandler = createMessageHandler({
     storeAcknowledgedMessage(message);
     if (attachment) void getDevice().files.deleteFile(attachment.file);
   },
-  onDiscarded: ({ attachment }, checkpoint) => attachment && discardUploads([attachment.file], checkpoint),
+  onDiscarded: ({ attachment }, checkpoint) =>
+    attachment && discardUploads([attachment.file], checkpoint),
 });
 
 export const reactionHandler = defineOutboxHandler<QueuedReaction, Message>({
@@ -27,7 +28,11 @@ export const reactionHandler = defineOutboxHandler<QueuedReaction, Message>({
   getLane: ({ messageId, emoji }) => `reaction:${messageId}:${emoji}`,
   coalesce: (_queuedReaction, newReaction) => newReaction,
   send: ({ messageId, emoji, isAdded }, { signal }) =>
-    callApi(isAdded ? chatRoutes.addReaction : chatRoutes.removeReaction, { params: { id: messageId, emoji } }, { signal }),
+    callApi(
+      isAdded ? chatRoutes.addReaction : chatRoutes.removeReaction,
+      { params: { id: messageId, emoji } },
+      { signal },
+    ),
   onSent: storeAcknowledgedMessage,
   onFailed: failure => showErrorToast(failure),
   discardOnFailure: true,
@@ -38,7 +43,11 @@ export const muteHandler = defineOutboxHandler<{ conversationId: string; muted: 
   getLane: ({ conversationId }) => `mute:${conversationId}`,
   coalesce: (_queuedChange, newChange) => newChange,
   send: ({ conversationId, muted }, { signal }) =>
-    callApi(chatRoutes.setConversationMuted, { params: { id: conversationId }, body: { muted } }, { signal }),
+    callApi(
+      chatRoutes.setConversationMuted,
+      { params: { id: conversationId }, body: { muted } },
+      { signal },
+    ),
   onFailed: failure => showErrorToast(failure),
   discardOnFailure: true,
 });

@@ -25,8 +25,22 @@ export interface Timeline {
 
 export type MessageChange = Message | MessageRemoval;
 
-export function toPreview({ id, sequence, author, kind, body, createdAt }: MessagePreview): MessagePreview {
-  return { id, sequence, author, kind, body: truncateText(body, MAX_PREVIEW_CHARACTERS), createdAt };
+export function toPreview({
+  id,
+  sequence,
+  author,
+  kind,
+  body,
+  createdAt,
+}: MessagePreview): MessagePreview {
+  return {
+    id,
+    sequence,
+    author,
+    kind,
+    body: truncateText(body, MAX_PREVIEW_CHARACTERS),
+    createdAt,
+  };
 }
 
 function getSyncedSequence(page: MessagePage): number {
@@ -55,7 +69,9 @@ export function findLastSyncedMessage(timeline: Timeline): Message | undefined {
 export function createTimeline(page: MessagePage, previous: Timeline | null): Timeline {
   const { items, hasOlder, hasNewer, revision, visibilityKey } = page;
   const syncedSequence = getSyncedSequence(page);
-  const laterMessages = previous?.messages.filter(({ sequence }) => !hasNewer && sequence > syncedSequence);
+  const laterMessages = previous?.messages.filter(
+    ({ sequence }) => !hasNewer && sequence > syncedSequence,
+  );
   const messages = [...items, ...(laterMessages ?? [])];
   return { messages, hasOlder, hasNewer, syncedSequence, syncedRevision: revision, visibilityKey };
 }
@@ -102,12 +118,18 @@ export function applyChange(timeline: Timeline, change: MessageChange): Timeline
   const message = 'sequence' in change ? change : null;
   const messages = timeline.messages
     .filter(({ id }) => id !== change.id)
-    .map(other => (other.replyToId === change.id ? { ...other, replyTo: message && toPreview(message) } : other));
+    .map(other =>
+      other.replyToId === change.id ? { ...other, replyTo: message && toPreview(message) } : other,
+    );
   if (!message) return { ...timeline, messages };
 
   const firstSequence = timeline.hasOlder ? (timeline.messages[0]?.sequence ?? Infinity) : 0;
-  const isInWindow = message.sequence >= firstSequence && message.sequence <= timeline.syncedSequence;
-  return { ...timeline, messages: currentMessage || isInWindow ? upsertMessage(messages, message) : messages };
+  const isInWindow =
+    message.sequence >= firstSequence && message.sequence <= timeline.syncedSequence;
+  return {
+    ...timeline,
+    messages: currentMessage || isInWindow ? upsertMessage(messages, message) : messages,
+  };
 }
 
 export function applyPinChange(pins: MessagePreview[], change: MessageChange): MessagePreview[] {
@@ -117,7 +139,11 @@ export function applyPinChange(pins: MessagePreview[], change: MessageChange): M
 }
 
 /** Keeps the messages at indices from `startIndex` up to, but excluding, `endIndex`. */
-export function sliceTimeline(timeline: Timeline, startIndex: number, endIndex = Infinity): Timeline {
+export function sliceTimeline(
+  timeline: Timeline,
+  startIndex: number,
+  endIndex = Infinity,
+): Timeline {
   const hasOlder = timeline.hasOlder || startIndex > 0;
   const messages = timeline.messages.slice(Math.max(0, startIndex), endIndex);
   if (endIndex >= timeline.messages.length) return { ...timeline, messages, hasOlder };
@@ -130,7 +156,11 @@ export function trimTimeline(timeline: Timeline, visibleMessageId: string | null
   if (timeline.messages.length <= MAX_LOADED_MESSAGE_COUNT) return timeline;
   const index = timeline.messages.findIndex(({ id }) => id === visibleMessageId);
   if (index < 0) return timeline;
-  return sliceTimeline(timeline, index - TRIMMED_SIDE_MESSAGE_COUNT, index + TRIMMED_SIDE_MESSAGE_COUNT);
+  return sliceTimeline(
+    timeline,
+    index - TRIMMED_SIDE_MESSAGE_COUNT,
+    index + TRIMMED_SIDE_MESSAGE_COUNT,
+  );
 }
 
 /**
@@ -142,5 +172,7 @@ export function getFirstDisplayedIndex({ hasOlder, messages }: Timeline): number
 }
 
 export function isDisplayed(timeline: Timeline, messageId: string): boolean {
-  return timeline.messages.findIndex(({ id }) => id === messageId) >= getFirstDisplayedIndex(timeline);
+  return (
+    timeline.messages.findIndex(({ id }) => id === messageId) >= getFirstDisplayedIndex(timeline)
+  );
 }

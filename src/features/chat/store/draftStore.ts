@@ -15,7 +15,9 @@ const useDraftStore = create<Record<string, Draft>>(() => ({}));
 registerSessionReset(() => useDraftStore.setState({}, true));
 
 export async function restoreDrafts(): Promise<void> {
-  const storedDrafts = JSON.parse((await getAccountStorage().getItem(STORAGE_KEY)) ?? '{}') as Record<string, Draft>;
+  const storedDrafts = JSON.parse(
+    (await getAccountStorage().getItem(STORAGE_KEY)) ?? '{}',
+  ) as Record<string, Draft>;
   useDraftStore.setState(drafts => ({ ...storedDrafts, ...drafts }));
 }
 
@@ -26,7 +28,8 @@ export function useDraft(conversationId: string): Draft {
 export function updateDraft(conversationId: string, changes: Partial<Draft>): void {
   const { [conversationId]: currentDraft = EMPTY_DRAFT, ...otherDrafts } = useDraftStore.getState();
   const draft = { ...currentDraft, ...changes };
-  const drafts = draft.text || draft.replyTo ? { ...otherDrafts, [conversationId]: draft } : otherDrafts;
+  const drafts =
+    draft.text || draft.replyTo ? { ...otherDrafts, [conversationId]: draft } : otherDrafts;
   useDraftStore.setState(drafts, true);
   // On full storage the draft stays in memory, and the next keystroke writes it again.
   void Promise.allSettled([getAccountStorage().setItem(STORAGE_KEY, JSON.stringify(drafts))]);

@@ -21,15 +21,26 @@ export function HubCard({ hub }: { hub: Hub }): ReactElement {
 
   return (
     <Card className="gap-1">
-      <Touchable className="flex-row gap-3" onPress={() => navigation.push('HubInfo', { hubId: hub.id })}>
+      <Touchable
+        className="flex-row gap-3"
+        onPress={() => navigation.push('HubInfo', { hubId: hub.id })}
+      >
         <HubIcon hub={hub} size={56} />
         <View className="flex-1 justify-center gap-0.5">
-          <Text variant="heading" numberOfLines={2} className="text-left">{hub.name}</Text>
-          {hub.description ? <Text variant="caption" color="secondary" numberOfLines={2}>{hub.description}</Text> : null}
+          <Text variant="heading" numberOfLines={2} className="text-left">
+            {hub.name}
+          </Text>
+          {hub.description ? (
+            <Text variant="caption" color="secondary" numberOfLines={2}>
+              {hub.description}
+            </Text>
+          ) : null}
         </View>
       </Touchable>
       <View className="-mb-1 min-h-touch flex-row items-center gap-3">
-        <Text variant="caption" color="muted" className="flex-1">{describeHub(joinedHub ?? hub)}</Text>
+        <Text variant="caption" color="muted" className="flex-1">
+          {describeHub(joinedHub ?? hub)}
+        </Text>
         {(isMember || !hub.isBanned) && (
           <Button
             label={actionLabel}
@@ -37,7 +48,9 @@ export function HubCard({ hub }: { hub: Hub }): ReactElement {
             variant={isMember ? 'glass' : 'outline'}
             size="small"
             isLoading={joinHub.isPending && joinHub.variables === hub.id}
-            onPress={() => (isMember ? navigation.push('HubChat', { hubId: hub.id }) : joinHub.mutate(hub.id))}
+            onPress={() =>
+              isMember ? navigation.push('HubChat', { hubId: hub.id }) : joinHub.mutate(hub.id)
+            }
           />
         )}
       </View>

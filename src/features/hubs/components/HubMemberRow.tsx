@@ -12,7 +12,9 @@ export function HubMemberRow({ hub, member }: { hub: Hub; member: HubMember }): 
   const { t } = useTranslation(['hubs', 'chat', 'common']);
   const isCurrentUser = useCurrentUser().id === member.id;
   const viewerRole = hub.role ?? 'member';
-  const interests = member.sharedInterests.map(interest => t(`common:interests.${interest}`)).join(', ');
+  const interests = member.sharedInterests
+    .map(interest => t(`common:interests.${interest}`))
+    .join(', ');
 
   return (
     <View>
@@ -35,7 +37,9 @@ export function HubMemberRow({ hub, member }: { hub: Hub; member: HubMember }): 
         }
       />
       {interests && !isCurrentUser ? (
-        <Text variant="small" color="accent" className="-mt-2 pb-2 pl-[60px]">{t('members.sharedInterests', { interests })}</Text>
+        <Text variant="small" color="accent" className="-mt-2 pb-2 pl-[60px]">
+          {t('members.sharedInterests', { interests })}
+        </Text>
       ) : null}
     </View>
   );

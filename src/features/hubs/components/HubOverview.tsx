@@ -14,9 +14,17 @@ export function HubOverview({ hub }: { hub: Hub }): ReactElement {
     <View className="gap-3">
       <View className="items-center gap-1 pb-1">
         <HubIcon hub={hub} size={88} />
-        <Text role="heading" variant="title" className="max-w-full pt-3 text-center">{hub.name}</Text>
-        <Text variant="caption" color="muted">{describeHub(hub)}</Text>
-        {hub.description ? <RichText color="secondary" className="max-w-full pt-2 text-center">{hub.description}</RichText> : null}
+        <Text role="heading" variant="title" className="max-w-full pt-3 text-center">
+          {hub.name}
+        </Text>
+        <Text variant="caption" color="muted">
+          {describeHub(hub)}
+        </Text>
+        {hub.description ? (
+          <RichText color="secondary" className="max-w-full pt-2 text-center">
+            {hub.description}
+          </RichText>
+        ) : null}
       </View>
       <HubLives hubId={hub.id} />
       {hub.rules ? (

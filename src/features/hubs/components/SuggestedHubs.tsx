@@ -14,11 +14,19 @@ export function SuggestedHubs(): ReactElement | null {
 
   return (
     <View>
-      <SectionLabel label={t('suggested')} action={{ label: t('common:actions.seeAll'), onPress: () => navigation.push('BrowseHubs', {}) }} />
+      <SectionLabel
+        label={t('suggested')}
+        action={{
+          label: t('common:actions.seeAll'),
+          onPress: () => navigation.push('BrowseHubs', {}),
+        }}
+      />
       <QueryView query={query} skeleton={<HubCardsSkeleton />} isCompact>
         {hubs => (
           <View className="gap-3">
-            {hubs.map(hub => <HubCard key={hub.id} hub={hub} />)}
+            {hubs.map(hub => (
+              <HubCard key={hub.id} hub={hub} />
+            ))}
           </View>
         )}
       </QueryView>

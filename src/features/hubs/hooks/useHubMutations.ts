@@ -23,13 +23,18 @@ export function useJoinHub(): UseMutationResult<Hub, Error, string> {
 /** Creates a hub when `hubId` is undefined. */
 export function useSaveHub(hubId: string | undefined): UseMutationResult<Hub, Error, HubFields> {
   return useMutation({
-    mutationFn: body => (hubId ? callApi(hubRoutes.updateHub, { params: { id: hubId }, body }) : callApi(hubRoutes.createHub, { body })),
+    mutationFn: body =>
+      hubId
+        ? callApi(hubRoutes.updateHub, { params: { id: hubId }, body })
+        : callApi(hubRoutes.createHub, { body }),
     onSuccess: storeHub,
   });
 }
 
 /** Leaves or deletes the hub, and then closes its screens. */
-export function useExitHub(hubId: string): UseMutationResult<void, Error, 'leaveHub' | 'deleteHub'> {
+export function useExitHub(
+  hubId: string,
+): UseMutationResult<void, Error, 'leaveHub' | 'deleteHub'> {
   const navigation = useAppNavigation();
   return useMutation<void, Error, 'leaveHub' | 'deleteHub'>({
     mutationFn: routeName => callApi(hubRoutes[routeName], { params: { id: hubId } }),

@@ -38,27 +38,37 @@ export function useHub(hubId: string): UseQueryResult<Hub> {
 export function useSuggestedHubs(): UseQueryResult<Hub[]> {
   return useQuery({
     queryKey: hubKeys.suggested,
-    queryFn: async ({ signal }) => (await callApi(hubRoutes.listSuggestedHubs, { query: { limit: SUGGESTED_HUB_COUNT } }, { signal })).items,
+    queryFn: async ({ signal }) =>
+      (
+        await callApi(
+          hubRoutes.listSuggestedHubs,
+          { query: { limit: SUGGESTED_HUB_COUNT } },
+          { signal },
+        )
+      ).items,
   });
 }
 
 export function useHubSearch(filter: HubFilter): PagedQueryResult<Hub> {
   return usePagedQuery({
     queryKey: hubKeys.search(filter),
-    fetchPage: (cursor, signal) => callApi(hubRoutes.searchHubs, { query: { ...filter, cursor } }, { signal }),
+    fetchPage: (cursor, signal) =>
+      callApi(hubRoutes.searchHubs, { query: { ...filter, cursor } }, { signal }),
   });
 }
 
 export function useHubMembers(hubId: string): PagedQueryResult<HubMember> {
   return usePagedQuery({
     queryKey: hubKeys.members(hubId),
-    fetchPage: (cursor, signal) => callApi(hubRoutes.listHubMembers, { params: { id: hubId }, query: { cursor } }, { signal }),
+    fetchPage: (cursor, signal) =>
+      callApi(hubRoutes.listHubMembers, { params: { id: hubId }, query: { cursor } }, { signal }),
   });
 }
 
 export function useHubBans(hubId: string): PagedQueryResult<UserSummary> {
   return usePagedQuery({
     queryKey: hubKeys.bans(hubId),
-    fetchPage: (cursor, signal) => callApi(hubRoutes.listHubBans, { params: { id: hubId }, query: { cursor } }, { signal }),
+    fetchPage: (cursor, signal) =>
+      callApi(hubRoutes.listHubBans, { params: { id: hubId }, query: { cursor } }, { signal }),
   });
 }

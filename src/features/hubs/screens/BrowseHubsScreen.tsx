@@ -1,7 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Chip, EmptyState, PagedList, Screen, ScreenHeader, SearchField, useDebouncedValue } from '#shared/components';
+import {
+  Chip,
+  EmptyState,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  useDebouncedValue,
+} from '#shared/components';
 import type { ScreenProps } from '#shared/navigation';
 import { HubCard, HubCardsSkeleton } from '../components/HubCard';
 import { TopicChips } from '../components/TopicChips';
@@ -14,13 +22,31 @@ export function BrowseHubsScreen({ route, navigation }: ScreenProps<'BrowseHubs'
   const query = useHubSearch({ q: useDebouncedValue(typedText.trim()), topic });
 
   return (
-    <Screen header={<ScreenHeader title={t('browse.title')} subtitle={topic && t(`common:topics.${topic}`)} />}>
+    <Screen
+      header={
+        <ScreenHeader title={t('browse.title')} subtitle={topic && t(`common:topics.${topic}`)} />
+      }
+    >
       <View className="px-gutter pt-1">
-        <SearchField placeholder={t('browse.search')} value={typedText} onChangeText={setTypedText} />
+        <SearchField
+          placeholder={t('browse.search')}
+          value={typedText}
+          onChangeText={setTypedText}
+        />
       </View>
       <View role="radiogroup" aria-label={t('form.topic')}>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 px-gutter py-2">
-          <Chip role="radio" label={t('browse.allTopics')} isSelected={!topic} onPress={() => setTopic(undefined)} />
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="gap-2 px-gutter py-2"
+        >
+          <Chip
+            role="radio"
+            label={t('browse.allTopics')}
+            isSelected={!topic}
+            onPress={() => setTopic(undefined)}
+          />
           <TopicChips selectedTopic={topic ?? null} onSelect={setTopic} />
         </ScrollView>
       </View>

@@ -18,11 +18,23 @@ export function HubBansScreen({ route }: ScreenProps<'HubBans'>): ReactElement {
           <UserRow
             user={user}
             trailing={
-              <Button label={t('bans.allow')} aria-label={`${t('bans.allow')}, ${user.displayName}`} variant="glass" size="small" onPress={() => unbanMember(hubId, user)} />
+              <Button
+                label={t('bans.allow')}
+                aria-label={`${t('bans.allow')}, ${user.displayName}`}
+                variant="glass"
+                size="small"
+                onPress={() => unbanMember(hubId, user)}
+              />
             }
           />
         )}
-        empty={<EmptyState illustration="shield" title={t('bans.empty.title')} message={t('bans.empty.message')} />}
+        empty={
+          <EmptyState
+            illustration="shield"
+            title={t('bans.empty.title')}
+            message={t('bans.empty.message')}
+          />
+        }
       />
     </Screen>
   );

@@ -11,7 +11,10 @@ import { useHub, useJoinedHubs } from '../hooks/useHubQueries';
 import { createBanAction } from '../services/hubActions';
 import { describeHub } from '../services/hubText';
 
-function createAuthorBanAction({ conversationId, author, authorRole }: Message, viewerRole: MemberRole): SheetAction | null {
+function createAuthorBanAction(
+  { conversationId, author, authorRole }: Message,
+  viewerRole: MemberRole,
+): SheetAction | null {
   if (author.id === getCurrentUser().id) return null;
   return createBanAction(conversationId, viewerRole, { ...author, role: authorRole });
 }
@@ -31,7 +34,15 @@ export function HubChatScreen({ route, navigation }: ScreenProps<'HubChat'>): Re
         icon={<HubIcon hub={hub} size={40} />}
         title={hub.name}
         subtitle={describeHub(hub)}
-        actions={isMember && <IconButton icon="radio-outline" label={t('goLive')} onPress={() => navigation.navigate('GoLive', { hubId })} />}
+        actions={
+          isMember && (
+            <IconButton
+              icon="radio-outline"
+              label={t('goLive')}
+              onPress={() => navigation.navigate('GoLive', { hubId })}
+            />
+          )
+        }
         onPress={() => navigation.push('HubInfo', { hubId, isAboveChat: true })}
       />
       <HubLiveBanner hubId={hubId} />

@@ -2,7 +2,17 @@ import type { Hub } from '@afterglow/contract/hubs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isApiError } from '#shared/api';
-import { Button, IconButton, PagedList, QueryView, Screen, ScreenHeader, Skeleton, SkeletonGroup, Text } from '#shared/components';
+import {
+  Button,
+  IconButton,
+  PagedList,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+} from '#shared/components';
 import type { ScreenProps } from '#shared/navigation';
 import { HubMemberRow } from '../components/HubMemberRow';
 import { HubOverview } from '../components/HubOverview';
@@ -24,9 +34,21 @@ function HubInfoSkeleton(): ReactElement {
 function HubEntry({ hub, onOpenChat }: { hub: Hub; onOpenChat: () => void }): ReactElement {
   const { t } = useTranslation('hubs');
   const joinHub = useJoinHub();
-  if (hub.role) return <Button label={t('info.openChat')} icon="chatbubbles" onPress={onOpenChat} />;
-  if (hub.isBanned) return <Text variant="caption" color="danger" className="text-center">{t('errors.banned_from_hub')}</Text>;
-  return <Button label={t('info.join')} isLoading={joinHub.isPending} onPress={() => joinHub.mutate(hub.id, { onSuccess: onOpenChat })} />;
+  if (hub.role)
+    return <Button label={t('info.openChat')} icon="chatbubbles" onPress={onOpenChat} />;
+  if (hub.isBanned)
+    return (
+      <Text variant="caption" color="danger" className="text-center">
+        {t('errors.banned_from_hub')}
+      </Text>
+    );
+  return (
+    <Button
+      label={t('info.join')}
+      isLoading={joinHub.isPending}
+      onPress={() => joinHub.mutate(hub.id, { onSuccess: onOpenChat })}
+    />
+  );
 }
 
 export function HubInfoScreen({ route, navigation }: ScreenProps<'HubInfo'>): ReactElement {
@@ -35,19 +57,31 @@ export function HubInfoScreen({ route, navigation }: ScreenProps<'HubInfo'>): Re
   const hubQuery = useHub(hubId);
   const membersQuery = useHubMembers(hubId);
   const hub = isApiError(hubQuery.error, 'not_found') ? undefined : hubQuery.data;
-  const openChat = (): void => (isAboveChat ? navigation.goBack() : navigation.replace('HubChat', { hubId }));
+  const openChat = (): void =>
+    isAboveChat ? navigation.goBack() : navigation.replace('HubChat', { hubId });
 
   const headerActions = hub && (
     <>
       {hub.role !== 'owner' && (
-        <IconButton icon="flag-outline" label={t('common:actions.report')} onPress={() => navigation.navigate('Report', { targetType: 'hub', targetId: hubId })} />
+        <IconButton
+          icon="flag-outline"
+          label={t('common:actions.report')}
+          onPress={() => navigation.navigate('Report', { targetType: 'hub', targetId: hubId })}
+        />
       )}
-      <IconButton icon="share-outline" label={t('common:actions.share')} onPress={() => shareHub(hub)} />
+      <IconButton
+        icon="share-outline"
+        label={t('common:actions.share')}
+        onPress={() => shareHub(hub)}
+      />
     </>
   );
 
   return (
-    <Screen header={<ScreenHeader actions={headerActions} />} footer={hub && <HubEntry hub={hub} onOpenChat={openChat} />}>
+    <Screen
+      header={<ScreenHeader actions={headerActions} />}
+      footer={hub && <HubEntry hub={hub} onOpenChat={openChat} />}
+    >
       <QueryView query={hubQuery} skeleton={<HubInfoSkeleton />}>
         {loadedHub => (
           <PagedList

@@ -4,7 +4,16 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConversationCard, ConversationListSkeleton } from '#features/chat';
-import { Button, EmptyState, IconButton, QueryFallback, Screen, ScreenHeader, useBottomInset, useRefreshControl } from '#shared/components';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  QueryFallback,
+  Screen,
+  ScreenHeader,
+  useBottomInset,
+  useRefreshControl,
+} from '#shared/components';
 import { useAppNavigation } from '#shared/navigation';
 import { queryClient } from '#shared/query';
 import { layout } from '#shared/theme';
@@ -18,15 +27,25 @@ export function HubsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const query = useJoinedHubs();
   const paddingBottom = useBottomInset() + layout.gutter;
-  const refreshControl = useRefreshControl(() => queryClient.invalidateQueries({ queryKey: hubKeys.all }, { throwOnError: true }));
+  const refreshControl = useRefreshControl(() =>
+    queryClient.invalidateQueries({ queryKey: hubKeys.all }, { throwOnError: true }),
+  );
   const listRef = useRef<FlashListRef<JoinedHub>>(null);
   useScrollToTop(listRef);
-  const browseAction = { label: t('browse.title'), onPress: () => navigation.navigate('BrowseHubs', {}) };
+  const browseAction = {
+    label: t('browse.title'),
+    onPress: () => navigation.navigate('BrowseHubs', {}),
+  };
 
   const headerActions = (
     <>
       <IconButton icon="search" {...browseAction} />
-      <Button label={t('form.create')} size="small" className="mr-3" onPress={() => navigation.navigate('HubForm', {})} />
+      <Button
+        label={t('form.create')}
+        size="small"
+        className="mr-3"
+        onPress={() => navigation.navigate('HubForm', {})}
+      />
     </>
   );
 
@@ -50,7 +69,12 @@ export function HubsScreen(): ReactElement {
         contentContainerStyle={{ paddingHorizontal: layout.gutter, paddingBottom }}
         ListEmptyComponent={
           query.data ? (
-            <EmptyState illustration="hubs" title={t('empty.title')} message={t('empty.message')} action={{ ...browseAction, variant: 'glass' }} />
+            <EmptyState
+              illustration="hubs"
+              title={t('empty.title')}
+              message={t('empty.message')}
+              action={{ ...browseAction, variant: 'glass' }}
+            />
           ) : (
             <QueryFallback query={query} skeleton={<ConversationListSkeleton />} />
           )

@@ -1,4 +1,5 @@
 import { sortByActivity, type Hub, type HubQuery, type JoinedHub } from '@afterglow/contract/hubs';
+import { peopleKeys } from '#features/people';
 import { queryClient, updatePagedItems } from '#shared/query';
 
 export type HubFilter = Pick<HubQuery, 'q' | 'topic'>;
@@ -11,7 +12,8 @@ export const hubKeys = {
   search: (filter: HubFilter) => ['hubs', 'search', filter] as const,
   details: ['hubs', 'hub'],
   hub: (hubId: string) => ['hubs', 'hub', hubId] as const,
-  members: (hubId: string) => ['hubs', 'hub', hubId, 'members'] as const,
+  // Under this prefix, following someone updates their row.
+  members: (hubId: string) => [...peopleKeys.lists, 'hub', hubId] as const,
   bans: (hubId: string) => ['hubs', 'hub', hubId, 'bans'] as const,
 };
 
@@ -22,19 +24,27 @@ export async function refreshJoinedHubs(): Promise<void> {
 }
 
 /** Also refreshes the hub's members and bans. */
-export function refreshHub(hubId: string): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: hubKeys.hub(hubId) });
+export async function refreshHub(hubId: string): Promise<void> {
+  const queryKeys = [hubKeys.hub(hubId), hubKeys.members(hubId)];
+  await Promise.all(queryKeys.map(queryKey => queryClient.invalidateQueries({ queryKey })));
 }
 
 export function storeHub(hub: Hub): Promise<void> {
   queryClient.setQueryData(hubKeys.hub(hub.id), hub);
-  updatePagedItems<Hub>(hubKeys.searches, ({ id }) => id === hub.id, () => hub);
+  updatePagedItems<Hub>(
+    hubKeys.searches,
+    ({ id }) => id === hub.id,
+    () => hub,
+  );
   void queryClient.invalidateQueries({ queryKey: hubKeys.members(hub.id) });
   return refreshJoinedHubs();
 }
 
 /** `update` must be idempotent. The list is fetched again when it returns null. */
-export async function updateJoinedHub(hubId: string, update: (hub: JoinedHub) => JoinedHub | null): Promise<void> {
+export async function updateJoinedHub(
+  hubId: string,
+  update: (hub: JoinedHub) => JoinedHub | null,
+): Promise<void> {
   // A response that is in transit would overwrite the update.
   const query = queryClient.getQueryCache().find({ queryKey: hubKeys.joined });
   if (query?.state.fetchStatus === 'fetching') await Promise.allSettled([query.promise]);
@@ -44,5 +54,8 @@ export async function updateJoinedHub(hubId: string, update: (hub: JoinedHub) =>
   if (!hub) return;
   const updatedHub = update(hub);
   if (!updatedHub) return refreshJoinedHubs();
-  queryClient.setQueryData(hubKeys.joined, sortByActivity(hubs.map(other => (other === hub ? updatedHub : other))));
+  queryClient.setQueryData(
+    hubKeys.joined,
+    sortByActivity(hubs.map(other => (other === hub ? updatedHub : other))),
+  );
 }

@@ -15,9 +15,14 @@ export function applyActivity(hub: JoinedHub, activity: HubActivity): JoinedHub 
   };
 }
 
-export function applyReadState(hub: JoinedHub, { readSequence, lastSequence, unreadCount }: ReadState): JoinedHub | null {
+export function applyReadState(
+  hub: JoinedHub,
+  { readSequence, lastSequence, unreadCount }: ReadState,
+): JoinedHub | null {
   if (readSequence <= hub.readSequence) return hub;
-  return lastSequence < hub.lastSequence ? null : { ...hub, readSequence, lastSequence, unreadCount };
+  return lastSequence < hub.lastSequence
+    ? null
+    : { ...hub, readSequence, lastSequence, unreadCount };
 }
 
 /** Removing or restoring a message matters only if it is unread or the last one. */
