@@ -1,1 +1,3 @@
-export type DiscoverParams = Record<never, never>;
+export type DiscoverParams = {
+  SuggestedPeople: undefined;
+};
