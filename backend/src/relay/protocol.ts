@@ -22,7 +22,7 @@ export const commandSchemas = {
   removePublisher: memberSchema,
   removeUser: memberSchema,
   closeRoom: roomSchema,
-  listPublishers: roomSchema,
+  listPublishers: roomSchema.extend({ activeWithinMs: z.number() }),
   getLoad: z.object({}),
 };
 

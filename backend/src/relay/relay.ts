@@ -79,12 +79,15 @@ export class Relay implements CommandHandlers {
     for (const roomId of this.roomsById.keys()) this.closeRoom({ roomId });
   }
 
-  listPublishers({ roomId }: CommandInput<'listPublishers'>): CommandResults['listPublishers'] {
+  listPublishers({
+    roomId,
+    activeWithinMs,
+  }: CommandInput<'listPublishers'>): CommandResults['listPublishers'] {
     const publishers = [...(this.roomsById.get(roomId)?.publishersBySeat.values() ?? [])];
-    const nowMs = performance.now();
+    const sinceMs = performance.now() - activeWithinMs;
     return {
       userIds: publishers
-        .filter(publisher => publisher.isSending(nowMs))
+        .filter(publisher => publisher.hasSentSince(sinceMs))
         .map(({ userId }) => userId),
     };
   }

@@ -17,6 +17,8 @@ function writeTransportOffer(parameters: TransportParameters): string {
   return writeDescription([
     {
       ...parameters,
+      // As the DTLS server, the relay selects the SRTP cipher: AES-GCM, which costs the least CPU.
+      setup: parameters.setup === 'actpass' ? 'active' : parameters.setup,
       type: 'video',
       mid: MID,
       port: 9,

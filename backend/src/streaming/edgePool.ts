@@ -5,7 +5,7 @@ import type { Logger } from '../logger';
 import type { CommandDelivery } from './delivery';
 import { Edge, type EdgeSource } from './edge';
 
-const SKIP_DURATION_MS = 2000;
+const DEMOTION_DURATION_MS = 10_000;
 const SESSION_ID_PATTERN = /^edge_(\d+)_([\da-z-]+)_([\da-f-]+)$/;
 
 export function isEdgeSessionId(sessionId: string): boolean {
@@ -16,7 +16,7 @@ export function isEdgeSessionId(sessionId: string): boolean {
 export class EdgePool {
   private readonly edges: Edge[];
   private readonly maxViewerCount: number;
-  private readonly skippedUntilMsByEdge = new Map<Edge, number>();
+  private readonly demotedUntilMsByEdge = new Map<Edge, number>();
 
   constructor(
     settings: Settings,
@@ -33,9 +33,7 @@ export class EdgePool {
     userId: string,
     offer: string,
   ): Promise<{ sessionId: string; answer: string } | undefined> {
-    // Each room fills the edges in its own order, so that as few as possible pull it.
-    const firstIndex = crc32(source.roomId) % this.edges.length;
-    for (const edge of [...this.edges.slice(firstIndex), ...this.edges.slice(0, firstIndex)]) {
+    for (const edge of this.orderEdges(source.roomId)) {
       if (!(await this.hasCapacity(edge))) continue;
       const { sessionSecret, answer } = await edge
         .openSession(source, userId, offer)
@@ -62,14 +60,25 @@ export class EdgePool {
     await Promise.all(this.edges.map(edge => this.delivery.deliver(() => sendCommand(edge))));
   }
 
+  /**
+   * Each room fills the edges in its own order, so that as few as possible pull it. Edges that
+   * were recently full or down come last.
+   */
+  private orderEdges(roomId: string): Edge[] {
+    const firstIndex = crc32(roomId) % this.edges.length;
+    const rotatedEdges = [...this.edges.slice(firstIndex), ...this.edges.slice(0, firstIndex)];
+    const nowMs = performance.now();
+    const isDemoted = (edge: Edge) => nowMs < (this.demotedUntilMsByEdge.get(edge) ?? 0);
+    return [...rotatedEdges.filter(edge => !isDemoted(edge)), ...rotatedEdges.filter(isDemoted)];
+  }
+
   private async hasCapacity(edge: Edge): Promise<boolean> {
-    if (performance.now() < (this.skippedUntilMsByEdge.get(edge) ?? 0)) return false;
     try {
       if ((await edge.countViewers()) < this.maxViewerCount) return true;
     } catch (error) {
       this.logger.warn('Edge is unavailable', { edge: edge.origin, error });
     }
-    this.skippedUntilMsByEdge.set(edge, performance.now() + SKIP_DURATION_MS);
+    this.demotedUntilMsByEdge.set(edge, performance.now() + DEMOTION_DURATION_MS);
     return false;
   }
 }

@@ -1,4 +1,5 @@
 import { createHmac } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { StreamGrant } from '@afterglow/contract/streaming';
 import type { Router } from 'express';
 import { ConfigurationError, type Settings } from '../config';
@@ -12,6 +13,9 @@ import { createStreamRouter } from './router';
 import { SessionBroker } from './sessionBroker';
 import type { StreamIdentity, StreamingOptions } from './types';
 
+// A silent microphone still sends a packet every 400 ms.
+const PRESENCE_WINDOW_MS = 700;
+
 /**
  * Live media for a server. Call the methods that mute, remove or close after the change has
  * committed to the room store. They never reject.
@@ -24,7 +28,7 @@ export interface Streaming {
   removePublisher(roomId: string, userId: string): Promise<void>;
   removeUser(roomId: string, userId: string): Promise<void>;
   closeRoom(roomId: string): Promise<void>;
-  /** The users whose media reached the room's relay in the last 3 seconds. */
+  /** The users whose media reaches the room's relay within 700 ms after the call. */
   listPublisherIds(roomId: string): Promise<string[]>;
   close(): Promise<void>;
 }
@@ -51,6 +55,16 @@ export function createStreaming({ settings, clock, logger, rooms }: StreamingOpt
   ) {
     const relayUrl = await rooms.findRelayUrl(input.roomId);
     return relayUrl ? client.sendCommand(relayUrl, name, input) : undefined;
+  }
+
+  async function listActivePublisherIds(roomId: string): Promise<string[]> {
+    try {
+      const input = { roomId, activeWithinMs: PRESENCE_WINDOW_MS };
+      return (await sendToRoomRelay('listPublishers', input))?.userIds ?? [];
+    } catch (error) {
+      if (error instanceof RelayUnreachableError) return [];
+      throw error;
+    }
   }
 
   return {
@@ -86,12 +100,9 @@ export function createStreaming({ settings, clock, logger, rooms }: StreamingOpt
     },
 
     async listPublisherIds(roomId) {
-      try {
-        return (await sendToRoomRelay('listPublishers', { roomId }))?.userIds ?? [];
-      } catch (error) {
-        if (error instanceof RelayUnreachableError) return [];
-        throw error;
-      }
+      if ((await listActivePublisherIds(roomId)).length === 0) return [];
+      await sleep(PRESENCE_WINDOW_MS);
+      return listActivePublisherIds(roomId);
     },
 
     close() {

@@ -22,10 +22,13 @@ export interface StreamPublisher {
   close(): void;
 }
 
-// Otherwise the small encoder would lower the resolution of the track that both encoders share.
-async function disableResolutionScaling(sender: RtcSender): Promise<void> {
+async function setDegradationPreference(
+  sender: RtcSender | undefined,
+  preference: 'maintain-resolution' | 'maintain-framerate',
+): Promise<void> {
+  if (!sender) return;
   const parameters = sender.getParameters();
-  parameters.degradationPreference = 'maintain-resolution';
+  parameters.degradationPreference = preference;
   await sender.setParameters(parameters);
 }
 
@@ -57,12 +60,19 @@ export function publishStream(options: PublishStreamOptions): StreamPublisher {
   function attachSenders(peerConnection: RtcPeerConnection): MediaHandler {
     senders = [];
     addSender(peerConnection, 'audio', AUDIO_ENCODING);
-    addSender(peerConnection, 'video', LARGE_VIDEO_ENCODING);
+    const largeVideoSender = addSender(peerConnection, 'video', LARGE_VIDEO_ENCODING);
     const smallVideoSender = addSender(peerConnection, 'video', SMALL_VIDEO_ENCODING);
     const speech = new SpeechDetector();
 
     return {
-      handleAnswer: () => smallVideoSender && disableResolutionScaling(smallVideoSender),
+      // An encoder adapts by scaling the track that both share. Only the large one may, and only
+      // once connected: before that it assumes a bitrate too low for 720p.
+      handleOffer: () =>
+        Promise.all([
+          setDegradationPreference(largeVideoSender, 'maintain-resolution'),
+          setDegradationPreference(smallVideoSender, 'maintain-resolution'),
+        ]),
+      handleConnect: () => setDegradationPreference(largeVideoSender, 'maintain-framerate'),
       handleStats({ microphone }) {
         if (speech.recordSample(microphone)) options.onSpeakingChange?.(speech.isSpeaking);
         return true;

@@ -10,7 +10,9 @@ const SILENCE_TIMEOUT_MS = 2000;
 
 /** What publishing and playing do differently on one peer connection. */
 export interface MediaHandler {
-  handleAnswer(): Promise<void> | void;
+  handleOffer?(): Promise<unknown>;
+  handleAnswer?(): void;
+  handleConnect?(): Promise<unknown>;
   /** Returns whether media is flowing, or undefined while that is not yet known. */
   handleStats(stats: ConnectionStats): boolean | undefined;
   handleClose(): void;
@@ -49,12 +51,13 @@ export class StreamSession {
     // The relay learns the client's addresses from its ICE checks, so gathering is not awaited.
     const offer = await peerConnection.createOffer();
     await peerConnection.setLocalDescription(offer);
+    await media.handleOffer?.();
     const { answer, url } = await postOffer(this.grant, offer.sdp ?? '');
     this.url = url;
     if (this.isClosed) return;
     await peerConnection.setRemoteDescription({ type: 'answer', sdp: answer });
     if (this.isClosed) return;
-    await media.handleAnswer();
+    media.handleAnswer?.();
     await this.monitorConnection(media, onFlowSample);
   }
 
@@ -76,21 +79,21 @@ export class StreamSession {
     onFlowSample: (isFlowing: boolean) => void,
   ): Promise<void> {
     const silence = new StallDetector();
-    await sleep(STATS_INTERVAL_MS);
-    while (!this.isClosed && this.peerConnection.connectionState !== 'failed') {
+    let isConnected = false;
+    while (this.peerConnection.connectionState !== 'failed') {
+      await sleep(STATS_INTERVAL_MS);
+      if (this.isClosed) return;
       const stats = await readConnectionStats(this.peerConnection);
-      const isConnected = stats.receivedByteCount > 0;
-      const timeoutMs = isConnected ? SILENCE_TIMEOUT_MS : CONNECT_TIMEOUT_MS;
-      if (
-        this.isClosed ||
-        stats.isClosedByPeer ||
-        silence.recordSample(stats.receivedByteCount) >= timeoutMs
-      )
-        return;
+      if (this.isClosed || stats.isClosedByPeer) return;
 
+      const silenceMs = silence.recordSample(stats.receivedByteCount);
+      if (silenceMs >= (isConnected ? SILENCE_TIMEOUT_MS : CONNECT_TIMEOUT_MS)) return;
+      if (!isConnected && this.peerConnection.connectionState === 'connected') {
+        isConnected = true;
+        await media.handleConnect?.();
+      }
       const isFlowing = isConnected ? media.handleStats(stats) : undefined;
       if (isFlowing !== undefined) onFlowSample(isFlowing);
-      await sleep(STATS_INTERVAL_MS);
     }
   }
 }

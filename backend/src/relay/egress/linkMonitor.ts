@@ -1,18 +1,17 @@
+import { RepairDelayEstimator } from '../repairDelayEstimator';
+
 const LOSS_WINDOW_PACKET_COUNT = 80;
 // Far enough above the random loss of a radio link, which retransmission repairs.
 const CONGESTION_LOSS_RATIO = 0.18;
 const CONGESTION_QUEUE_DELAY_MS = 400;
 const RTT_SAMPLE_COUNT = 30;
 const SENDER_REPORT_COUNT = 10;
-const LOSSY_DURATION_MS = 20_000;
-const RETRANSMISSION_ROUND_COUNT = 3;
-const MAX_PLAYOUT_DELAY_MS = 1000;
 
 /** Estimates the loss and queueing delay of a viewer's downlink from its NACKs and reports. */
 export class LinkMonitor {
+  readonly repairDelay = new RepairDelayEstimator();
   private sentCount = 0;
   private lostCount = 0;
-  private lastLossAtMs = -Infinity;
   private senderReports: { compactNtp: number; sentAtMs: number }[] = [];
   private rttSamplesMs: number[] = [];
 
@@ -25,7 +24,7 @@ export class LinkMonitor {
 
   recordLoss(lostCount: number, nowMs: number): void {
     if (lostCount === 0) return;
-    this.lastLossAtMs = nowMs;
+    this.repairDelay.recordLoss(nowMs);
     this.lostCount += lostCount;
     if (this.lostCount > LOSS_WINDOW_PACKET_COUNT * CONGESTION_LOSS_RATIO) {
       this.resetLossWindow();
@@ -44,17 +43,9 @@ export class LinkMonitor {
     if (!senderReport) return;
     const rttMs = Math.max(0, nowMs - senderReport.sentAtMs - (dlsr * 1000) / 65_536);
     this.rttSamplesMs = [...this.rttSamplesMs, rttMs].slice(-RTT_SAMPLE_COUNT);
-    if (rttMs - Math.min(...this.rttSamplesMs) > CONGESTION_QUEUE_DELAY_MS)
-      this.onCongestion(nowMs);
-  }
-
-  /** The buffering that lets retransmissions arrive before their frame is due. */
-  getRequiredPlayoutDelayMs(nowMs: number): number {
-    if (nowMs - this.lastLossAtMs > LOSSY_DURATION_MS || this.rttSamplesMs.length === 0) return 0;
-    return Math.min(
-      Math.min(...this.rttSamplesMs) * RETRANSMISSION_ROUND_COUNT,
-      MAX_PLAYOUT_DELAY_MS,
-    );
+    const baseRttMs = Math.min(...this.rttSamplesMs);
+    this.repairDelay.recordRoundTrip(baseRttMs);
+    if (rttMs - baseRttMs > CONGESTION_QUEUE_DELAY_MS) this.onCongestion(nowMs);
   }
 
   private resetLossWindow(): void {

@@ -22,8 +22,8 @@ export type SelectVideo = (layer: VideoLayer) => InboundStream | undefined;
 /** Sends one viewer the video layer that its link can carry, and repairs its losses. */
 export class VideoSender {
   readonly section: AcceptedSection;
+  readonly playoutDelay: PlayoutDelay;
   private readonly stream: OutboundStream;
-  private readonly playoutDelay: PlayoutDelay;
   private readonly layerSelector = new LayerSelector();
   private readonly link = new LinkMonitor(nowMs => this.handleCongestion(nowMs));
   private readonly probe = new BandwidthProbe();
@@ -50,6 +50,10 @@ export class VideoSender {
       extensionUris: [PLAYOUT_DELAY_URI, TRANSPORT_CC_URI],
       sendSsrcs: hasRtx ? [this.stream.ssrc, this.stream.rtxSsrc] : [this.stream.ssrc],
     };
+  }
+
+  get hasStarted(): boolean {
+    return this.stream.source !== undefined;
   }
 
   forwardPacket(packet: MediaPacket): void {
@@ -89,9 +93,12 @@ export class VideoSender {
   /** Applies the current link estimate. A switch then happens at the pending layer's keyframe. */
   adaptToLink(nowMs: number): void {
     this.findPendingSource(nowMs)?.requestKeyframe(nowMs);
-    this.playoutDelay.stepTowards(this.link.getRequiredPlayoutDelayMs(nowMs), nowMs);
+    const largeVideo = this.selectVideo('large');
+    const uplinkDelayMs = largeVideo?.repairDelay.getDelayMs(nowMs) ?? 0;
+    const downlinkDelayMs = this.link.repairDelay.getDelayMs(nowMs);
+    this.playoutDelay.stepTowards(Math.max(uplinkDelayMs, downlinkDelayMs), nowMs);
 
-    const largeBitsPerSecond = this.selectVideo('large')?.bitsPerSecond ?? 0;
+    const largeBitsPerSecond = largeVideo?.bitsPerSecond ?? 0;
     const missingBitsPerSecond =
       largeBitsPerSecond * PROBE_HEADROOM - (this.stream.source?.bitsPerSecond ?? 0);
     this.probeBitsPerSecond = missingBitsPerSecond * this.layerSelector.getProbeFraction(nowMs);

@@ -2,21 +2,18 @@ import { SEAT_COUNT, type StreamMode } from '@afterglow/contract/streaming';
 import type { MediaPacket } from '../ingress/inboundStream';
 import type { RtcpMessage } from '../rtp/rtcpParser';
 import { writeReceiverReport } from '../rtp/rtcpWriter';
-import { NO_EXTENSION } from '../rtp/rtpTemplate';
 import { InvalidOfferError, type Offer, type OfferedSection } from '../sdp/offer';
 import { Session } from '../session';
-import { OutboundStream } from './outboundStream';
+import { AudioSender } from './audioSender';
 import { type SelectVideo, VideoSender } from './videoSender';
 
 const SENDER_REPORT_INTERVAL_MS = 1000;
 const KEEPALIVE_INTERVAL_MS = 500;
 const KEEPALIVE_PACKET = writeReceiverReport([]);
-// A longer gap is a mute. Passed on, it would count as loss and could desynchronize SRTP's index.
-const MAX_AUDIO_GAP_LENGTH = 25;
 
 /** Sends a room to one peer. The nth audio section of the offer plays seat n. */
 export class Viewer extends Session {
-  private readonly seats: { stream: OutboundStream; payloadType: number }[];
+  private readonly seats: AudioSender[];
   private readonly video: VideoSender | undefined;
   private reportedAtMs = 0;
   private keepaliveAtMs = 0;
@@ -36,24 +33,23 @@ export class Viewer extends Session {
     this.seats = receivingSections
       .filter(section => section.kind === 'audio')
       .slice(0, mode === 'audio' ? SEAT_COUNT : 1)
-      .map(section => this.acceptAudio(section));
+      .map(section => new AudioSender(section, this.sendPacket));
+    this.acceptedSections.push(...this.seats.map(seat => seat.section));
     this.video = mode === 'video' ? this.acceptVideo(mainSection, selectVideo) : undefined;
+  }
+
+  private get audioDelayMs(): number {
+    return this.video?.playoutDelay.audioDelayMs ?? 0;
   }
 
   forwardPacket(packet: MediaPacket): void {
     if (this.state !== 'open') return;
     if (packet.source.isVideo) {
       this.video?.forwardPacket(packet);
-      return;
+    } else {
+      this.seats[packet.source.seat]?.forwardPacket(packet, this.audioDelayMs);
+      this.keepaliveAtMs = packet.receivedAtMs + KEEPALIVE_INTERVAL_MS;
     }
-    const seat = this.seats[packet.source.seat];
-    if (!seat) return;
-    const { stream, payloadType } = seat;
-    if (stream.source !== packet.source || stream.getGapLength(packet) > MAX_AUDIO_GAP_LENGTH) {
-      stream.startAt(packet);
-    }
-    stream.forwardPacket(packet, payloadType, NO_EXTENSION);
-    this.keepaliveAtMs = packet.receivedAtMs + KEEPALIVE_INTERVAL_MS;
   }
 
   protected handleOpen(nowMs: number): void {
@@ -62,6 +58,7 @@ export class Viewer extends Session {
 
   protected handleRtcp(message: RtcpMessage, nowMs: number): void {
     this.video?.handleRtcp(message, nowMs);
+    for (const seat of this.seats) seat.handleRtcp(message, nowMs);
   }
 
   protected handleTick(nowMs: number): void {
@@ -72,24 +69,12 @@ export class Viewer extends Session {
     }
     if (!this.video) return;
     this.video.adaptToLink(nowMs);
-    if (nowMs - this.reportedAtMs >= SENDER_REPORT_INTERVAL_MS) {
+    for (const seat of this.seats) seat.sendDuePackets(this.audioDelayMs, nowMs);
+    if (this.video.hasStarted && nowMs - this.reportedAtMs >= SENDER_REPORT_INTERVAL_MS) {
       this.reportedAtMs = nowMs;
       this.video.sendSenderReport(nowMs);
-      for (const { stream } of this.seats) stream.sendSenderReport(nowMs);
+      for (const seat of this.seats) seat.sendSenderReport(nowMs);
     }
-  }
-
-  private acceptAudio(offered: OfferedSection) {
-    const [codec] = offered.codecs;
-    if (!codec) throw new InvalidOfferError(`Section ${offered.mid} does not offer Opus.`);
-    const stream = new OutboundStream(this.sendPacket);
-    this.acceptedSections.push({
-      offered,
-      codecs: [codec],
-      extensionUris: [],
-      sendSsrcs: [stream.ssrc],
-    });
-    return { stream, payloadType: codec.payloadType };
   }
 
   private acceptVideo(offered: OfferedSection, selectVideo: SelectVideo): VideoSender {

@@ -39,6 +39,7 @@ export class InboundStream {
   lastPacketAtMs = -Infinity;
   bitsPerSecond = 0;
   private readonly lossTracker = new LossTracker();
+  readonly repairDelay = this.lossTracker.repairDelay;
   private readonly history: MediaPacket[] = [];
   private senderReport: (SenderTime & { receivedAtMs: number }) | undefined;
   private isKeyframeNeeded = false;
@@ -63,7 +64,7 @@ export class InboundStream {
       ? unwrapRtx(received, this.codec.payloadType, this.ssrc)
       : received;
     const { payload, isEntryPoint } = preparePayload(this.codec.name, rawPayload);
-    const arrival = this.lossTracker.recordPacket(header.sequenceNumber);
+    const arrival = this.lossTracker.recordPacket(header.sequenceNumber, nowMs);
     if (!arrival) return undefined;
 
     const packet: MediaPacket = {
@@ -78,12 +79,13 @@ export class InboundStream {
     };
     if (payload.length > 0) this.lastPacketAtMs = nowMs;
     this.interval.byteCount += payload.length;
-    if (this.isVideo) {
-      this.history[packet.index % HISTORY_SIZE] = packet;
-      if (packet.isEntryPoint) this.isKeyframeNeeded = false;
-      this.sendDueRequests(nowMs);
-    }
+    if (packet.isEntryPoint) this.isKeyframeNeeded = false;
+    this.sendDueRequests(nowMs);
     return packet;
+  }
+
+  storePacket(packet: MediaPacket): void {
+    this.history[packet.index % HISTORY_SIZE] = packet;
   }
 
   findPacket(index: number): MediaPacket | undefined {

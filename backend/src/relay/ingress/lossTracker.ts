@@ -1,3 +1,4 @@
+import { RepairDelayEstimator } from '../repairDelayEstimator';
 import { toSequenceNumber, unwrapSequenceNumber } from '../rtp/sequenceNumbers';
 
 const MAX_MISSING_COUNT = 256;
@@ -17,23 +18,28 @@ export interface LossReport {
   highestSequence: number;
 }
 
+interface MissingPacket {
+  detectedAtMs: number;
+  nackedAtMs: number;
+  nackCount: number;
+}
+
 /** Finds the gaps and duplicates in the sequence numbers of one inbound stream. */
 export class LossTracker {
+  readonly repairDelay = new RepairDelayEstimator();
   private highestIndex: number | undefined;
-  private readonly missingByIndex = new Map<number, { nackCount: number; nackedAtMs: number }>();
+  private readonly missingByIndex = new Map<number, MissingPacket>();
   private totalLostCount = 0;
   private interval = { expectedCount: 0, lostCount: 0 };
 
   /** Returns undefined for a duplicate, or for a packet that is no longer awaited. */
-  recordPacket(sequenceNumber: number): PacketArrival | undefined {
+  recordPacket(sequenceNumber: number, nowMs: number): PacketArrival | undefined {
     const highestIndex = this.highestIndex ?? sequenceNumber - 1;
     const index = unwrapSequenceNumber(sequenceNumber, highestIndex);
-    if (index <= highestIndex) {
-      return this.missingByIndex.delete(index) ? { index, isLate: true } : undefined;
-    }
+    if (index <= highestIndex) return this.recordLatePacket(index, nowMs);
 
     const gapLength = index - highestIndex - 1;
-    if (gapLength > 0) this.recordGap(index - Math.min(gapLength, MAX_MISSING_COUNT), index);
+    if (gapLength > 0) this.recordGap(index - Math.min(gapLength, MAX_MISSING_COUNT), index, nowMs);
     this.totalLostCount += gapLength;
     this.interval.lostCount += gapLength;
     this.interval.expectedCount += gapLength + 1;
@@ -65,9 +71,18 @@ export class LossTracker {
     };
   }
 
-  private recordGap(startIndex: number, endIndex: number): void {
+  private recordLatePacket(index: number, nowMs: number): PacketArrival | undefined {
+    const missing = this.missingByIndex.get(index);
+    if (!missing) return undefined;
+    this.missingByIndex.delete(index);
+    this.repairDelay.recordLoss(nowMs);
+    this.repairDelay.recordRoundTrip(nowMs - missing.detectedAtMs);
+    return { index, isLate: true };
+  }
+
+  private recordGap(startIndex: number, endIndex: number, nowMs: number): void {
     for (let index = startIndex; index < endIndex; index++) {
-      this.missingByIndex.set(index, { nackCount: 0, nackedAtMs: -Infinity });
+      this.missingByIndex.set(index, { detectedAtMs: nowMs, nackedAtMs: -Infinity, nackCount: 0 });
     }
     for (const index of this.missingByIndex.keys()) {
       if (index >= endIndex - MAX_MISSING_COUNT) break;

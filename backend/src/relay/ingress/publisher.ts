@@ -10,7 +10,6 @@ import { InboundStream, type MediaPacket } from './inboundStream';
 import { TransportFeedback } from './transportFeedback';
 
 const RECEIVER_REPORT_INTERVAL_MS = 500;
-const PRESENCE_TIMEOUT_MS = 3000;
 const LAYER_TIMEOUT_MS = 1000;
 // About twice what the app sends. Every further packet would be multiplied by the audience.
 const MAX_PACKETS_PER_SECOND = { audio: 120, video: 700 };
@@ -68,8 +67,8 @@ export class Publisher extends Session {
     this.transportFeedback = new TransportFeedback(mainStream.ssrc);
   }
 
-  isSending(nowMs: number): boolean {
-    return this.streams.some(stream => nowMs - stream.lastPacketAtMs < PRESENCE_TIMEOUT_MS);
+  hasSentSince(sinceMs: number): boolean {
+    return this.streams.some(stream => stream.lastPacketAtMs > sinceMs);
   }
 
   /** Falls back to the other layer while the encoder has paused `layer` for lack of uplink. */
@@ -90,7 +89,10 @@ export class Publisher extends Session {
   protected override handleRtp(buffer: Buffer, nowMs: number): void {
     if (!this.packetLimiter.takeToken()) return;
     const packet = this.readPacket(buffer, nowMs);
-    if (packet && (packet.source.isVideo || !this.isMuted)) this.onPacket(packet);
+    // Muted sound is not stored either, or a listener could fetch it with NACKs.
+    if (!packet || (this.isMuted && !packet.source.isVideo)) return;
+    packet.source.storePacket(packet);
+    this.onPacket(packet);
   }
 
   protected handleRtcp(message: RtcpMessage, nowMs: number): void {

@@ -13,8 +13,9 @@ const RTP_MAPS = {
   h264: { codec: 'H264', rate: 90_000 },
   vp8: { codec: 'VP8', rate: 90_000 },
 };
-const AUDIO_FEEDBACK = [{ type: 'transport-cc' }];
-const VIDEO_FEEDBACK = [...AUDIO_FEEDBACK, { type: 'nack' }, { type: 'nack', subtype: 'pli' }];
+// libwebrtc does not offer NACK for audio, but uses it when the answer lists it.
+const AUDIO_FEEDBACK = [{ type: 'transport-cc' }, { type: 'nack' }];
+const VIDEO_FEEDBACK = [...AUDIO_FEEDBACK, { type: 'nack', subtype: 'pli' }];
 
 export interface AcceptedSection {
   offered: OfferedSection;
@@ -94,7 +95,6 @@ function describeTransport({
     ...parameters,
     port,
     rtcpMux: 'rtcp-mux',
-    rtcpRsize: 'rtcp-rsize',
     candidates: addresses.map((ip, index) => ({
       foundation: String(index + 1),
       component: 1,

@@ -70,6 +70,7 @@ export class TestRoom {
 
 /** The streaming router and its real relay processes, with rooms kept in memory. */
 export class StreamingServer {
+  url: string;
   streaming: Streaming;
   clockOffsetMs = 0;
   private httpServer: Server;
@@ -79,12 +80,12 @@ export class StreamingServer {
 
   async start(environment: Record<string, string> = {}) {
     this.httpServer = await listenHttp('127.0.0.1', 0);
-    const PUBLIC_URL = `http://127.0.0.1:${(this.httpServer.address() as AddressInfo).port}`;
+    this.url = `http://127.0.0.1:${(this.httpServer.address() as AddressInfo).port}`;
     const logger = createLogger('error');
     this.streaming = createStreaming({
       settings: parseSettings({
         ...REQUIRED_SETTINGS,
-        PUBLIC_URL,
+        PUBLIC_URL: this.url,
         RELAY_SECRET,
         RELAY_PROCESS_COUNT: '1',
         ...environment,
