@@ -1,0 +1,178 @@
+import { accountRoutes } from '@afterglow/contract/accounts';
+import { hubRoutes } from '@afterglow/contract/hubs';
+import { liveRoutes } from '@afterglow/contract/live';
+import { peopleRoutes } from '@afterglow/contract/people';
+import { HOST_SEAT } from '@afterglow/contract/streaming';
+import { jest } from '@jest/globals';
+import { setUpTestServer, sql, waitUntil } from '../../../test/support';
+import { createHub } from '../../../test/support/chat';
+import { startLive } from '../../../test/support/live';
+import { setAccountSuspension } from '../../src/modules/accounts';
+import { connectObserver } from '../../src/modules/live';
+import { TestPeer, TestPublisher, TestViewer } from '../relay/support';
+
+const AUDIO = { mode: 'audio' };
+const server = setUpTestServer();
+afterEach(TestPeer.closeAll);
+
+async function startPublishedLive(host, setup = {}) {
+  const live = await startLive(host, { ...AUDIO, ...setup });
+  const publisher = await TestPublisher.connect(live.stream, AUDIO);
+  return { live, publisher };
+}
+
+async function connectListener(user, live) {
+  const { stream: grant } = await user.call(liveRoutes.joinLive, live.request);
+  const peer = await TestViewer.connect(grant, AUDIO);
+  await peer.waitForAudio(HOST_SEAT);
+  return { grant, peer };
+}
+
+/** A listener who keeps their access when the host goes private. */
+async function connectFollower(live) {
+  const follower = await server.createUser();
+  await server.db.execute(sql`
+    INSERT INTO follows (follower_id, followee_id, state, created_at)
+    VALUES (${follower.id}, ${live.session.hostId}, 'active', now())`);
+  return connectListener(follower, live);
+}
+
+/** Counts the `packets` that arrive while `referencePeer` gets ten, after those in flight. */
+async function countNewPackets(packets, referencePeer) {
+  await referencePeer.waitForAudio(HOST_SEAT, 10);
+  const initialCount = packets.length;
+  await referencePeer.waitForAudio(HOST_SEAT, 10);
+  return packets.length - initialCount;
+}
+
+function waitForSilence(packets, referencePeer) {
+  return waitUntil(async () => (await countNewPackets(packets, referencePeer)) === 0);
+}
+
+function goPrivate(user) {
+  return user.call(accountRoutes.updateMe, { body: { isPrivate: true } });
+}
+
+const REVOCATIONS = {
+  'a removal': ({ host, viewer, live }) =>
+    host.call(liveRoutes.removeViewer, live.targetUser(viewer)),
+  'a block by the host': ({ host, viewer }) =>
+    host.call(peopleRoutes.blockUser, { params: { id: viewer.id } }),
+  'a block of the host': ({ host, viewer }) =>
+    viewer.call(peopleRoutes.blockUser, { params: { id: host.id } }),
+  'the host going private': ({ host }) => goPrivate(host),
+  'a suspension': ({ viewer }) =>
+    server.db.runTransaction(transaction =>
+      setAccountSuspension(server.context, transaction, viewer.id, 'spam'),
+    ),
+};
+
+test.each(Object.entries(REVOCATIONS))(
+  '%s cuts media and channel, and voids the token',
+  async (_name, revokeAccess) => {
+    const [host, viewer] = await server.createUsers(2);
+    const { live } = await startPublishedLive(host);
+    const follower = await connectFollower(live);
+    const { grant, peer } = await connectListener(viewer, live);
+    const channel = await viewer.join(live.topic);
+
+    await revokeAccess({ host, viewer, live });
+
+    await channel.waitForEvent('phx_error');
+    await waitForSilence(peer.audioPacketsBySeat[HOST_SEAT], follower.peer);
+    await expect(TestViewer.connect(grant, AUDIO)).rejects.toMatchObject({
+      code: 'stream_access_denied',
+    });
+  },
+);
+
+test('the end of a session cuts its media and voids its tokens', async () => {
+  const [host, otherHost, viewer] = await server.createUsers(3);
+  const { live } = await startPublishedLive(host);
+  const reference = await connectListener(viewer, (await startPublishedLive(otherHost)).live);
+  const { peer } = await connectListener(viewer, live);
+
+  await host.call(liveRoutes.endLive, live.request);
+
+  await waitForSilence(peer.audioPacketsBySeat[HOST_SEAT], reference.peer);
+  await expect(TestPublisher.connect(live.stream, AUDIO)).rejects.toMatchObject({
+    code: 'stream_access_denied',
+  });
+});
+
+describe('in a hub', () => {
+  test('the host must be a member', async () => {
+    const [host, owner] = await server.createUsers(2);
+    const hub = await createHub(owner);
+
+    await expect(startLive(host, { hubId: hub.id })).rejects.toMatchObject({
+      code: 'live_hub_not_joined',
+    });
+  });
+
+  test("a member hears a private account's session until they leave the hub", async () => {
+    const [host, member] = await server.createUsers(2);
+    const hub = await createHub(host, [member]);
+    await goPrivate(host);
+    const { live } = await startPublishedLive(host, { hubId: hub.id });
+    const follower = await connectFollower(live);
+    const { peer } = await connectListener(member, live);
+
+    await member.call(hubRoutes.leaveHub, { params: { id: hub.id } });
+
+    await waitForSilence(peer.audioPacketsBySeat[HOST_SEAT], follower.peer);
+    await expect(member.call(liveRoutes.joinLive, live.request)).rejects.toMatchObject({
+      status: 404,
+    });
+  });
+});
+
+test.each(['muteSpeaker', 'removeSpeaker'])(
+  '%s silences a speaker who keeps sending',
+  async routeName => {
+    const [host, speaker] = await server.createUsers(2);
+    const { live } = await startPublishedLive(host);
+    const { peer } = await connectFollower(live);
+    const { seat } = await live.addSpeaker(speaker);
+    const { stream } = await speaker.call(liveRoutes.publishLive, live.request);
+    await TestPublisher.connect(stream, AUDIO);
+    await peer.waitForAudio(seat);
+
+    await host.call(liveRoutes[routeName], live.targetUser(speaker));
+
+    expect(await countNewPackets(peer.audioPacketsBySeat[seat], peer)).toBe(0);
+  },
+);
+
+test("staff can play a private account's session without being counted", async () => {
+  const host = await server.createUser();
+  await goPrivate(host);
+  const { live, publisher } = await startPublishedLive(host);
+
+  const { stream } = await connectObserver(server.context, live.id);
+  const observer = await TestViewer.connect(stream, AUDIO);
+
+  expect((await observer.waitForAudio(HOST_SEAT)).publisherName).toBe(publisher.name);
+  expect((await live.getSession()).viewerCount).toBe(0);
+});
+
+describe('a host without a socket', () => {
+  test('stays live while their media arrives', async () => {
+    const { live } = await startPublishedLive(await server.createUser());
+
+    await server.advanceClock(70);
+
+    expect((await live.getSession()).state).toBe('live');
+  });
+
+  test('is timed out from the moment their media stops', async () => {
+    const host = await server.createUser();
+    const { live, publisher } = await startPublishedLive(host);
+    await connectFollower(live);
+
+    jest.spyOn(publisher, 'sendPayload').mockImplementation(() => {});
+    await server.advanceClock(70);
+
+    expect((await live.getSession()).state).toBe('ended');
+  });
+});
