@@ -3,6 +3,7 @@ import type { MediaPacket } from '../ingress/inboundStream';
 import type { Viewer } from './viewer';
 
 const SENDS_PER_SLICE = 100;
+const MAX_BATCH_DELAY_MS = 10;
 // Over a second of video. A relay that falls further behind drops packets instead of adding delay.
 const MAX_QUEUE_LENGTH = 400;
 
@@ -18,11 +19,21 @@ interface QueuedPacket {
 export class FanOut {
   private queue: QueuedPacket[] = [];
   private isDraining = false;
+  private batchTimer: NodeJS.Timeout | undefined;
 
   constructor(private readonly viewers: ReadonlySet<Viewer>) {}
 
   enqueuePacket(packet: MediaPacket, excludedUserId: string | undefined): void {
     if (this.queue.length < MAX_QUEUE_LENGTH) this.queue.push({ packet, excludedUserId });
+    // A frame is useless before its last packet, and sending it in one batch keeps each viewer's
+    // state in the CPU cache.
+    if (packet.source.isVideo && packet.template.marker) this.flushQueue();
+    else this.batchTimer ??= setTimeout(() => this.flushQueue(), MAX_BATCH_DELAY_MS);
+  }
+
+  private flushQueue(): void {
+    clearTimeout(this.batchTimer);
+    this.batchTimer = undefined;
     if (!this.isDraining) void this.drainQueue();
   }
 
