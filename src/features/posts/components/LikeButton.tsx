@@ -47,7 +47,7 @@ export function LikeButton({
       <Animated.View style={style}>
         <Icon
           name={isLiked || isOverMedia ? 'heart' : 'heart-outline'}
-          size={isOverMedia ? 32 : 25}
+          size={isOverMedia ? 28 : 25}
           color={isLiked ? 'like' : idleColor}
         />
       </Animated.View>

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { RichText, Text, Touchable } from '#shared/components';
 
-const COLLAPSED_LINE_COUNT = 3;
-const MAX_UNCOLLAPSED_CHARACTERS = 170;
+// The length of a line on a wide phone, so that a collapsed caption really hides some text.
+const CHARACTERS_PER_LINE = 55;
 
 interface PostCaptionProps {
   caption: string;
@@ -21,9 +21,10 @@ export function PostCaption({
 }: PostCaptionProps): ReactElement {
   const { t } = useTranslation(['posts', 'common']);
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [caption]);
+  const collapsedLineCount = isOverMedia ? 2 : 3;
   const isLong =
-    caption.split('\n').length > COLLAPSED_LINE_COUNT ||
-    countCharacters(caption) > MAX_UNCOLLAPSED_CHARACTERS;
+    caption.split('\n').length > collapsedLineCount ||
+    countCharacters(caption) > collapsedLineCount * CHARACTERS_PER_LINE;
 
   function toggleExpanded(): void {
     setIsExpanded(!isExpanded);
@@ -34,7 +35,7 @@ export function PostCaption({
     <View>
       <RichText
         color={isOverMedia ? 'white' : 'foreground'}
-        numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
+        numberOfLines={isLong && !isExpanded ? collapsedLineCount : undefined}
       >
         {caption}
       </RichText>

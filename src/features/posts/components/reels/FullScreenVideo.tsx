@@ -84,15 +84,12 @@ export const FullScreenVideo = memo(function FullScreenVideo({
       </Pressable>
       <HeartBurst ref={heartBurstRef} />
       <EdgeOverlay edge="bottom" className="px-4">
-        <View pointerEvents="box-none" className="-mr-2 flex-row items-end gap-3">
-          <View pointerEvents="box-none" className="flex-1 gap-2">
-            <View pointerEvents="box-none" className="flex-row items-center gap-3">
-              <AuthorLink post={post} isOverMedia />
-              <FollowPrompt userId={post.authorId} />
-            </View>
-            <OverlayCaption caption={post.caption} />
+        <View pointerEvents="box-none" className="gap-2 pr-14">
+          <View pointerEvents="box-none" className="flex-row items-center gap-3">
+            <AuthorLink post={post} isOverMedia />
+            <FollowPrompt userId={post.authorId} />
           </View>
-          <VideoActions post={post} like={like} />
+          <OverlayCaption caption={post.caption} />
         </View>
         <SeekBar
           ref={seekBarRef}
@@ -100,6 +97,7 @@ export const FullScreenVideo = memo(function FullScreenVideo({
           onSeek={positionSec => playerRef.current?.seek(positionSec)}
         />
       </EdgeOverlay>
+      <VideoActions post={post} like={like} />
     </View>
   );
 });
