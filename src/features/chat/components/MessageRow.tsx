@@ -36,7 +36,7 @@ function getDeliveryStatus({ outboxItem, isReadByPeer }: MessageRowProps): Deliv
 }
 
 function SendFailure({ item }: { item: OutboxItem }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['chat', 'common']);
   return (
     <View className="items-end pt-1">
       <Text role="alert" variant="caption" color="danger" className="text-right">
@@ -44,7 +44,7 @@ function SendFailure({ item }: { item: OutboxItem }): ReactElement {
       </Text>
       <View className="flex-row flex-wrap justify-end gap-x-2">
         <Button
-          label={t('actions.delete')}
+          label={t('common:actions.delete')}
           variant="danger"
           size="small"
           onPress={() => deleteUnsentMessage(item.id)}
