@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { createOscillation } from '../../services/keyframes';
 import { Glow } from '../artwork/effects';
-import { RocketFlame, RocketShip } from '../artwork/Rocket';
+import { RocketFlame, RocketShip, RocketSmoke } from '../artwork/Rocket';
 import { Layer, type AnimationProps } from './Layer';
 import { RadialParticles, Ripple } from './particles';
 
 const ROCKET_SIZE = 200;
 const NOZZLE_OFFSET = 48;
-const SMOKE_OFFSETS = [-130, -85, -40, 0, 40, 85, 130];
+const SMOKE_OFFSETS = [-130, 130, -90, 90, -45, 45, 0];
 const VIBRATION = createOscillation(-1.5, 1.5, 1.5);
 const FLAME_FLICKER = createOscillation(1, 1.2, 2);
 
@@ -20,11 +20,11 @@ export function RocketAnimation({ progress }: AnimationProps): ReactElement {
           key={offset}
           progress={progress}
           x={{ 12: 0, 48: offset }}
-          y={{ 12: 120, 66: 135 - Math.abs(offset) / 4 }}
+          y={{ 12: 120, 66: 125 + Math.abs(offset) / 10 }}
           scale={{ 12: 0.3, 56: 1.2 }}
           opacity={{ 12: 0, 24: 0.9, 48: 0.9, 70: 0 }}
         >
-          <Glow size={130} color="#dee0ff" />
+          <RocketSmoke size={110 - Math.abs(offset) / 3} />
         </Layer>
       ))}
       <Layer

@@ -32,8 +32,18 @@ export function Lantern({ size }: ArtworkProps): ReactElement {
             strokeWidth={1}
             fill="none"
           />
-          <Path d="M61 30A16 16 0 1 0 75 52 13.5 13.5 0 0 1 61 30Z" fill="#fffbe0" opacity={0.92} />
-          <Glint x={70} y={38} radius={6} color="#fffbe0" />
+          <Path
+            d="M23 30Q60 42 97 30M25 55Q60 66 95 55"
+            stroke="#fff3cf"
+            strokeOpacity={0.7}
+            strokeWidth={1.6}
+            strokeDasharray="0.1 4"
+            strokeLinecap="round"
+            fill="none"
+          />
+          <Glint x={60} y={48} radius={10} color="#fffbe0" />
+          <Glint x={45} y={47.5} radius={4} color="#fffbe0" />
+          <Glint x={75} y={47.5} radius={4} color="#fffbe0" />
           <Ellipse cx={60} cy={98} rx={20} ry={6} fill="#ffb347" stroke="#c9502e" strokeWidth={2} />
           <Path d="M60 80C63 87 67 91 67 96A7 6 0 0 1 53 96C53 91 58 88 60 80Z" fill="#fff" />
         </>

@@ -8,6 +8,7 @@ const GRADIENTS = {
   trim: { line: [0, 0, 1, 1], stops: { 0: '#ffa3c0', 100: '#e02a72' } },
   window: { line: [0, 0, 1, 1], stops: { 0: '#9ff0ff', 100: '#2f55e0' } },
   flame: { line: [0, 0, 0, 1], stops: { 0: '#ffe27a', 50: '#ff8a3d', 100: ['#ff4f8b', 0.4] } },
+  smoke: { line: [0, 0, 0, 1], stops: { 0: '#fff', 55: '#c9cdf7', 100: ['#8f9fe6', 0] } },
 } satisfies Record<string, GradientSpec>;
 
 interface ShapeProps {
@@ -67,6 +68,19 @@ export function RocketFlame({ size }: ArtworkProps): ReactElement {
         <G transform="translate(60 60)">
           <FlameShape getPaint={getPaint} />
         </G>
+      )}
+    </Artwork>
+  );
+}
+
+export function RocketSmoke({ size }: ArtworkProps): ReactElement {
+  return (
+    <Artwork size={size} gradients={GRADIENTS}>
+      {getPaint => (
+        <Path
+          d="M24 98A21 21 0 0 1 19 57 22 22 0 0 1 46 37 26 26 0 0 1 94 53 23 23 0 0 1 96 98Z"
+          fill={getPaint('smoke')}
+        />
       )}
     </Artwork>
   );
