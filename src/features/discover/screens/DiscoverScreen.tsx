@@ -1,7 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, View, type ScrollView } from 'react-native';
 import { HubTopics, SuggestedHubs } from '#features/hubs';
 import { RunningLives, ScheduledLives } from '#features/live';
 import { Screen, ScreenHeader, SearchField, Text, Touchable } from '#shared/components';
@@ -21,6 +21,12 @@ export function DiscoverScreen(): ReactElement {
   const [input, setInput] = useState<string | null>(null);
   const isSearching = input !== null;
   const searchText = input?.trim() ?? '';
+
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [input]);
 
   const endSearch = useCallback(() => {
     Keyboard.dismiss();
@@ -71,7 +77,7 @@ export function DiscoverScreen(): ReactElement {
   );
 
   return (
-    <Screen header={header} isScrollable onRefresh={refreshDiscover}>
+    <Screen header={header} isScrollable scrollRef={scrollRef} onRefresh={refreshDiscover}>
       {!isSearching && (
         <View className="gap-4">
           <RunningLives />

@@ -2,7 +2,7 @@ import type { UserSummary } from '@afterglow/contract/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconButton } from '#shared/components';
+import { IconButton } from '#shared/components';
 import { useAnswerFollowRequest } from '../hooks/useFollowRequests';
 
 export function FollowRequestActions({ user }: { user: UserSummary }): ReactElement {
@@ -11,9 +11,10 @@ export function FollowRequestActions({ user }: { user: UserSummary }): ReactElem
   const name = user.displayName;
   return (
     <View className="flex-row items-center">
-      <Button
-        label={t('requests.accept')}
-        aria-label={t('requests.acceptLabel', { name })}
+      <IconButton
+        icon="checkmark"
+        variant="gradient"
+        label={t('requests.acceptLabel', { name })}
         size="small"
         isLoading={pendingAnswer === 'accept'}
         disabled={pendingAnswer !== null}

@@ -31,12 +31,14 @@ export function ProfileActions({ profile }: { profile: Profile }): ReactElement 
           onPress={() => navigation.push('DirectChat', { userId: profile.id })}
         />
       )}
-      <IconButton
-        icon="share-outline"
-        label={t('share')}
-        variant="glass"
-        onPress={() => shareProfile(profile)}
-      />
+      {isOwnProfile && (
+        <IconButton
+          icon="share-outline"
+          label={t('share')}
+          variant="glass"
+          onPress={() => shareProfile(profile)}
+        />
+      )}
     </View>
   );
 }

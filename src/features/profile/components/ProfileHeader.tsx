@@ -48,7 +48,7 @@ export function ProfileHeader({
           <Text role="heading" aria-level={2} variant="title" className="self-stretch text-center">
             {profile.displayName}
           </Text>
-          <Text variant="caption" color="muted" className="text-center">
+          <Text variant="caption" color="muted" numberOfLines={2} className="text-center">
             {interestNames.join(' · ')}
           </Text>
           {(profile.isPrivate || profile.followsViewer) && (

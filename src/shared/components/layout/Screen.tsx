@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '#shared/theme';
@@ -17,6 +17,7 @@ interface ScreenProps {
   isFullBleed?: boolean;
   /** Adds pull to refresh to a scrollable screen. */
   onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -27,6 +28,7 @@ export function Screen({
   hasGutter = isScrollable,
   isFullBleed = false,
   onRefresh,
+  scrollRef,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -49,6 +51,7 @@ export function Screen({
         {header}
         {isScrollable ? (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={{ flexGrow: 1, paddingHorizontal, paddingBottom }}
