@@ -21,7 +21,13 @@ export interface LiveAccessRow {
 export function selectJoinableLive(sessionId: string | Sql, userId: string | Sql): Sql {
   return sql`
     SELECT live.id, live.host_id, live.mode FROM visible_lives(${userId}) AS live
-    WHERE live.id = ${sessionId} AND live.state = 'live' AND NOT ${buildRemovedCondition(userId)}`;
+    WHERE live.id = ${sessionId} AND live.state = 'live' AND NOT ${buildRemovedCondition(userId)}
+      AND ${buildActiveAccountCondition(userId)}`;
+}
+
+function buildActiveAccountCondition(userId: string | Sql): Sql {
+  return sql`EXISTS (
+    SELECT FROM users AS account WHERE account.id = ${userId} AND account.status = 'active')`;
 }
 
 function buildRemovedCondition(userId: string | Sql): Sql {
@@ -36,7 +42,8 @@ export function findLiveAccess(
 ): Promise<LiveAccessRow | null> {
   return db.queryOptional(sql`
     SELECT live.host_id, live.mode, live.state, ${buildRemovedCondition(userId)} AS is_removed
-    FROM visible_lives(${userId}) AS live WHERE live.id = ${sessionId}`);
+    FROM visible_lives(${userId}) AS live
+    WHERE live.id = ${sessionId} AND ${buildActiveAccountCondition(userId)}`);
 }
 
 export async function listBlockedUserIds(db: Queryable, userId: string): Promise<string[]> {

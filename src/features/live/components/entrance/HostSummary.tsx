@@ -3,7 +3,8 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, Icon, Text, type IconName } from '#shared/components';
+import { TopSupporters, useSessionGifts } from '#features/coins';
+import { Button, Card, Icon, SectionLabel, Text, type IconName } from '#shared/components';
 import { formatCount, formatDuration } from '#shared/format';
 import { useAppNavigation } from '#shared/navigation';
 import { SessionPage } from './SessionPage';
@@ -37,6 +38,7 @@ export function HostSummary({ session }: { session: LiveSession }): ReactElement
   const { t } = useTranslation(['live', 'common']);
   const navigation = useAppNavigation();
   const { startedAt, endedAt, endReason, commentCount, viewerPeak } = session;
+  const { data: gifts } = useSessionGifts(session.id);
   const wasInterrupted = endReason === 'disconnected' || endReason === 'moderation';
 
   return (
@@ -62,7 +64,21 @@ export function HostSummary({ session }: { session: LiveSession }): ReactElement
           label={t('summary.comments')}
           value={commentCount === null ? null : formatCount(commentCount)}
         />
+        <Statistic
+          icon="gift"
+          label={t('summary.gifts')}
+          value={gifts ? formatCount(gifts.giftCount) : null}
+        />
       </View>
+      <Text variant="caption" color="muted" className="text-center">
+        {t('summary.noCash')}
+      </Text>
+      {gifts && gifts.giftCount > 0 && (
+        <View>
+          <SectionLabel label={t('room.supporters')} />
+          <TopSupporters sessionId={session.id} />
+        </View>
+      )}
     </SessionPage>
   );
 }

@@ -38,7 +38,7 @@ export function CommentStream({
   }
 
   return (
-    <View className="min-h-24 flex-1 justify-end">
+    <View className="flex-1 justify-end">
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -46,7 +46,7 @@ export function CommentStream({
         onPress={Keyboard.dismiss}
       />
       <View
-        className={clsx('ml-4 mr-14 flex-1 justify-end', isOverVideo && 'max-h-[50%]')}
+        className={clsx('ml-4 mr-14 flex-1 justify-end', isOverVideo && 'max-h-[42%]')}
         onLayout={event => setListHeight(event.nativeEvent.layout.height)}
       >
         {comments.length === 0 ? (

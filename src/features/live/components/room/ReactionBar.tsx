@@ -18,7 +18,7 @@ function sendReaction(kind: ReactionKind): void {
 export function ReactionBar({ mode }: { mode: StreamMode }): ReactElement {
   const { t } = useTranslation('live');
   return (
-    <View className={clsx('mx-4 my-2 flex-row self-end rounded-full', SURFACE_CLASSES[mode])}>
+    <View className={clsx('flex-row rounded-full', SURFACE_CLASSES[mode])}>
       {REACTION_KINDS.map(kind => (
         <Touchable
           key={kind}

@@ -8,6 +8,7 @@ import Animated, {
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
+  withDelay,
   withTiming,
 } from 'react-native-reanimated';
 import { getActiveRoom } from '../../services/activeRoom';
@@ -16,12 +17,14 @@ import { ReactionDisc } from './ReactionDisc';
 
 const FLIGHT_MS = 2000;
 const MAX_PARTICLES_PER_BURST = 3;
+const STAGGER_MS = 160;
 // The user's own taps have a higher limit, so that they show in a busy room.
 const MAX_PARTICLE_COUNT = { own: 24, others: 12 };
 
 interface Particle {
   id: number;
   kind: ReactionKind;
+  delayMs: number;
   expiresAtMs: number;
   rise: number;
   drift: number;
@@ -42,10 +45,11 @@ function addParticles(particles: Particle[], { kind, count, isOwn }: ReactionBur
 
   const newParticles = Array.from(
     { length: Math.min(count, freeCount, MAX_PARTICLES_PER_BURST) },
-    () => ({
+    (_, index) => ({
       id: nextParticleId++,
       kind,
-      expiresAtMs: nowMs + FLIGHT_MS,
+      delayMs: index * STAGGER_MS,
+      expiresAtMs: nowMs + index * STAGGER_MS + FLIGHT_MS,
       rise: 160 + Math.random() * 200,
       drift: 10 - Math.random() * 60,
     }),
@@ -55,6 +59,7 @@ function addParticles(particles: Particle[], { kind, count, isOwn }: ReactionBur
 
 const FloatingReaction = memo(function FloatingReaction({
   kind,
+  delayMs,
   rise,
   drift,
 }: Particle): ReactElement {
@@ -68,8 +73,8 @@ const FloatingReaction = memo(function FloatingReaction({
       easing: Easing.out(Easing.quad),
       reduceMotion: ReduceMotion.Never,
     };
-    progress.set(withTiming(1, timing));
-  }, [progress]);
+    progress.set(withDelay(delayMs, withTiming(1, timing), ReduceMotion.Never));
+  }, [delayMs, progress]);
 
   const style = useAnimatedStyle(() => {
     const position = isMotionReduced ? 0.5 : progress.get();

@@ -2,6 +2,7 @@ import type { LiveSession } from '@afterglow/contract/live';
 import { useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GiftOverlay, GiftSheet } from '#features/coins';
 import { useSheet } from '#shared/components';
 import { usePersonMenu } from '../../hooks/usePersonMenu';
 import type { AudienceGroup } from '../../services/liveCache';
@@ -15,12 +16,14 @@ import { ConnectionNotice } from './ConnectionNotice';
 import { ReactionBar } from './ReactionBar';
 import { RoomControls } from './RoomControls';
 import { RoomHeader } from './RoomHeader';
+import { SupportersButton } from './SupportersButton';
 import { VideoSurface } from './VideoSurface';
 
 export function Room({ session }: { session: LiveSession }): ReactElement {
   const insets = useSafeAreaInsets();
   const openPersonMenu = usePersonMenu(session);
   const audienceSheet = useSheet();
+  const giftSheet = useSheet();
   const [audienceGroup, setAudienceGroup] = useState<AudienceGroup>('viewers');
   const isVideo = session.mode === 'video';
 
@@ -53,18 +56,29 @@ export function Room({ session }: { session: LiveSession }): ReactElement {
               onOpenAudience={openAudience}
             />
           )}
-          <CommentStream
-            isOverVideo={isVideo}
-            hostId={session.hostId}
-            onPressUser={openPersonMenu}
-          />
-          <InvitationCard session={session} />
-          <ReactionBar mode={session.mode} />
+          <View className="min-h-24 flex-1">
+            <CommentStream
+              isOverVideo={isVideo}
+              hostId={session.hostId}
+              onPressUser={openPersonMenu}
+            />
+            <InvitationCard session={session} />
+          </View>
+          <View className="flex-row items-center justify-between px-4 py-2">
+            <SupportersButton session={session} />
+            <ReactionBar mode={session.mode} />
+          </View>
           <CommentComposer mode={session.mode}>
-            <RoomControls session={session} />
+            <RoomControls session={session} onPressGift={giftSheet.open} />
           </CommentComposer>
         </View>
       </KeyboardAvoidingView>
+      <GiftOverlay sessionId={session.id} />
+      <GiftSheet
+        sessionId={session.id}
+        isVisible={giftSheet.props.isVisible}
+        onClose={giftSheet.close}
+      />
       <AudienceSheet
         {...audienceSheet.props}
         session={session}

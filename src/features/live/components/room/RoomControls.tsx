@@ -12,7 +12,12 @@ import { useRoomStore } from '../../store/roomStore';
 import { MicrophoneButton } from './MicrophoneButton';
 import { CONTROL_VARIANTS } from './surfaces';
 
-export function RoomControls({ session }: { session: LiveSession }): ReactElement {
+interface RoomControlsProps {
+  session: LiveSession;
+  onPressGift: () => void;
+}
+
+export function RoomControls({ session, onPressGift }: RoomControlsProps): ReactElement {
   const { t } = useTranslation(['live', 'common']);
   const { id: sessionId, hostId, hubId, hubName, mode } = session;
   const isHost = useRoomStore(state => state.isHost);
@@ -68,6 +73,15 @@ export function RoomControls({ session }: { session: LiveSession }): ReactElemen
           label={t(isHandRaised ? 'stage.lowerHand' : 'stage.raiseHand')}
           variant={isHandRaised ? 'gradient' : variant}
           onPress={() => setHandRaised(sessionId, !isHandRaised).catch(showErrorToast)}
+        />
+      )}
+      {!isHost && (
+        <IconButton
+          icon="gift"
+          color="coin"
+          label={t('room.gift')}
+          variant={variant}
+          onPress={onPressGift}
         />
       )}
       <IconButton

@@ -1,9 +1,10 @@
 import type { LiveSession } from '@afterglow/contract/live';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PersonFollowButton, useProfile } from '#features/people';
-import { Avatar, Button, IconButton, LiveBadge, Text, Touchable } from '#shared/components';
+import { Avatar, Button, Icon, IconButton, LiveBadge, Text, Touchable } from '#shared/components';
 import { formatCount } from '#shared/format';
 import { useAppNavigation } from '#shared/navigation';
 import { useAction } from '../../hooks/useAction';
@@ -11,8 +12,7 @@ import { confirmEndSession } from '../../services/hosting';
 import { leaveRoom } from '../../services/stageActions';
 import { useRoomStore } from '../../store/roomStore';
 import { AUDIENCE_ICONS } from '../modeIcons';
-import { HeaderPill } from './HeaderPill';
-import { CONTROL_VARIANTS } from './surfaces';
+import { CONTROL_VARIANTS, SURFACE_CLASSES } from './surfaces';
 
 interface RoomHeaderProps {
   session: LiveSession;
@@ -56,7 +56,14 @@ function ExitButton({ session }: { session: LiveSession }): ReactElement {
   }
 
   return isHost ? (
-    <Button label={t('room.end')} icon="stop" variant={variant} size="small" {...endAction} />
+    <Button
+      label={t('room.end')}
+      icon="stop"
+      className="mx-1"
+      variant={variant}
+      size="small"
+      {...endAction}
+    />
   ) : (
     <IconButton
       icon="close"
@@ -81,13 +88,23 @@ export function RoomHeader({
   const status = (
     <View className="flex-row items-center gap-2">
       <LiveBadge />
-      <HeaderPill
-        mode={mode}
-        icon={AUDIENCE_ICONS[mode]}
-        text={formatCount(viewerCount)}
-        label={t(`audience.count.${mode}`, { count: viewerCount })}
+      <Touchable
+        aria-label={t(`audience.count.${mode}`, { count: viewerCount })}
+        className="justify-center"
         onPress={onPressAudience}
-      />
+      >
+        <View
+          className={clsx(
+            'flex-row items-center gap-1.5 rounded-full px-2.5 py-1',
+            SURFACE_CLASSES[mode],
+          )}
+        >
+          <Icon name={AUDIENCE_ICONS[mode]} size={14} color="white" />
+          <Text variant="label" color="white">
+            {formatCount(viewerCount)}
+          </Text>
+        </View>
+      </Touchable>
     </View>
   );
 

@@ -17,7 +17,7 @@ export function InvitationCard({ session }: { session: LiveSession }): ReactElem
   return (
     <View
       aria-live="assertive"
-      className="mx-4 mt-2 gap-1 rounded-card border border-outline bg-surface-high px-4 pb-2 pt-3"
+      className="absolute inset-x-4 bottom-0 gap-1 rounded-card border border-outline bg-surface-high px-4 pb-2 pt-3"
     >
       <Text variant="bodyStrong" numberOfLines={2}>
         {t('invitation.title', { name: session.host.displayName })}

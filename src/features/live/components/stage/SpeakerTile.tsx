@@ -50,13 +50,13 @@ export function SpeakerTile({ speaker, size, onPress }: SpeakerTileProps): React
         {(isMuted || isHost) && (
           <View
             className={clsx(
-              'absolute bottom-0 right-0 h-6 w-6 items-center justify-center rounded-full border-2 border-background',
+              'absolute -right-0.5 bottom-0 h-[22px] w-[22px] items-center justify-center rounded-full border-2 border-background',
               isMuted ? 'bg-surface-highest' : 'bg-accent',
             )}
           >
             <Icon
               name={isMuted ? 'mic-off' : 'star'}
-              size={12}
+              size={11}
               color={isMuted ? 'danger' : 'onAccent'}
             />
           </View>
