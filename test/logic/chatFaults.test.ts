@@ -25,10 +25,22 @@ beforeEach(async () => {
 });
 afterEach(() => Promise.all(clients.map(client => client.stopApp())));
 
-const ACTION_WEIGHTS = { send: 12, waitForOutbox: 4, dropConnection: 2, lostAcknowledgement: 2, lostPush: 1, lostResponse: 1, deleteMessage: 1, restartApp: 1 };
+const ACTION_WEIGHTS = {
+  send: 12,
+  waitForOutbox: 4,
+  dropConnection: 2,
+  lostAcknowledgement: 2,
+  lostPush: 1,
+  lostResponse: 1,
+  deleteMessage: 1,
+  restartApp: 1,
+};
 
 function generateSteps(seed) {
-  const actions = Object.entries(ACTION_WEIGHTS).map(([action, weight]) => ({ arbitrary: fc.constant(action), weight }));
+  const actions = Object.entries(ACTION_WEIGHTS).map(([action, weight]) => ({
+    arbitrary: fc.constant(action),
+    weight,
+  }));
   const step = fc.record({ action: fc.oneof(...actions), clientIndex: fc.nat(CLIENT_COUNT - 1) });
   return fc.sample(step, { seed, numRuns: STEP_COUNT });
 }
@@ -87,7 +99,9 @@ async function readWholeTimeline(client, { lastSequence, revision }) {
 }
 
 const listStoredMessages = () =>
-  server.db.queryRows(sql`SELECT author_id, body FROM messages WHERE conversation_id = ${hub.id} ORDER BY sequence`);
+  server.db.queryRows(
+    sql`SELECT author_id, body FROM messages WHERE conversation_id = ${hub.id} ORDER BY sequence`,
+  );
 
 test.each([1, 2, 3])(
   'seed %i: drops, lost acknowledgements and restarts lose, double and reorder nothing',
@@ -95,14 +109,18 @@ test.each([1, 2, 3])(
     const queuedMessages = await runSteps(generateSteps(seed));
     await Promise.all(clients.map(waitForOutbox));
     const storedMessages = await listStoredMessages();
-    const version = await server.db.queryOne(sql`SELECT last_sequence, revision FROM conversations WHERE id = ${hub.id}`);
+    const version = await server.db.queryOne(
+      sql`SELECT last_sequence, revision FROM conversations WHERE id = ${hub.id}`,
+    );
 
     for (const client of clients) {
       const isOwn = message => message.authorId === client.user.id;
       expect(storedMessages.filter(isOwn)).toEqual(queuedMessages.filter(isOwn));
 
       const displayedMessages = await readWholeTimeline(client, version);
-      expect(displayedMessages).toMatchObject(storedMessages.filter(message => message.body !== ''));
+      expect(displayedMessages).toMatchObject(
+        storedMessages.filter(message => message.body !== ''),
+      );
       for (const sequences of client.displayedSequenceLists) {
         expect(sequences).toEqual([...new Set(sequences)].sort((first, second) => first - second));
       }

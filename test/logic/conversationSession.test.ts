@@ -23,8 +23,10 @@ const waitUntilLive = () => waitUntil(() => session.store.getState().isLive);
 const getSnapshot = () => session.store.getState().snapshot;
 const listSequences = () => getSnapshot().timeline.messages.map(message => message.sequence);
 const createRange = length => Array.from({ length }, (_value, index) => index + 1);
-const deliverEvent = (event, payload) => channels.push(getConversationTopic(hub.id), event, payload);
-const waitForSequence = sequence => waitUntil(() => getSnapshot().timeline.syncedSequence === sequence);
+const deliverEvent = (event, payload) =>
+  channels.push(getConversationTopic(hub.id), event, payload);
+const waitForSequence = sequence =>
+  waitUntil(() => getSnapshot().timeline.syncedSequence === sequence);
 
 async function openSession() {
   const { callApi } = createApiClient({ serverUrl: server.url, getToken: () => reader.token });
@@ -111,7 +113,9 @@ test('a deletion and a pin made during a drop are applied', async () => {
 test('a late event does not restore a message that the catch-up found deleted', async () => {
   await openSession();
   const deleted = await sendText(owner, hub.id, 'deleted');
-  const reacted = await owner.call(chatRoutes.addReaction, { params: { id: deleted.id, emoji: '👍' } });
+  const reacted = await owner.call(chatRoutes.addReaction, {
+    params: { id: deleted.id, emoji: '👍' },
+  });
   await owner.call(chatRoutes.deleteMessage, { params: { id: deleted.id } });
   await rejoinChannel();
 

@@ -50,14 +50,23 @@ export class ChatClient {
       },
     });
     session.store.subscribe(({ snapshot }) => {
-      this.displayedSequenceLists.push(snapshot?.timeline.messages.map(({ sequence }) => sequence) ?? []);
+      this.displayedSequenceLists.push(
+        snapshot?.timeline.messages.map(({ sequence }) => sequence) ?? [],
+      );
     });
     this.session = session;
     this.disconnectSession = session.connect();
 
-    this.messageHandler = createMessageHandler({ channels: this.socket, onSent: message => session.applyReply(message) });
+    this.messageHandler = createMessageHandler({
+      channels: this.socket,
+      onSent: message => session.applyReply(message),
+    });
     this.outbox = new Outbox();
-    await this.outbox.open({ storage: this.storage, handlers: [this.messageHandler], getRetryDelayMs });
+    await this.outbox.open({
+      storage: this.storage,
+      handlers: [this.messageHandler],
+      getRetryDelayMs,
+    });
     this.outbox.resume();
   }
 
@@ -68,7 +77,11 @@ export class ChatClient {
   }
 
   queueMessage(body: string): Promise<void> {
-    return this.outbox.enqueue(this.messageHandler, { id: randomUUID(), conversationId: this.conversationId, body });
+    return this.outbox.enqueue(this.messageHandler, {
+      id: randomUUID(),
+      conversationId: this.conversationId,
+      body,
+    });
   }
 
   attachWebSocket(webSocket: WebSocket): void {
