@@ -28,7 +28,8 @@ test('acceptance 3: after 24 h 1 min a story has left the rail and is in the arc
   await (
     await fileChooser
   ).setFiles({ name: 'dusk.jpg', mimeType: 'image/jpeg', buffer: await createPhoto() });
-  await page.getByRole('button', { name: /^(Post|Share)/ }).click();
+  await getButton(page, 'Next').click();
+  await page.getByRole('button', { name: /^Share/ }).click();
   await expect(getButton(page, 'Watch your story')).toBeVisible();
 
   const { page: followerPage } = await openPhone({ user: follower });
@@ -113,6 +114,23 @@ test('swiping down closes the viewer', async ({ server, openPhone, author, follo
   await page.mouse.move(195, 640, { steps: 8 });
   await page.mouse.up();
   await expect(getButton(page, 'New story from Ana')).toBeVisible();
+});
+
+test('a reply opens the direct chat and quotes the story', async ({
+  server,
+  openPhone,
+  author,
+  follower,
+}) => {
+  await createStory(server, author);
+  const { page } = await openPhone({ user: follower });
+
+  await getButton(page, 'New story from Ana').click();
+  await getButton(page, 'Reply to Ana').click();
+  await page.getByRole('textbox').fill('Where is this?');
+  await getButton(page, 'Send').click();
+  await page.getByRole('button', { name: 'View story' }).click();
+  await expect(getStory(page, '1 of 1 by Ana')).toBeVisible();
 });
 
 test('the author sees who watched', async ({ server, openPhone, author, follower }) => {

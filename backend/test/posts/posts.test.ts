@@ -82,6 +82,11 @@ describe('creating a post', () => {
     expect(post.tags).toEqual(['été', '東京']);
   });
 
+  test('accepts a tag of the maximum length that normalization expands', async () => {
+    const post = await createPost(server, author, { caption: `#${'\uFDFA'.repeat(100)}` });
+    expect(post.tags).toHaveLength(1);
+  });
+
   test('defaults to followers for a private account', async () => {
     const privateUser = await server.createUser({ isPrivate: true });
     expect((await createPost(server, privateUser)).visibility).toBe('followers');

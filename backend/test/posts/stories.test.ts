@@ -122,6 +122,12 @@ describe('an expired story', () => {
     await expect(getPost(viewer, story)).rejects.toMatchObject({ status: 404 });
   });
 
+  test('is returned as a story only to its author', async () => {
+    const getStory = user => user.call(postRoutes.getStory, { params: story });
+    expect(await getStory(author)).toMatchObject({ id: story.id, isExpired: true });
+    await expect(getStory(viewer)).rejects.toMatchObject({ status: 404 });
+  });
+
   test("is in its author's archive", async () => {
     expect(getIds(await listAllItems(author, postRoutes.listArchivedStories))).toEqual([story.id]);
   });

@@ -49,6 +49,7 @@ export async function listRailRows(
     ? sql`(priority, expires_at, author_id)
         < (${cursor.priority}, ${cursor.expiresAt}::timestamptz, ${cursor.authorId}::uuid)`
     : sql`TRUE`;
+  const wasPublishedAtFirstPage = cursor ? sql`story.created_at <= ${sortedAt}` : sql`TRUE`;
   const orderedEntries = sql`
     SELECT * FROM (${selectFollowedAuthors(viewerId)}) AS followed
     CROSS JOIN LATERAL (
@@ -62,7 +63,7 @@ export async function listRailRows(
         SELECT viewed_at FROM story_views WHERE viewer_id = ${viewerId} AND post_id = story.id
         LIMIT 1) AS own_view ON true
       WHERE story.author_id = followed.author_id AND story.kind = 'story'
-        AND story.expires_at > ${now} AND story.created_at <= ${sortedAt}) AS stories
+        AND story.expires_at > ${now} AND ${wasPublishedAtFirstPage}) AS stories
     WHERE story_count > 0 AND ${isAfterCursor}
     ORDER BY priority DESC, expires_at DESC, author_id DESC`;
 

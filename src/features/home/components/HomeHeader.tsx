@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useUnreadConversationCount } from '#features/chat';
 import { IconButton, ScreenHeader, Wordmark } from '#shared/components';
 import { navigate } from '#shared/navigation';
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation('home');
+  const unreadConversationCount = useUnreadConversationCount();
   return (
     <ScreenHeader
       leading="none"
@@ -25,6 +27,7 @@ export function HomeHeader(): ReactElement {
           <IconButton
             icon="paper-plane-outline"
             label={t('header.messages')}
+            badgeCount={unreadConversationCount}
             onPress={() => navigate('Conversations')}
           />
         </View>

@@ -1,7 +1,8 @@
+import type { PeopleUserEvents } from '@afterglow/contract/people';
 import type { PostUserEvents } from '@afterglow/contract/posts';
 import { useState } from 'react';
-import { useFeed, type FeedName, type FeedPost } from '#features/posts';
-import type { PagedQueryResult } from '#shared/query';
+import { postKeys, useFeed, type FeedName, type FeedPost } from '#features/posts';
+import { queryClient, type PagedQueryResult } from '#shared/query';
 import { useUserChannel } from '#shared/socket';
 
 interface SelectedFeed {
@@ -21,13 +22,24 @@ export function useSelectedFeed(isScrolledToTop: () => boolean): SelectedFeed {
     selectFeed(feedQuery.items.length > 0 ? 'following' : 'forYou');
   }
 
-  // Only Following holds own posts. A reader who has scrolled is not interrupted.
-  useUserChannel<PostUserEvents>({
+  // New posts would push the list down under a reader who has scrolled.
+  function invalidateFollowingFeed(): void {
+    const refetchType = isScrolledToTop() ? 'active' : 'none';
+    void queryClient.invalidateQueries({ queryKey: postKeys.feed('following'), refetchType });
+  }
+
+  useUserChannel<PostUserEvents & PeopleUserEvents>({
     events: {
       'post:changed': ({ kind, status }) => {
-        if (kind !== 'story' && status === 'ready' && isScrolledToTop()) selectFeed('following');
+        if (kind === 'story') return;
+        invalidateFollowingFeed();
+        // Only Following holds own posts.
+        if (status === 'ready' && isScrolledToTop()) selectFeed('following');
       },
+      'relationships:changed': invalidateFollowingFeed,
     },
+    // A post can be published while the socket is down.
+    onJoin: () => !feedQuery.isFetching && invalidateFollowingFeed(),
   });
 
   return { feedName, selectFeed, feedQuery };

@@ -7,6 +7,7 @@ import { UploadProgressList } from '#features/composer';
 import { PostFeed, refreshFeed, type FeedName, type FeedPost } from '#features/posts';
 import { invalidateStories, StoryRail } from '#features/stories';
 import { Screen, SegmentedControl, showErrorToast } from '#shared/components';
+import { isOnline } from '#shared/connectivity';
 import { EmptyFeed } from '../components/EmptyFeed';
 import { HomeHeader } from '../components/HomeHeader';
 import { useSelectedFeed } from '../hooks/useSelectedFeed';
@@ -26,7 +27,7 @@ export function HomeScreen(): ReactElement {
   useScrollToTop(tabPressTargetRef);
   useImperativeHandle(tabPressTargetRef, () => ({
     scrollToTop() {
-      if (isScrolledToTop()) refreshHome().catch(showErrorToast);
+      if (isScrolledToTop() && isOnline()) refreshHome().catch(showErrorToast);
       else listRef.current?.scrollToTop({ animated: true });
     },
   }));

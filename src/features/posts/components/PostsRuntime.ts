@@ -4,21 +4,20 @@ import { queryClient } from '#shared/query';
 import { useUserChannel } from '#shared/socket';
 import { postKeys } from '../services/postCache';
 
-// For you is left alone, because a refetch would reorder it under the reader.
-function invalidateChronologicalLists(): void {
-  void queryClient.invalidateQueries({ queryKey: postKeys.feed('following') });
+function invalidateGrids(): void {
   void queryClient.invalidateQueries({ queryKey: postKeys.grids });
 }
 
 export function PostsRuntime(): null {
   useUserChannel<PostUserEvents & PeopleUserEvents>({
     events: {
-      'post:changed': ({ postId, kind }) => {
+      'post:changed': ({ postId }) => {
         void queryClient.invalidateQueries({ queryKey: postKeys.detail(postId) });
-        if (kind !== 'story') invalidateChronologicalLists();
+        invalidateGrids();
       },
-      'relationships:changed': invalidateChronologicalLists,
+      'relationships:changed': invalidateGrids,
     },
+    onJoin: invalidateGrids,
   });
   return null;
 }

@@ -9,7 +9,7 @@ const MAX_FEED_AGE_MS = 30 * 60 * 1000;
 
 // A short interruption must not reorder the feed under the reader.
 function isFeedOutdated({ state }: { state: QueryState }): boolean {
-  return state.isInvalidated || Date.now() - state.dataUpdatedAt > MAX_FEED_AGE_MS;
+  return Date.now() - state.dataUpdatedAt > MAX_FEED_AGE_MS;
 }
 
 export function useFeed(feedName: FeedName): PagedQueryResult<FeedPost> {

@@ -25,6 +25,12 @@ export function usePostMenu(post: FeedPost, onDeleted?: () => void): () => void 
           icon: 'information-circle-outline',
           onPress: () => openSheet({ name: 'reason', post }),
         },
+        isPublished &&
+          post.likeCount > 0 && {
+            label: t('menu.showLikers'),
+            icon: 'heart-outline',
+            onPress: () => openSheet({ name: 'likers', post }),
+          },
         isPublished && {
           label: t('menu.copyLink'),
           icon: 'link-outline',
