@@ -163,6 +163,21 @@ test('a newcomer opens on For you and can ask why a post is there', async ({
   await expect(page.getByText('matches your interests: Art.')).toBeVisible();
 });
 
+test("a newcomer's first post appears on their empty Home", async ({
+  server,
+  openPhone,
+  author,
+}) => {
+  const { page } = await openPhone({ user: author });
+  await expect(page.getByText('It’s quiet for now')).toBeVisible();
+
+  // Repeated, because the first post can be published before the app has joined its channel.
+  await expect(async () => {
+    await createPost(server, author);
+    await expect(page.getByRole('article').first()).toBeVisible({ timeout: 2000 });
+  }).toPass();
+});
+
 test('the author sees why a post was hidden', async ({ server, openPhone, author }) => {
   const { id } = await createPost(server, author);
   await server.db.runTransaction(transaction =>

@@ -16,11 +16,11 @@ export { ProfilePostGrid } from './components/grid/ProfilePostGrid';
 export { MediaBackdrop } from './components/MediaBackdrop';
 export { MuteButton } from './components/MuteButton';
 export { OverlayCaption } from './components/PostCaption';
-export { PostFeed } from './components/PostFeed';
+export { PostFeed, type PostFeedHandle } from './components/PostFeed';
 export { refreshFeed, useFeed } from './hooks/useFeed';
 export { chooseMediaFit } from './services/mediaLayout';
 export { confirmDeletePost, reportPost, sharePost } from './services/postActions';
-export { postKeys, type FeedName, type FeedPost } from './services/postCache';
+export { postKeys, removeCachedPost, type FeedName, type FeedPost } from './services/postCache';
 export { useIsMuted } from './store/soundStore';
 
 export const postsFeature: AppFeature = {

@@ -7,7 +7,7 @@ import { storyViewHandler } from './services/storyViews';
 
 export { StoryRail } from './components/StoryRail';
 export { useStoryRing } from './hooks/useStories';
-export { invalidateStories } from './services/storyCache';
+export { invalidateStories, storyKeys } from './services/storyCache';
 
 export const storiesFeature: AppFeature = {
   screens: {

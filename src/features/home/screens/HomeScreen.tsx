@@ -1,10 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { UploadProgressList } from '#features/composer';
-import { PostFeed, refreshFeed, type FeedName, type FeedPost } from '#features/posts';
+import { PostFeed, refreshFeed, type FeedName, type PostFeedHandle } from '#features/posts';
 import { invalidateStories, StoryRail } from '#features/stories';
 import { Screen, SegmentedControl, showErrorToast } from '#shared/components';
 import { isOnline } from '#shared/connectivity';
@@ -16,8 +15,8 @@ const FEED_NAMES: FeedName[] = ['following', 'forYou'];
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation('home');
-  const listRef = useRef<FlashListRef<FeedPost>>(null);
-  const isScrolledToTop = (): boolean => (listRef.current?.getAbsoluteLastScrollOffset() ?? 0) < 1;
+  const feedRef = useRef<PostFeedHandle>(null);
+  const isScrolledToTop = (): boolean => feedRef.current?.isScrolledToTop() ?? true;
   const { feedName, selectFeed, feedQuery } = useSelectedFeed(isScrolledToTop);
   const refreshHome = (): Promise<unknown> =>
     Promise.all([refreshFeed(feedName), invalidateStories()]);
@@ -28,14 +27,14 @@ export function HomeScreen(): ReactElement {
   useImperativeHandle(tabPressTargetRef, () => ({
     scrollToTop() {
       if (isScrolledToTop() && isOnline()) refreshHome().catch(showErrorToast);
-      else listRef.current?.scrollToTop({ animated: true });
+      else feedRef.current?.scrollToTop();
     },
   }));
 
   return (
     <Screen header={<HomeHeader />}>
       <PostFeed
-        listRef={listRef}
+        ref={feedRef}
         query={feedQuery}
         header={
           <View className="gap-3 pb-3 pt-1">

@@ -5,7 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '#shared/components';
 import { colors, gradients } from '#shared/theme';
 
-const FADE_COLORS = [gradients.scrim[0], colors.scrim];
+// Eased steps up to the opacity of `colors.scrim`. A linear fade shows a line at each end.
+const FADE_COLORS = ['00', '0c', '2a', '52', '79', '95', 'a3'].map(
+  alpha => colors.backgroundDeep + alpha,
+);
+const EDGE_COLORS = [colors.scrim, gradients.scrim[1]];
 
 interface EdgeOverlayProps {
   edge: 'top' | 'bottom';
@@ -17,17 +21,20 @@ interface EdgeOverlayProps {
 export function EdgeOverlay({ edge, className, children }: EdgeOverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isTop = edge === 'top';
+  const direction = isTop ? 'up' : 'down';
   return (
     <View
       pointerEvents="box-none"
-      className={clsx('absolute inset-x-0', isTop ? 'top-0 pb-16' : 'bottom-0 pt-16', className)}
+      className={clsx('absolute inset-x-0', isTop ? 'top-0 pb-24' : 'bottom-0 pt-24', className)}
       style={isTop ? { paddingTop: insets.top } : { paddingBottom: insets.bottom }}
     >
       <View pointerEvents="none" className={clsx('absolute inset-0', isTop && 'flex-col-reverse')}>
-        <View className="h-20">
-          <Gradient colors={FADE_COLORS} direction={isTop ? 'up' : 'down'} />
+        <View className="h-32">
+          <Gradient colors={FADE_COLORS} direction={direction} />
         </View>
-        <View className="flex-1 bg-scrim" />
+        <View className="flex-1">
+          <Gradient colors={EDGE_COLORS} direction={direction} />
+        </View>
       </View>
       {children}
     </View>

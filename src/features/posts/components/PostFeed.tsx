@@ -1,5 +1,5 @@
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { useCallback, type ReactElement, type RefObject } from 'react';
+import { useCallback, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { PagedList, useRefreshControl, type PagedQuery } from '#shared/components';
 import { useActivePostIds } from '../hooks/useActivePostIds';
 import type { FeedPost } from '../services/postCache';
@@ -13,22 +13,29 @@ const DRAW_DISTANCE = 600;
 const getPostId = (post: FeedPost): string => post.id;
 const getCardType = (post: FeedPost): string => (post.media.length > 1 ? 'carousel' : post.kind);
 
+export interface PostFeedHandle {
+  isScrolledToTop(): boolean;
+  scrollToTop(): void;
+}
+
 interface PostFeedProps {
-  listRef: RefObject<FlashListRef<FeedPost> | null>;
+  ref: Ref<PostFeedHandle>;
   query: PagedQuery<FeedPost>;
   header: ReactElement;
   empty: ReactElement;
   onRefresh: () => Promise<unknown>;
 }
 
-export function PostFeed({
-  listRef,
-  query,
-  header,
-  empty,
-  onRefresh,
-}: PostFeedProps): ReactElement {
-  const { activePostIds, updateActivePostIds } = useActivePostIds(listRef);
+export function PostFeed({ ref, query, header, empty, onRefresh }: PostFeedProps): ReactElement {
+  const listRef = useRef<FlashListRef<FeedPost>>(null);
+  // FlashList's own offset is wrong for an empty list and after the header changes its height.
+  const scrollOffsetRef = useRef(0);
+  useImperativeHandle(ref, () => ({
+    isScrolledToTop: () => scrollOffsetRef.current < 1,
+    scrollToTop: () => listRef.current?.scrollToTop({ animated: true }),
+  }));
+
+  const { activePostIds, updateActivePostIds } = useActivePostIds(listRef, scrollOffsetRef);
   const refreshControl = useRefreshControl(onRefresh);
   const renderCard: ListRenderItem<FeedPost> = useCallback(
     ({ item }) => <PostCard post={item} isActive={activePostIds.includes(item.id)} />,
@@ -50,7 +57,10 @@ export function PostFeed({
         drawDistance={DRAW_DISTANCE}
         refreshControl={refreshControl}
         showsVerticalScrollIndicator={false}
-        onScroll={updateActivePostIds}
+        onScroll={({ nativeEvent }) => {
+          scrollOffsetRef.current = nativeEvent.contentOffset.y;
+          updateActivePostIds();
+        }}
         onCommitLayoutEffect={updateActivePostIds}
       />
     </PostSheetProvider>

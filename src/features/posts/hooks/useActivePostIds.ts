@@ -4,17 +4,20 @@ import { shallow } from 'zustand/shallow';
 import { listActivePostIds, type CardPosition } from '../services/activePosts';
 import type { FeedPost } from '../services/postCache';
 
-function listCardPositions(list: FlashListRef<FeedPost>): CardPosition[] {
+function listCardPositions(list: FlashListRef<FeedPost>, scrollOffset: number): CardPosition[] {
   const { startIndex, endIndex } = list.computeVisibleIndices();
-  const scrollOffset = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
+  const firstCardTop = list.getFirstItemOffset() - scrollOffset;
   return (list.props.data ?? []).slice(startIndex, endIndex + 1).flatMap((post, index) => {
     const layout = list.getLayout(startIndex + index);
-    return layout ? [{ post, top: layout.y - scrollOffset, height: layout.height }] : [];
+    return layout ? [{ post, top: firstCardTop + layout.y, height: layout.height }] : [];
   });
 }
 
 /** Call `updateActivePostIds` when the list scrolls or lays out. */
-export function useActivePostIds(listRef: RefObject<FlashListRef<FeedPost> | null>): {
+export function useActivePostIds(
+  listRef: RefObject<FlashListRef<FeedPost> | null>,
+  scrollOffsetRef: RefObject<number>,
+): {
   activePostIds: string[];
   updateActivePostIds: () => void;
 } {
@@ -24,11 +27,12 @@ export function useActivePostIds(listRef: RefObject<FlashListRef<FeedPost> | nul
   const updateActivePostIds = useCallback(() => {
     const list = listRef.current;
     if (!list?.props.data?.length) return;
-    const postIds = listActivePostIds(listCardPositions(list), list.getWindowSize().height);
+    const cards = listCardPositions(list, scrollOffsetRef.current);
+    const postIds = listActivePostIds(cards, list.getWindowSize().height);
     if (shallow(postIds, latestIdsRef.current)) return;
     latestIdsRef.current = postIds;
     setActivePostIds(postIds);
-  }, [listRef]);
+  }, [listRef, scrollOffsetRef]);
 
   return { activePostIds, updateActivePostIds };
 }
