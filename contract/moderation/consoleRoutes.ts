@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { emailSchema, userSummarySchema, verifyCodeSchema } from '../accounts';
+import { flaggedRefundSchema } from '../coins';
 import { createPageSchema, defineRoute, idParamsSchema, idSchema, pageQuerySchema } from '../core';
 import { liveConnectionSchema, liveSessionSchema } from '../live';
 import { caseDetailSchema, caseQuerySchema, caseSummarySchema, decisionSchema } from './cases';
@@ -193,6 +194,21 @@ export const consoleRoutes = {
     access: 'staff',
     params: idParamsSchema,
     response: liveConnectionSchema,
+  }),
+  listFlaggedRefunds: defineRoute({
+    method: 'get',
+    path: '/console/api/refunds',
+    summary: 'List the refunds that exceeded a balance',
+    access: 'staff',
+    query: pageQuerySchema,
+    response: createPageSchema(flaggedRefundSchema),
+  }),
+  reviewRefund: defineRoute({
+    method: 'post',
+    path: '/console/api/refunds/:id/review',
+    summary: 'Mark a flagged refund as reviewed',
+    access: 'staff',
+    params: idParamsSchema,
   }),
   listFilterWords: defineRoute({
     method: 'get',

@@ -1,6 +1,7 @@
-import type { IncomingMessage } from 'node:http';
+import type { IncomingMessage, RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Duplex } from 'node:stream';
+import { CONSOLE_API_PATH, CONSOLE_PATH } from '@afterglow/contract/moderation';
 import express, { Router, type RequestHandler } from 'express';
 import type { Adapters } from '../../backend/src/adapters';
 import { connectCoordination } from '../../backend/src/adapters/coordination';
@@ -41,6 +42,8 @@ export interface DevServerOptions {
   rateLimits?: Partial<RateLimits>;
   /** Serves the browser app: Vite under `npm run dev`, a static build in tests. */
   handlePageRequest?: RequestHandler;
+  /** Serves the console in place of console/dist. */
+  handleConsoleRequest?: RequestListener;
   handlePageUpgrade?(request: IncomingMessage, socket: Duplex, head: Buffer): void;
 }
 
@@ -66,9 +69,14 @@ const removeContentSecurityPolicy: RequestHandler = (_request, response, next) =
   next();
 };
 
+function isConsolePageRequest({ url = '' }: IncomingMessage): boolean {
+  return url.startsWith(CONSOLE_PATH) && !url.startsWith(`${CONSOLE_API_PATH}/`);
+}
+
 /** Starts the server with local stand-ins and the /dev routes. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const { databaseUrl, environment, handlePageRequest, handlePageUpgrade } = options;
+  const { databaseUrl, environment, handlePageRequest, handleConsoleRequest, handlePageUpgrade } =
+    options;
   await migrateDatabase(databaseUrl, 'development');
   const state = await loadDevState(databaseUrl);
 
@@ -120,7 +128,12 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   devRouter.get('/dev/accounts', (_request, response) => void response.json(SAMPLE_ACCOUNTS));
   if (handlePageRequest) devRouter.use(removeContentSecurityPolicy, handlePageRequest);
 
-  httpServer.off('connection', refuseConnection).on('request', server.handleRequest);
+  httpServer.off('connection', refuseConnection);
+  httpServer.on('request', (request, response) => {
+    if (handleConsoleRequest && isConsolePageRequest(request))
+      handleConsoleRequest(request, response);
+    else server.handleRequest(request, response);
+  });
   httpServer.on('upgrade', (request, socket, head) => {
     const isPageUpgrade = handlePageUpgrade && !request.url?.startsWith(SOCKET_PATH);
     if (isPageUpgrade) handlePageUpgrade(request, socket, head);

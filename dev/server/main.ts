@@ -1,11 +1,11 @@
 import { createServer as createHttpServer } from 'node:http';
-import { createServer as createViteServer } from 'vite';
 import { checkFfmpeg } from '../../backend/src/config/checkFfmpeg';
 import { resolveRepositoryPath } from '../../backend/src/entryPoints';
 import { runProcess } from '../../backend/src/processLifecycle';
 import { startDevServer } from './devServer';
 import { ensureDevDatabase } from './localPostgres';
 import { loadSampleData } from './sampleData';
+import { createConsoleDevServer, startVite } from './viteServers';
 
 await runProcess(async () => {
   await checkFfmpeg();
@@ -13,15 +13,13 @@ await runProcess(async () => {
 
   // Never listens: it only receives the reload socket's upgrade, which keeps everything on one port.
   const reloadServer = createHttpServer();
-  const vite = await createViteServer({
-    configFile: resolveRepositoryPath('dev/browser/vite.config.ts'),
-    logLevel: 'warn',
-    server: { middlewareMode: true, ws: { server: reloadServer } },
-  });
+  const vite = await startVite('dev/browser/vite.config.ts', reloadServer);
+  const consoleServer = createConsoleDevServer(reloadServer);
   const server = await startDevServer({
     databaseUrl,
     environment: { MEDIA_DIRECTORY: resolveRepositoryPath('.data/dev-media'), ...process.env },
     handlePageRequest: vite.middlewares,
+    handleConsoleRequest: consoleServer.handleRequest,
     handlePageUpgrade: (request, socket, head) =>
       reloadServer.emit('upgrade', request, socket, head),
   });
@@ -33,7 +31,7 @@ await runProcess(async () => {
   });
   return async () => {
     shutdown.abort();
-    await Promise.all([sampleDataLoaded, vite.close()]);
+    await Promise.all([sampleDataLoaded, vite.close(), consoleServer.close()]);
     await server.stop();
   };
 });

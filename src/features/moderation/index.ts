@@ -1,3 +1,10 @@
 import type { AppFeature } from '#shared/feature';
+import { OwnReportsScreen } from './screens/OwnReportsScreen';
+import { ReportScreen } from './screens/ReportScreen';
 
-export const moderationFeature: AppFeature = {};
+export const moderationFeature: AppFeature = {
+  screens: {
+    Report: { getComponent: () => ReportScreen, presentation: 'sheet' },
+    OwnReports: { getComponent: () => OwnReportsScreen },
+  },
+};

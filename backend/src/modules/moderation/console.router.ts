@@ -1,6 +1,7 @@
 import { consoleRoutes } from '@afterglow/contract/moderation';
 import type { ServerContext } from '../../context';
 import { handleRoute, type RouteHandler } from '../../http';
+import { listFlaggedRefunds } from '../coins';
 import { listLives } from '../live';
 import { listAuditEntries } from './audit.queries';
 import { decideCase } from './decisions.service';
@@ -11,6 +12,7 @@ import { getLiveActivity, watchLive } from './lives.service';
 import { getMemberRecord, reinstateMember, searchMembers, suspendMember } from './members.service';
 import { getBadgeCounts, getOverview } from './overview.queries';
 import { getCaseDetail, listCases, listMemberCases } from './queue.service';
+import { reviewRefund } from './refunds.service';
 import { removeTarget, restoreTarget } from './removals.service';
 import { runStaffAction } from './staffAction';
 
@@ -35,6 +37,9 @@ function createReadRoutes(context: ServerContext): RouteHandler[] {
       listLives(context, { ...query, state: 'live' }),
     ),
     handleRoute(consoleRoutes.getLiveActivity, ({ params }) => getLiveActivity(context, params.id)),
+    handleRoute(consoleRoutes.listFlaggedRefunds, ({ query }) =>
+      listFlaggedRefunds(context, query),
+    ),
     handleRoute(consoleRoutes.listFilterWords, async () => ({
       items: await listFilterWords(db),
       nextCursor: null,
@@ -62,6 +67,9 @@ function createActionRoutes(context: ServerContext): RouteHandler[] {
     ),
     handleRoute(consoleRoutes.watchLive, ({ userId, params }) =>
       watchLive(context, userId, params.id),
+    ),
+    handleRoute(consoleRoutes.reviewRefund, ({ userId, params }) =>
+      runStaffAction(context, userId, action => reviewRefund(action, params.id)),
     ),
     handleRoute(consoleRoutes.addFilterWords, async ({ userId, body }) => ({
       addedCount: await runStaffAction(context, userId, action =>
