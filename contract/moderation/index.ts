@@ -5,6 +5,7 @@ import { reportRoutes } from './reports';
 
 export * from './cases';
 export * from './consoleRoutes';
+export * from './events';
 export * from './records';
 export * from './reports';
 export * from './targets';

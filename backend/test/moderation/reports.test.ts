@@ -23,6 +23,11 @@ import { listEvidenceTexts, setUpModeration } from './support';
 const { server, staff, getLatestCase, createReportedPost } = setUpModeration();
 const NOT_FOUND = { status: 404, code: 'not_found' };
 
+async function requestCompanionReply(user) {
+  const { messages } = await user.call(companionRoutes.sendMessage, { body: { text: 'Hello' } });
+  return messages.at(-1);
+}
+
 describe('submitting', () => {
   test('returns an open report', async () => {
     const { report, reporter, post } = await createReportedPost({}, { note: ' Sells followers ' });
@@ -114,7 +119,7 @@ describe('what is reportable', () => {
   });
 
   test('not a companion reply to another member', async () => {
-    const { reply } = await author.call(companionRoutes.sendMessage, { body: { text: 'Hello' } });
+    const reply = await requestCompanionReply(author);
     await expect(submitReport(reporter, 'aiMessage', reply.id)).rejects.toMatchObject(NOT_FOUND);
   });
 
@@ -224,9 +229,7 @@ describe('evidence', () => {
 
   test('of a companion reply is that reply alone', async () => {
     const reporter = await server.createUser();
-    const { reply } = await reporter.call(companionRoutes.sendMessage, {
-      body: { text: 'Secret' },
-    });
+    const reply = await requestCompanionReply(reporter);
     await submitReport(reporter, 'aiMessage', reply.id);
     expect(listEvidenceTexts(await getLatestCase(reply.id))).toEqual([reply.text]);
   });

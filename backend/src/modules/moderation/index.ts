@@ -3,6 +3,7 @@ import { accountPurgingEvent } from '../accounts';
 import { purgeModerationRecords } from './cases.queries';
 import { createConsoleRoutes } from './console.router';
 import { createConsolePageRouter } from './consolePages.router';
+import { registerModerationChannel } from './moderation.channel';
 import { createReportRoutes } from './reports.router';
 import { createStaffRoutes } from './staff.router';
 import { subscribeToPostedText } from './textScreening.service';
@@ -12,6 +13,7 @@ export { grantStaffRole, revokeStaffRole } from './staffRole.service';
 export { authenticateStaff } from './staffSessions.service';
 
 export function createModerationModule(context: ServerContext): ServerModule {
+  registerModerationChannel(context);
   subscribeToPostedText(context);
   context.events.subscribe(accountPurgingEvent, (transaction, { userId }) =>
     purgeModerationRecords(transaction, userId),

@@ -9,6 +9,7 @@ import { setMessageHidden } from '../chat';
 import { setHubClosed } from '../hubs';
 import { endLive } from '../live';
 import { hideComment, hidePost, restoreComment, restorePost } from '../posts';
+import { publishHiddenContent } from './moderation.channel';
 import { recordAuditEntry, type StaffAction } from './staffAction';
 import { findTarget, type Target } from './targets.service';
 
@@ -79,6 +80,7 @@ export async function removeTarget(
   if (!target?.authorId || target.status === 'ended') return;
   if (!(await applyRemoval(staffAction, reference, reason))) return;
 
+  await publishHiddenContent(staffAction, reference);
   const action = REMOVAL_ACTIONS[reference.targetType];
   await recordAuditEntry(staffAction, {
     ...reference,
