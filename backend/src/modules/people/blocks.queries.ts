@@ -1,7 +1,11 @@
 import type { Page, PageQuery } from '@afterglow/contract/core';
 import { buildBeforeCursorCondition, buildPage, sql, type Queryable } from '../../db';
 import { selectUserSummary, type UserSummaryRow } from '../accounts';
-import type { BlockPair } from './people.events';
+
+export interface BlockPair {
+  blockerId: string;
+  blockedId: string;
+}
 
 export async function hasBlock(
   db: Queryable,

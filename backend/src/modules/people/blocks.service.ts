@@ -4,10 +4,16 @@ import type { ServerContext } from '../../context';
 import { mapPage } from '../../db';
 import { AppError } from '../../errors';
 import { toUserSummary } from '../accounts';
-import { deleteBlock, hasBlock, insertBlock, listBlockedRows } from './blocks.queries';
+import {
+  deleteBlock,
+  hasBlock,
+  insertBlock,
+  listBlockedRows,
+  type BlockPair,
+} from './blocks.queries';
 import { deleteFollow } from './follows.queries';
 import { announceAccessChange } from './follows.service';
-import { followChangedEvent, userBlockedEvent, type BlockPair } from './people.events';
+import { followChangedEvent } from './people.events';
 import { findPerson, lockUsers } from './profiles.queries';
 
 export async function blockUser(context: ServerContext, block: BlockPair): Promise<void> {
@@ -29,7 +35,6 @@ export async function blockUser(context: ServerContext, block: BlockPair): Promi
         await context.events.emit(transaction, followChangedEvent, { ...pair, change: 'removed' });
       }
     }
-    await context.events.emit(transaction, userBlockedEvent, block);
     await announceAccessChange(context, transaction, [blockerId, blockedId]);
   });
 }

@@ -3,7 +3,7 @@ import { privacyChangedEvent } from '../accounts';
 import { acceptAllFollowRequests } from './follows.service';
 import { createPeopleRoutes } from './people.router';
 
-export { followChangedEvent, userBlockedEvent, type FollowChange } from './people.events';
+export { followChangedEvent, type FollowChange } from './people.events';
 export { selectFollowState, selectPersonColumns, toPerson, type PersonRow } from './person';
 export { buildDmPolicyCondition } from './profiles.queries';
 

@@ -13,13 +13,6 @@ export interface FollowChange {
 
 export const followChangedEvent = defineDomainEvent<FollowChange>('follow.changed');
 
-export interface BlockPair {
-  blockerId: string;
-  blockedId: string;
-}
-
-export const userBlockedEvent = defineDomainEvent<BlockPair>('user.blocked');
-
 export function publishRelationshipsChanged(
   context: ServerContext,
   transaction: Transaction,
