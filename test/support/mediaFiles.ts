@@ -59,9 +59,23 @@ export function createVideo({
     -f mp4 ${outputOptions}`);
 }
 
-/** An AAC tone whose volume rises from silence. */
+/** An AAC tone that fades in over its first half and out over its second. */
 export function createAudio({ durationSec = 2, outputOptions = '' } = {}): Promise<Buffer> {
   return runFfmpeg(`
-    -f lavfi -i sine=sample_rate=16000 -af afade=in:duration=${durationSec} -t ${durationSec}
+    -f lavfi -i sine=sample_rate=16000 -t ${durationSec}
+    -af afade=in:d=${durationSec / 2},afade=out:st=${durationSec / 2}:d=${durationSec / 2}
     -f mp4 ${outputOptions}`);
+}
+
+/** A 128×64 PNG whose left half is red and whose right half is blue. */
+export async function createTwoColorImage(): Promise<Buffer> {
+  const redHalf = await createPhoto({ width: 64, height: 64, color: 'red' });
+  return sharp(redHalf).extend({ right: 64, background: 'blue' }).png().toBuffer();
+}
+
+/** Names the strongest channel of the top left pixel. */
+export async function readCornerColor(image: Buffer): Promise<string> {
+  const channels = [...(await sharp(image).raw().toBuffer()).subarray(0, 3)];
+  const strongest = Math.max(...channels);
+  return strongest < 32 ? 'black' : ['red', 'green', 'blue'][channels.indexOf(strongest)];
 }

@@ -41,7 +41,7 @@ export function DetailsStep({
   // Share scrolls with the form: as a footer it would cover the suggestions above the keyboard.
   return (
     <Screen isScrollable header={header}>
-      <View className="grow gap-5 pt-2">
+      <View className="grow gap-4 pt-2">
         <CaptionField
           value={caption.field.value}
           error={caption.fieldState.error?.message}
@@ -57,7 +57,7 @@ export function DetailsStep({
           )}
           <Button
             label={t('common:actions.share')}
-            size="large"
+            
             isLoading={isSharing}
             disabled={caption.fieldState.invalid}
             onPress={onShare}

@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { Icon, useDebouncedValue } from '#shared/components';
-import { useVideoFrame } from '../hooks/useVideoFrame';
-import { getKeptRange, type ItemDetails } from '../services/draft';
+import { Icon } from '#shared/components';
+import { useStillUri } from '../hooks/useStillUri';
+import type { ItemDetails } from '../services/draft';
 
 const KIND_ICONS = { photo: 'image-outline', video: 'film-outline', audio: 'mic' } as const;
 
@@ -14,12 +14,7 @@ interface ItemThumbnailProps {
 }
 
 export function ItemThumbnail({ item, uri, className }: ItemThumbnailProps): ReactElement {
-  const isReadableVideo = item.kind === 'video' && item.durationSec !== null;
-  const frameUri = useVideoFrame(
-    isReadableVideo ? uri : null,
-    useDebouncedValue(getKeptRange(item).startSec),
-  );
-  const imageUri = item.kind === 'photo' ? uri : frameUri;
+  const imageUri = useStillUri(item, uri);
   return (
     <View
       aria-hidden

@@ -1,15 +1,16 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
+import type { DraftItem } from '../services/draft';
 import { PreviewFrame } from './PreviewFrame';
 
-export function PhotoPreview({ uri, overlay }: { uri: string; overlay: ReactNode }): ReactElement {
+export function PhotoPreview({ item, overlay }: { item: DraftItem; overlay: ReactNode }): ReactElement {
   const [hasFailed, setHasFailed] = useState(false);
   return (
-    <PreviewFrame isUnavailable={hasFailed}>
+    <PreviewFrame item={item} isUnavailable={hasFailed}>
       {!hasFailed && (
         <Image
           accessibilityIgnoresInvertColors
-          source={{ uri }}
+          source={{ uri: item.uri }}
           resizeMode="contain"
           style={StyleSheet.absoluteFill}
           onError={() => setHasFailed(true)}

@@ -61,7 +61,7 @@ export function UploadCard({ upload }: { upload: PostUploadItem }): ReactElement
             {payload.caption || t(`kinds.${kind}.name`)}
           </Text>
           <Text variant="caption" color={failure ? 'danger' : 'muted'}>
-            {failure ? describeFailure(failure) : describeProgress()}
+            {failure ? t('upload.failed') : describeProgress()}
           </Text>
         </View>
         {failure && !isTransferred && (
@@ -82,10 +82,11 @@ export function UploadCard({ upload }: { upload: PostUploadItem }): ReactElement
         )}
         {!failure && isTransferred && isOnline && <Spinner />}
       </View>
-      {failure ? (
-        <View className="flex-row gap-2">
+      {failure && <Text variant="caption" color="secondary">{describeFailure(failure)}</Text>}
+{failure ? (
+<View className="flex-row gap-2">
           <Button
-            label={t('common:actions.retry')}
+            label={t('upload.retry')}
             variant="glass"
             size="small"
             className="flex-1"

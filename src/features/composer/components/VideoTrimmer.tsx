@@ -60,7 +60,7 @@ export function VideoTrimmer({
 
   return (
     <>
-      <PreviewFrame isUnavailable={hasFailed}>
+      <PreviewFrame item={item} isUnavailable={hasFailed}>
         {!hasFailed && (
           <>
             <VideoView
@@ -117,13 +117,13 @@ export function VideoTrimmer({
           />
           <View className="flex-row items-center justify-between px-gutter">
             <Text variant="small" color="muted">
-              {formatDuration(range.startSec)}
+              {formatDuration(Math.round(range.endSec) - getKeptDuration(item))}
             </Text>
             <Text variant="label" color={isTooLong ? 'danger' : 'secondary'}>
               {t('trim.selected', { duration: formatDuration(getKeptDuration(item)) })}
             </Text>
             <Text variant="small" color="muted">
-              {formatDuration(range.startSec + getKeptDuration(item))}
+              {formatDuration(Math.round(range.endSec))}
             </Text>
           </View>
         </View>

@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { getDevice } from '#shared/device';
 import { composerKeys } from './composerKeys';
 
@@ -12,6 +12,7 @@ export function useVideoFrame(videoUri: string | null, positionSec: number): str
     networkMode: 'always',
     staleTime: 'static',
     retry: false,
+placeholderData: keepPreviousData,
   });
   return frameUri ?? null;
 }
