@@ -4,7 +4,14 @@ import { CHUNK_BYTES } from '../../src/features/media/services/resumableUpload';
 import { waitUntil } from '../support';
 import { createPhoto, createVideo, uploadPhoto } from '../support/media';
 import { expect, test } from './support';
-import { chooseFromLibrary, dragHorizontally, getButton, openComposer, toPhotoFile, toVideoFile } from './support/composer';
+import {
+  chooseFromLibrary,
+  dragHorizontally,
+  getButton,
+  openComposer,
+  toPhotoFile,
+  toVideoFile,
+} from './support/composer';
 
 const getCaptionField = page => page.getByRole('textbox', { name: 'Caption' });
 const getUploadList = page => page.getByRole('list', { name: 'Uploads' });
@@ -22,20 +29,31 @@ async function composePost(page, photos) {
   await getButton(page, 'Next').click();
 }
 
-test('acceptance 2: a 200 s reel must be trimmed to 180 s before posting', async ({ server, openPhone }) => {
+test('acceptance 2: a 200 s reel must be trimmed to 180 s before posting', async ({
+  server,
+  openPhone,
+}) => {
   const user = await server.createUser();
   const { page } = await openPhone({ user });
   await openComposer(page, 'Reel');
-  await chooseFromLibrary(page, [toVideoFile(await createVideo({ durationSec: 200, frameRate: 2, hasAudio: false }))]);
+  await chooseFromLibrary(page, [
+    toVideoFile(await createVideo({ durationSec: 200, frameRate: 2, hasAudio: false })),
+  ]);
   await expect(page.getByText('Trim to 3:00 or less to continue')).toBeVisible();
   await expect(getButton(page, 'Next')).toBeDisabled();
 
   const { width: trackWidth } = await page.getByTestId('trim-window').boundingBox();
-  await dragHorizontally(page.getByRole('slider', { name: 'Start of clip' }), (trackWidth * 10) / 200);
+  await dragHorizontally(
+    page.getByRole('slider', { name: 'Start of clip' }),
+    (trackWidth * 10) / 200,
+  );
   await expect(page.getByText('3:10 selected')).toBeVisible();
   await expect(getButton(page, 'Next')).toBeDisabled();
 
-  await dragHorizontally(page.getByRole('slider', { name: 'End of clip' }), (trackWidth * -20) / 200);
+  await dragHorizontally(
+    page.getByRole('slider', { name: 'End of clip' }),
+    (trackWidth * -20) / 200,
+  );
   await getButton(page, 'Next').click();
   await getButton(page, 'Share').click();
   expect(await waitForPublishedPost(user)).toMatchObject({ kind: 'reel', durationSec: 170 });
@@ -57,12 +75,21 @@ test('a post keeps the order in which its items were arranged', async ({ server,
   await getButton(page, 'Next').click();
   await getButton(page, 'Share').click();
 
-  expect((await waitForPublishedPost(user)).media.map(media => media.width)).toEqual([400, 200, 300]);
+  expect((await waitForPublishedPost(user)).media.map(media => media.width)).toEqual([
+    400, 200, 300,
+  ]);
 });
 
 test('the caption completes tags and mentions', async ({ server, openPhone }) => {
   const friend = await server.createUser({ handle: 'marisol' });
-  await friend.call(postRoutes.createPost, { body: { id: randomUUID(), kind: 'post', mediaIds: [(await uploadPhoto(friend)).id], caption: '#sunset' } });
+  await friend.call(postRoutes.createPost, {
+    body: {
+      id: randomUUID(),
+      kind: 'post',
+      mediaIds: [(await uploadPhoto(friend)).id],
+      caption: '#sunset',
+    },
+  });
   const { page } = await openPhone({ user: await server.createUser() });
   await composePost(page);
 
@@ -83,11 +110,21 @@ test('a private account records a voice note for its followers', async ({ server
   await getButton(page, 'Next').click();
   await getButton(page, 'Share').click();
 
-  expect(await waitForPublishedPost(user)).toMatchObject({ kind: 'voice', visibility: 'followers', media: [{ waveform: expect.arrayContaining([1]) }] });
+  expect(await waitForPublishedPost(user)).toMatchObject({
+    kind: 'voice',
+    visibility: 'followers',
+    media: [{ waveform: expect.arrayContaining([1]) }],
+  });
 });
 
-test('denied photo access is explained, and the camera still works', async ({ server, openPhone }) => {
-  const { page } = await openPhone({ user: await server.createUser(), permissions: { photos: 'denied' } });
+test('denied photo access is explained, and the camera still works', async ({
+  server,
+  openPhone,
+}) => {
+  const { page } = await openPhone({
+    user: await server.createUser(),
+    permissions: { photos: 'denied' },
+  });
   await openComposer(page, 'Story');
   await getButton(page, 'Choose from library').click();
   await expect(getButton(page, 'Open settings')).toBeVisible();
@@ -100,7 +137,10 @@ test('denied photo access is explained, and the camera still works', async ({ se
   await expect(page.getByText('Your story is shared.')).toBeVisible();
 });
 
-test('an upload queued offline resumes across app and server restarts', async ({ server, openPhone }) => {
+test('an upload queued offline resumes across app and server restarts', async ({
+  server,
+  openPhone,
+}) => {
   const user = await server.createUser();
   const phone = await openPhone({ user });
   const { page } = phone;
@@ -137,7 +177,10 @@ test('Retry publishes an upload that used up its retries', async ({ server, open
   await expect(getUploadList(page)).toBeHidden();
 });
 
-test('a refused item is named, and editing keeps the rest of the post', async ({ server, openPhone }) => {
+test('a refused item is named, and editing keeps the rest of the post', async ({
+  server,
+  openPhone,
+}) => {
   const user = await server.createUser();
   const { page } = await openPhone({ user });
   const photo = await createPhoto();
@@ -149,7 +192,10 @@ test('a refused item is named, and editing keeps the rest of the post', async ({
   await getButton(getUploadList(page), 'Edit').click();
   await getButton(page, 'Next').click();
   await getButton(page, 'Share').click();
-  expect(await waitForPublishedPost(user)).toMatchObject({ caption: 'Two views', media: [{ width: 96 }] });
+  expect(await waitForPublishedPost(user)).toMatchObject({
+    caption: 'Two views',
+    media: [{ width: 96 }],
+  });
   await expect(getUploadList(page)).toBeHidden();
 });
 
@@ -163,5 +209,7 @@ test('Discard removes a failed upload', async ({ server, openPhone }) => {
   await getButton(page.getByRole('dialog'), 'Discard').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(getUploadList(page)).toBeHidden();
-  expect((await user.call(postRoutes.listUserPosts, { params: { id: user.id } })).items).toEqual([]);
+  expect((await user.call(postRoutes.listUserPosts, { params: { id: user.id } })).items).toEqual(
+    [],
+  );
 });

@@ -5,7 +5,15 @@ import { mediaRoutes } from '@afterglow/contract/media';
 import sharp from 'sharp';
 import { createMediaStore } from '../../backend/src/adapters/mediaStore';
 import { startServerProcess, startTestServer } from '../support';
-import { createUpload, downloadFile, sendChunk, startUpload, uploadPhoto, uploadVideo, waitForProcessing } from '../support/media';
+import {
+  createUpload,
+  downloadFile,
+  sendChunk,
+  startUpload,
+  uploadPhoto,
+  uploadVideo,
+  waitForProcessing,
+} from '../support/media';
 import { startS3Server } from './support/s3Server';
 
 const MEGABYTE = 1024 * 1024;
@@ -22,9 +30,16 @@ afterAll(async () => {
 });
 
 test('an upload resumes on another server after the first was killed', async () => {
-  const photo = await sharp(randomBytes(12 * MEGABYTE), { raw: { width: 2048, height: 2048, channels: 3 } }).png({ compressionLevel: 0 }).toBuffer();
+  const photo = await sharp(randomBytes(12 * MEGABYTE), {
+    raw: { width: 2048, height: 2048, channels: 3 },
+  })
+    .png({ compressionLevel: 0 })
+    .toBuffer();
   const offset = 9 * MEGABYTE;
-  const firstServer = await startServerProcess({ storage: server.storage, environment: s3Server.environment });
+  const firstServer = await startServerProcess({
+    storage: server.storage,
+    environment: s3Server.environment,
+  });
   let mediaId;
   try {
     mediaId = await createUpload(user.switchServer(firstServer), photo.length, { purpose: 'post' });
@@ -34,7 +49,10 @@ test('an upload resumes on another server after the first was killed', async () 
     await firstServer.stop();
   }
 
-  await user.http.head(`/media/${mediaId}`).set('Tus-Resumable', '1.0.0').expect('Upload-Offset', String(offset));
+  await user.http
+    .head(`/media/${mediaId}`)
+    .set('Tus-Resumable', '1.0.0')
+    .expect('Upload-Offset', String(offset));
   await sendChunk(user, mediaId, offset, photo.subarray(offset));
   expect(await waitForProcessing(user, mediaId)).toMatchObject({ status: 'ready', width: 1440 });
 });
@@ -42,13 +60,18 @@ test('an upload resumes on another server after the first was killed', async () 
 test('serves a byte range', async () => {
   const { url } = await uploadVideo(user);
   const response = await fetch(url, { headers: { range: 'bytes=100-199' } });
-  expect(Buffer.from(await response.arrayBuffer())).toEqual((await downloadFile(url)).subarray(100, 200));
+  expect(Buffer.from(await response.arrayBuffer())).toEqual(
+    (await downloadFile(url)).subarray(100, 200),
+  );
 });
 
 test('keeps only the renditions of a processed upload', async () => {
   const { id } = await uploadPhoto(user);
   await server.waitForJobs();
-  expect(await s3Server.listKeys(id)).toEqual([expect.stringContaining('image.webp'), expect.stringContaining('thumbnail.webp')]);
+  expect(await s3Server.listKeys(id)).toEqual([
+    expect.stringContaining('image.webp'),
+    expect.stringContaining('thumbnail.webp'),
+  ]);
 });
 
 test('deleting media removes every object', async () => {
@@ -85,5 +108,7 @@ test('reads a missing file as null', async () => {
 });
 
 test('a wrong key stops the start and names the setting', async () => {
-  await expect(createMediaStore({ ...server.context.settings, S3_SECRET_ACCESS_KEY: 'wrong' })).rejects.toThrow('S3_BUCKET');
+  await expect(
+    createMediaStore({ ...server.context.settings, S3_SECRET_ACCESS_KEY: 'wrong' }),
+  ).rejects.toThrow('S3_BUCKET');
 });

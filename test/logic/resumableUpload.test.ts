@@ -1,6 +1,10 @@
 import { createApiClient } from '#shared/api';
 import { Outbox } from '#shared/outbox';
-import { CHUNK_BYTES, pollUntilReady, transferSources } from '../../src/features/media/services/resumableUpload';
+import {
+  CHUNK_BYTES,
+  pollUntilReady,
+  transferSources,
+} from '../../src/features/media/services/resumableUpload';
 import { setUpTestServer, waitUntil } from '../support';
 import { createPhoto } from '../support/media';
 import { createMemoryStorage } from './support/memoryStorage';
@@ -23,7 +27,9 @@ class UploadingApp {
       getFileUri: async () => (this.hasFile ? 'file:///photo.jpg' : null),
       sendFileRange: async request => {
         this.chunkOffsets.push(request.startByte);
-        return this.interceptChunk(request, (changes = {}) => this.sendChunk({ ...request, ...changes }));
+        return this.interceptChunk(request, (changes = {}) =>
+          this.sendChunk({ ...request, ...changes }),
+        );
       },
     };
     this.handler = {
@@ -39,22 +45,38 @@ class UploadingApp {
   }
 
   async sendChunk({ url, method, headers, startByte, endByte }) {
-    const response = await fetch(url, { method, headers, body: this.bytes.subarray(startByte, endByte) });
-    return { status: response.status, headers: Object.fromEntries(response.headers), body: await response.text() };
+    const response = await fetch(url, {
+      method,
+      headers,
+      body: this.bytes.subarray(startByte, endByte),
+    });
+    return {
+      status: response.status,
+      headers: Object.fromEntries(response.headers),
+      body: await response.text(),
+    };
   }
 
   async launch() {
     this.outbox = new Outbox();
-    await this.outbox.open({ storage: this.storage, handlers: [this.handler], getRetryDelayMs: () => 1 });
+    await this.outbox.open({
+      storage: this.storage,
+      handlers: [this.handler],
+      getRetryDelayMs: () => 1,
+    });
     this.outbox.resume();
   }
 
   enqueueUpload(purpose = 'post') {
-    return this.outbox.enqueue(this.handler, { purpose, file: { name: 'photo.jpg', sizeBytes: this.bytes.length } });
+    return this.outbox.enqueue(this.handler, {
+      purpose,
+      file: { name: 'photo.jpg', sizeBytes: this.bytes.length },
+    });
   }
 
   async exitAfterFirstChunk() {
-    this.interceptChunk = (_request, sendChunk) => (this.chunkOffsets.length === 2 ? new Promise(() => {}) : sendChunk());
+    this.interceptChunk = (_request, sendChunk) =>
+      this.chunkOffsets.length === 2 ? new Promise(() => {}) : sendChunk();
     await this.enqueueUpload();
     await waitUntil(() => this.chunkOffsets.length === 2);
     await this.outbox.close();
@@ -72,7 +94,10 @@ class UploadingApp {
 let app;
 beforeEach(async () => {
   // JPEG decoders ignore the padding that makes this file two chunks long.
-  app = new UploadingApp(await server.createUser(), Buffer.concat([await createPhoto()], CHUNK_BYTES + 1000));
+  app = new UploadingApp(
+    await server.createUser(),
+    Buffer.concat([await createPhoto()], CHUNK_BYTES + 1000),
+  );
   await app.launch();
 });
 afterEach(() => app.outbox.close());
@@ -112,7 +137,8 @@ test('fails after three retries of a chunk', async () => {
 });
 
 test('uses no retry while the network is down', async () => {
-  app.interceptChunk = (_request, sendChunk) => (app.chunkOffsets.length <= 6 ? Promise.reject(new Error('Offline.')) : sendChunk());
+  app.interceptChunk = (_request, sendChunk) =>
+    app.chunkOffsets.length <= 6 ? Promise.reject(new Error('Offline.')) : sendChunk();
   await app.enqueueUpload();
   expect(await app.waitForMedia()).toMatchObject({ status: 'ready' });
 });

@@ -4,7 +4,13 @@ import { mediaRoutes } from '@afterglow/contract/media';
 import { postRoutes } from '@afterglow/contract/posts';
 import { setUpTestServer } from '../../../test/support';
 import { downloadFile, listStoredFiles, uploadPhoto } from '../../../test/support/media';
-import { buildMediaUrl, holdMedia, listStaffMedia, releaseMedia, setMediaHidden } from '../../src/modules/media';
+import {
+  buildMediaUrl,
+  holdMedia,
+  listStaffMedia,
+  releaseMedia,
+  setMediaHidden,
+} from '../../src/modules/media';
 
 const HOUR_SEC = 3600;
 const PURGE_DELAY_SEC = 31 * 24 * HOUR_SEC;
@@ -32,10 +38,16 @@ async function purgeOwner() {
 }
 
 describe('ranges', () => {
-  test.each([['bytes=4-11', 4, 12], ['bytes=10-', 10, undefined], ['bytes=-5', -5, undefined]])('serves %s', async (range, start, end) => {
+  test.each([
+    ['bytes=4-11', 4, 12],
+    ['bytes=10-', 10, undefined],
+    ['bytes=-5', -5, undefined],
+  ])('serves %s', async (range, start, end) => {
     const response = await fetch(media.url, { headers: { range } });
     expect(response.status).toBe(206);
-    expect(Buffer.from(await response.arrayBuffer())).toEqual((await downloadFile(media.url)).subarray(start, end));
+    expect(Buffer.from(await response.arrayBuffer())).toEqual(
+      (await downloadFile(media.url)).subarray(start, end),
+    );
   });
 
   test('answers a range past the end with 416', async () => {
@@ -62,7 +74,11 @@ describe('signatures', () => {
 
   test('a URL changes once in six hours', () => {
     const hourlyUrls = Array.from({ length: 7 }, (_value, hour) =>
-      buildMediaUrl({ ...server.context, clock: { now: () => new Date(Date.UTC(2030, 0, 1, hour)) } }, media.id, 'image'),
+      buildMediaUrl(
+        { ...server.context, clock: { now: () => new Date(Date.UTC(2030, 0, 1, hour)) } },
+        media.id,
+        'image',
+      ),
     );
     expect(new Set(hourlyUrls).size).toBe(2);
   });
@@ -93,7 +109,10 @@ describe('deletion', () => {
     expect(await countStoredFiles()).toBe(0);
   });
 
-  test.each([['deletion', deleteUpload], ['purge', purgeOwner]])('held media stays for staff only after a %s', async (_name, removeMedia) => {
+  test.each([
+    ['deletion', deleteUpload],
+    ['purge', purgeOwner],
+  ])('held media stays for staff only after a %s', async (_name, removeMedia) => {
     await holdMedia(server.db, randomUUID(), [media.id]);
     await removeMedia();
     await server.waitForJobs();
@@ -115,12 +134,15 @@ describe('deletion', () => {
 });
 
 describe('renewal', () => {
-  const renewUrl = (user, id) => user.call(mediaRoutes.renewMediaUrl, { params: { id, rendition: 'image' } });
+  const renewUrl = (user, id) =>
+    user.call(mediaRoutes.renewMediaUrl, { params: { id, rendition: 'image' } });
 
   test("follows the post's visibility", async () => {
     const [follower, stranger] = await server.createUsers(2);
     await follower.http.put(`/users/${owner.id}/follow`);
-    await owner.call(postRoutes.createPost, { body: { id: randomUUID(), kind: 'post', mediaIds: [media.id], visibility: 'followers' } });
+    await owner.call(postRoutes.createPost, {
+      body: { id: randomUUID(), kind: 'post', mediaIds: [media.id], visibility: 'followers' },
+    });
     expect(await getStatus((await renewUrl(follower, media.id)).url)).toBe(200);
     await expect(renewUrl(stranger, media.id)).rejects.toMatchObject({ status: 404 });
   });
@@ -128,7 +150,9 @@ describe('renewal', () => {
   test("is limited to the conversation's members", async () => {
     const [recipient, stranger] = await server.createUsers(2);
     const { id: mediaId } = await uploadPhoto(owner, 'chat');
-    const { body: conversation } = await owner.http.post('/conversations').send({ userId: recipient.id });
+    const { body: conversation } = await owner.http
+      .post('/conversations')
+      .send({ userId: recipient.id });
     const channel = await owner.join(`conversation:${conversation.id}`);
     await channel.push('message:new', { id: randomUUID(), kind: 'image', body: '', mediaId });
     expect(await getStatus((await renewUrl(recipient, mediaId)).url)).toBe(200);

@@ -3,7 +3,15 @@ import { request as createHttpRequest } from 'node:http';
 import { join } from 'node:path';
 import { MAX_FILE_BYTES, mediaRoutes } from '@afterglow/contract/media';
 import { setUpTestServer, waitUntil } from '../../../test/support';
-import { createPhoto, createUpload, listStoredFiles, sendChunk, startUpload, uploadPhoto, waitForProcessing } from '../../../test/support/media';
+import {
+  createPhoto,
+  createUpload,
+  listStoredFiles,
+  sendChunk,
+  startUpload,
+  uploadPhoto,
+  waitForProcessing,
+} from '../../../test/support/media';
 import { attachMedia } from '../../src/modules/media';
 
 const HOUR_SEC = 3600;
@@ -16,7 +24,8 @@ beforeAll(async () => {
   photo = await createPhoto();
 });
 
-const createPhotoUpload = (user = owner, purpose = 'post') => createUpload(user, photo.length, { purpose });
+const createPhotoUpload = (user = owner, purpose = 'post') =>
+  createUpload(user, photo.length, { purpose });
 const getMedia = id => owner.call(mediaRoutes.getMedia, { params: { id } });
 const getUploadPath = id => join(server.storage.mediaDirectory, 'uploads', id);
 
@@ -26,7 +35,9 @@ async function readOffset(id) {
 }
 
 function attachUploads(mediaIds, { ownerId = owner.id, purpose = 'post' } = {}) {
-  return server.db.runTransaction(transaction => attachMedia(transaction, { ownerId, mediaIds, purpose }));
+  return server.db.runTransaction(transaction =>
+    attachMedia(transaction, { ownerId, mediaIds, purpose }),
+  );
 }
 
 describe('resuming', () => {
@@ -41,8 +52,16 @@ describe('resuming', () => {
 
   test('takes over from a stalled request and keeps its bytes', async () => {
     const id = await createPhotoUpload();
-    const headers = { ...owner.headers, ...TUS_HEADERS, 'Upload-Offset': 0, 'Content-Length': photo.length };
-    const stalledRequest = createHttpRequest(`${server.url}/media/${id}`, { method: 'PATCH', headers });
+    const headers = {
+      ...owner.headers,
+      ...TUS_HEADERS,
+      'Upload-Offset': 0,
+      'Content-Length': photo.length,
+    };
+    const stalledRequest = createHttpRequest(`${server.url}/media/${id}`, {
+      method: 'PATCH',
+      headers,
+    });
     stalledRequest.on('error', () => {}).write(photo.subarray(0, 100));
     await waitUntil(async () => (await stat(getUploadPath(id))).size === 100);
 
@@ -52,7 +71,9 @@ describe('resuming', () => {
   });
 
   test('refuses a chunk at the wrong offset', async () => {
-    await expect(sendChunk(owner, await createPhotoUpload(), 5, photo.subarray(5))).rejects.toMatchObject({ status: 409, code: 'upload_offset_mismatch' });
+    await expect(
+      sendChunk(owner, await createPhotoUpload(), 5, photo.subarray(5)),
+    ).rejects.toMatchObject({ status: 409, code: 'upload_offset_mismatch' });
   });
 
   test('reports the full offset after the original was deleted', async () => {
@@ -71,16 +92,33 @@ describe('resuming', () => {
 });
 
 describe('limits', () => {
-  test.each([['avatar', 'photo'], ['voice', 'audio'], ['reel', 'video']])('refuses an oversized %s before any byte', async (purpose, kind) => {
-    await expect(createUpload(owner, MAX_FILE_BYTES[kind] + 1, { purpose })).rejects.toMatchObject({ status: 413, code: `${kind}_too_large` });
+  test.each([
+    ['avatar', 'photo'],
+    ['voice', 'audio'],
+    ['reel', 'video'],
+  ])('refuses an oversized %s before any byte', async (purpose, kind) => {
+    await expect(createUpload(owner, MAX_FILE_BYTES[kind] + 1, { purpose })).rejects.toMatchObject({
+      status: 413,
+      code: `${kind}_too_large`,
+    });
   });
 
   test('refuses bytes beyond Upload-Length', async () => {
-    await expect(sendChunk(owner, await createPhotoUpload(), 0, Buffer.concat([photo, photo]))).rejects.toMatchObject({ status: 413 });
+    await expect(
+      sendChunk(owner, await createPhotoUpload(), 0, Buffer.concat([photo, photo])),
+    ).rejects.toMatchObject({ status: 413 });
   });
 
-  test.each([{}, { purpose: 'banner' }, { purpose: 'reel', trimStart: -1 }, { purpose: 'reel', trimStart: 'soon' }, { purpose: 'reel', trimStart: 5, trimEnd: 5 }])('refuses the metadata %j', async metadata => {
-    await expect(createUpload(owner, 10, metadata)).rejects.toMatchObject({ code: 'invalid_request' });
+  test.each([
+    {},
+    { purpose: 'banner' },
+    { purpose: 'reel', trimStart: -1 },
+    { purpose: 'reel', trimStart: 'soon' },
+    { purpose: 'reel', trimStart: 5, trimEnd: 5 },
+  ])('refuses the metadata %j', async metadata => {
+    await expect(createUpload(owner, 10, metadata)).rejects.toMatchObject({
+      code: 'invalid_request',
+    });
   });
 
   test('refuses a 51st unfinished upload', async () => {
@@ -95,10 +133,16 @@ describe('ownership', () => {
     await expect(createPhotoUpload(server.anonymous)).rejects.toMatchObject({ status: 401 });
   });
 
-  test.each(['get', 'head', 'patch', 'delete'])("%s on another member's upload is a 404", async method => {
-    const response = await stranger.http[method](`/media/${await createPhotoUpload()}`).set({ ...TUS_HEADERS, 'Upload-Offset': 0 });
-    expect(response.status).toBe(404);
-  });
+  test.each(['get', 'head', 'patch', 'delete'])(
+    "%s on another member's upload is a 404",
+    async method => {
+      const response = await stranger.http[method](`/media/${await createPhotoUpload()}`).set({
+        ...TUS_HEADERS,
+        'Upload-Offset': 0,
+      });
+      expect(response.status).toBe(404);
+    },
+  );
 
   test("a query string cannot redirect a request to another member's upload", async () => {
     const path = `/media/${await createPhotoUpload(stranger)}?next=/${await createPhotoUpload()}`;
@@ -113,26 +157,37 @@ describe('attachMedia', () => {
   });
 
   test("refuses another member's upload", async () => {
-    await expect(attachUploads([await createPhotoUpload(stranger)])).rejects.toMatchObject({ code: 'not_found' });
+    await expect(attachUploads([await createPhotoUpload(stranger)])).rejects.toMatchObject({
+      code: 'not_found',
+    });
   });
 
   test('refuses another purpose', async () => {
-    await expect(attachUploads([await createPhotoUpload()], { purpose: 'reel' })).rejects.toMatchObject({ code: 'media_wrong_purpose' });
+    await expect(
+      attachUploads([await createPhotoUpload()], { purpose: 'reel' }),
+    ).rejects.toMatchObject({ code: 'media_wrong_purpose' });
   });
 
   test('lets one of two concurrent attempts succeed', async () => {
     const id = await createPhotoUpload();
     const results = await Promise.allSettled([attachUploads([id]), attachUploads([id])]);
-    expect(results.map(result => result.reason?.code).sort()).toEqual(['media_already_attached', undefined]);
+    expect(results.map(result => result.reason?.code).sort()).toEqual([
+      'media_already_attached',
+      undefined,
+    ]);
   });
 
   test('refuses an avatar that is not ready', async () => {
-    await expect(attachUploads([await createPhotoUpload(owner, 'avatar')], { purpose: 'avatar' })).rejects.toMatchObject({ code: 'media_not_ready' });
+    await expect(
+      attachUploads([await createPhotoUpload(owner, 'avatar')], { purpose: 'avatar' }),
+    ).rejects.toMatchObject({ code: 'media_not_ready' });
   });
 
   test('protects the upload from DELETE /media/:id', async () => {
     const [{ id }] = await attachUploads([await createPhotoUpload()]);
-    await expect(owner.call(mediaRoutes.deleteUpload, { params: { id } })).rejects.toMatchObject({ code: 'media_already_attached' });
+    await expect(owner.call(mediaRoutes.deleteUpload, { params: { id } })).rejects.toMatchObject({
+      code: 'media_already_attached',
+    });
   });
 });
 
@@ -144,11 +199,16 @@ describe('cleanup', () => {
 
   test('deletes the original once it is processed', async () => {
     const paths = await listRemainingFiles((await uploadPhoto(owner)).id);
-    expect(paths).toEqual([expect.stringContaining('image.webp'), expect.stringContaining('thumbnail.webp')]);
+    expect(paths).toEqual([
+      expect.stringContaining('image.webp'),
+      expect.stringContaining('thumbnail.webp'),
+    ]);
   });
 
   test('deletes the original of a refused file', async () => {
-    expect(await listRemainingFiles(await startUpload(owner, photo, { purpose: 'reel' }))).toEqual([]);
+    expect(await listRemainingFiles(await startUpload(owner, photo, { purpose: 'reel' }))).toEqual(
+      [],
+    );
   });
 
   test('deletes unattached uploads after 24 hours', async () => {
@@ -174,6 +234,9 @@ describe('cleanup', () => {
   test('fails an attached upload that is never finished', async () => {
     const [{ id }] = await attachUploads([await createPhotoUpload()]);
     await server.advanceClock(24 * HOUR_SEC);
-    expect(await getMedia(id)).toMatchObject({ status: 'failed', errorCode: 'media_upload_expired' });
+    expect(await getMedia(id)).toMatchObject({
+      status: 'failed',
+      errorCode: 'media_upload_expired',
+    });
   });
 });

@@ -1,7 +1,15 @@
 import type { Locator, Page } from '@playwright/test';
 
-export const toPhotoFile = (buffer: Buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
-export const toVideoFile = (buffer: Buffer) => ({ name: 'video.mp4', mimeType: 'video/mp4', buffer });
+export const toPhotoFile = (buffer: Buffer) => ({
+  name: 'photo.jpg',
+  mimeType: 'image/jpeg',
+  buffer,
+});
+export const toVideoFile = (buffer: Buffer) => ({
+  name: 'video.mp4',
+  mimeType: 'video/mp4',
+  buffer,
+});
 
 export function getButton(parent: Page | Locator, name: string): Locator {
   return parent.getByRole('button', { name, exact: true });
@@ -12,14 +20,21 @@ export async function openComposer(page: Page, kindName: string): Promise<void> 
   await page.getByRole('dialog').getByRole('button', { name: kindName }).click();
 }
 
-export async function chooseFromLibrary(page: Page, files: ReturnType<typeof toPhotoFile>[]): Promise<void> {
+export async function chooseFromLibrary(
+  page: Page,
+  files: ReturnType<typeof toPhotoFile>[],
+): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Choose from library').click();
   await (await fileChooser).setFiles(files);
 }
 
 /** `whilePressed` runs between the press and the move. */
-export async function dragHorizontally(target: Locator, distance: number, whilePressed?: () => Promise<unknown>): Promise<void> {
+export async function dragHorizontally(
+  target: Locator,
+  distance: number,
+  whilePressed?: () => Promise<unknown>,
+): Promise<void> {
   await target.hover();
   const { x, y, width, height } = await target.boundingBox();
   const { mouse } = target.page();

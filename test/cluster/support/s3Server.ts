@@ -11,7 +11,10 @@ import { waitUntil } from '../../support';
 const HOST = '127.0.0.1';
 const BUCKET = 'afterglow';
 const START_TIMEOUT_MS = 120_000;
-const PORT_FLAGS = ['s3', 'master', 'volume', 'filer'].flatMap(name => [`${name}.port`, `${name}.port.grpc`]);
+const PORT_FLAGS = ['s3', 'master', 'volume', 'filer'].flatMap(name => [
+  `${name}.port`,
+  `${name}.port.grpc`,
+]);
 
 async function findFreePorts(portCount: number): Promise<number[]> {
   const listeners = Array.from({ length: portCount }, () => createServer().listen(0, HOST));
@@ -25,7 +28,11 @@ async function findFreePorts(portCount: number): Promise<number[]> {
 export async function startS3Server() {
   const directory = await mkdtemp(join(tmpdir(), 'afterglow-s3-'));
   const [accessKey, secretKey] = [randomUUID(), randomUUID()];
-  const identity = { name: 'test', credentials: [{ accessKey, secretKey }], actions: ['Admin', 'Read', 'Write', 'List'] };
+  const identity = {
+    name: 'test',
+    credentials: [{ accessKey, secretKey }],
+    actions: ['Admin', 'Read', 'Write', 'List'],
+  };
   await writeFile(join(directory, 's3.json'), JSON.stringify({ identities: [identity] }));
 
   const ports = await findFreePorts(PORT_FLAGS.length);
@@ -50,7 +57,13 @@ export async function startS3Server() {
   const exit = once(child, 'exit');
 
   const endpoint = `http://${HOST}:${ports[0]}`;
-  const client = new S3({ endpoint, region: 'us-east-1', credentials: { accessKeyId: accessKey, secretAccessKey: secretKey }, forcePathStyle: true, defaultsMode: 'standard' });
+  const client = new S3({
+    endpoint,
+    region: 'us-east-1',
+    credentials: { accessKeyId: accessKey, secretAccessKey: secretKey },
+    forcePathStyle: true,
+    defaultsMode: 'standard',
+  });
 
   async function stop() {
     client.destroy();
@@ -59,14 +72,22 @@ export async function startS3Server() {
     await rm(directory, { recursive: true });
   }
 
-  await waitUntil(() => client.createBucket({ Bucket: BUCKET }).catch(() => false), START_TIMEOUT_MS).catch(async error => {
+  await waitUntil(
+    () => client.createBucket({ Bucket: BUCKET }).catch(() => false),
+    START_TIMEOUT_MS,
+  ).catch(async error => {
     await stop();
     throw error;
   });
 
   return {
     stop,
-    environment: { S3_ENDPOINT: endpoint, S3_BUCKET: BUCKET, S3_ACCESS_KEY_ID: accessKey, S3_SECRET_ACCESS_KEY: secretKey },
+    environment: {
+      S3_ENDPOINT: endpoint,
+      S3_BUCKET: BUCKET,
+      S3_ACCESS_KEY_ID: accessKey,
+      S3_SECRET_ACCESS_KEY: secretKey,
+    },
     /** Lists the objects and unfinished multipart uploads whose key contains `text`. */
     async listKeys(text: string): Promise<string[]> {
       const { Contents = [] } = await client.listObjectsV2({ Bucket: BUCKET });

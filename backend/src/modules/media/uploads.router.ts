@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { idSchema } from '@afterglow/contract/core';
-import { TUS_VERSION, UPLOAD_PATH, uploadMetadataSchema } from '@afterglow/contract/media';
-import { Server as TusServer } from '@tus/server';
+import {
+  TUS_VERSION,
+  UPLOAD_PATH,
+  uploadMetadataSchema,
+  type UploadMetadata,
+} from '@afterglow/contract/media';
+import { Metadata, Server as TusServer } from '@tus/server';
 import { Router, type Request, type Response } from 'express';
 import type { ServerContext } from '../../context';
 import { AppError, parseInput, toAppError } from '../../errors';
@@ -28,6 +33,19 @@ function mapTusError(error: unknown): unknown {
   return status < 500 ? new AppError('invalid_request', { message: body.trim() }) : error;
 }
 
+/** Runs before tus, which would refuse a malformed header without the API's error format. */
+function readUploadMetadata(request: Request): UploadMetadata {
+  let fields: unknown;
+  try {
+    fields = Metadata.parse(request.get('Upload-Metadata'));
+  } catch {
+    throw new AppError('invalid_request', {
+      message: 'Upload-Metadata must hold a base64-encoded purpose.',
+    });
+  }
+  return parseInput(uploadMetadataSchema, fields);
+}
+
 function createTusServer(context: ServerContext): TusServer {
   return new TusServer({
     path: UPLOAD_PATH,
@@ -38,15 +56,14 @@ function createTusServer(context: ServerContext): TusServer {
     relativeLocation: true,
     namingFunction: () => randomUUID(),
 
-    async onUploadCreate(request, { id, size, metadata }) {
+    async onUploadCreate(request, { id, size }) {
       if (size === undefined)
         throw new AppError('invalid_request', { message: 'Upload-Length is required.' });
       const response = request.runtime?.node?.res as Response;
-      const { userId } = response.locals.identity as Identity;
-      const uploadMetadata = parseInput(uploadMetadataSchema, metadata ?? {});
-      await createUpload(context, { ...uploadMetadata, id, ownerId: userId, sizeBytes: size });
+      const upload = response.locals.upload as UploadMetadata & { ownerId: string };
+      await createUpload(context, { ...upload, id, sizeBytes: size });
       // Other metadata, such as a file name, is not stored.
-      return { metadata: { purpose: uploadMetadata.purpose } };
+      return { metadata: { purpose: upload.purpose } };
     },
 
     async onUploadFinish(_request, { id }) {
@@ -81,7 +98,8 @@ export function createUploadRouter(
   router.options(UPLOAD_PATH, (request, response) => tusServer.handle(request, response));
 
   router.post(UPLOAD_PATH, async (request, response) => {
-    response.locals.identity = await authenticateMember(request);
+    const { userId } = await authenticateMember(request);
+    response.locals.upload = { ...readUploadMetadata(request), ownerId: userId };
     await tusServer.handle(request, response);
   });
 

@@ -57,7 +57,7 @@ export function DetailsStep({
           )}
           <Button
             label={t('common:actions.share')}
-            
+
             isLoading={isSharing}
             disabled={caption.fieldState.invalid}
             onPress={onShare}

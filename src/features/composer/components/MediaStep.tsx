@@ -79,7 +79,7 @@ export function MediaStep({ kind, draft, item, header, onNext }: MediaStepProps)
             onChange={changes => draft.updateItem(item, changes)}
           />
         ) : (
-          <PhotoPreview key={item.id} uri={item.uri} overlay={overlay} />
+          <PhotoPreview key={item.id} item={item} overlay={overlay} />
         )}
         {kind === 'post' && <ItemStrip draft={draft} />}
       </View>

@@ -3,7 +3,13 @@ import { Image, StyleSheet } from 'react-native';
 import type { DraftItem } from '../services/draft';
 import { PreviewFrame } from './PreviewFrame';
 
-export function PhotoPreview({ item, overlay }: { item: DraftItem; overlay: ReactNode }): ReactElement {
+export function PhotoPreview({
+  item,
+  overlay,
+}: {
+  item: DraftItem;
+  overlay: ReactNode;
+}): ReactElement {
   const [hasFailed, setHasFailed] = useState(false);
   return (
     <PreviewFrame item={item} isUnavailable={hasFailed}>

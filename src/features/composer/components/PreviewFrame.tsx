@@ -9,7 +9,7 @@ const BACKDROP_BLUR_RADIUS = 32;
 const BACKDROP_STYLE = [StyleSheet.absoluteFill, { opacity: 0.4 }];
 
 interface PreviewFrameProps {
-item: DraftItem;
+  item: DraftItem;
   /** The phone cannot decode the file. The server reads more formats, so it can still be shared. */
   isUnavailable: boolean;
   children: ReactNode;
@@ -18,10 +18,16 @@ item: DraftItem;
 export function PreviewFrame({ item, isUnavailable, children }: PreviewFrameProps): ReactElement {
   const { t } = useTranslation('composer');
   const stillUri = useStillUri(item, item.uri);
-return (
+  return (
     <View className="mx-gutter flex-1 items-center justify-center overflow-hidden rounded-card bg-background-deep">
-      {stillUri ? <Image source={{ uri: stillUri }} blurRadius={BACKDROP_BLUR_RADIUS} style={BACKDROP_STYLE} /> : null}
-{isUnavailable && (
+      {stillUri ? (
+        <Image
+          source={{ uri: stillUri }}
+          blurRadius={BACKDROP_BLUR_RADIUS}
+          style={BACKDROP_STYLE}
+        />
+      ) : null}
+      {isUnavailable && (
         <View className="items-center gap-2 px-gutter">
           <Icon name="eye-off-outline" size={28} color="muted" />
           <Text variant="caption" color="muted" className="text-center">

@@ -82,9 +82,13 @@ export function UploadCard({ upload }: { upload: PostUploadItem }): ReactElement
         )}
         {!failure && isTransferred && isOnline && <Spinner />}
       </View>
-      {failure && <Text variant="caption" color="secondary">{describeFailure(failure)}</Text>}
-{failure ? (
-<View className="flex-row gap-2">
+      {failure && (
+        <Text variant="caption" color="secondary">
+          {describeFailure(failure)}
+        </Text>
+      )}
+      {failure ? (
+        <View className="flex-row gap-2">
           <Button
             label={t('upload.retry')}
             variant="glass"

@@ -12,7 +12,7 @@ export function useVideoFrame(videoUri: string | null, positionSec: number): str
     networkMode: 'always',
     staleTime: 'static',
     retry: false,
-placeholderData: keepPreviousData,
+    placeholderData: keepPreviousData,
   });
   return frameUri ?? null;
 }

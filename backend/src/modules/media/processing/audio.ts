@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { computePeaks, WAVEFORM_PEAK_COUNT } from '@afterglow/contract/media';
-import { writeClip, type Clip } from './clip';
+import { verifyClipDuration, writeClip, type Clip } from './clip';
 import { runFfmpeg, toArguments } from './ffmpeg';
 import type { ProbedStream } from './probe';
 import type { Conversion, ConversionResult, InputFile } from './types';
@@ -27,7 +27,10 @@ export async function convertAudio(
     ac: 1,
     ar: 44_100,
   });
-  const { durationSec } = await writeClip(conversion, clip, streamArguments, outputPath);
-  const waveform = await readWaveform({ ...conversion, inputPath: outputPath }, durationSec);
+  await writeClip(conversion, clip, streamArguments, outputPath);
+
+  const writtenFile = { ...conversion, inputPath: outputPath };
+  const durationSec = await verifyClipDuration(writtenFile, clip);
+  const waveform = await readWaveform(writtenFile, durationSec);
   return { kind: 'audio', hasAudio: true, durationSec, waveform, renditions: ['audio'] };
 }

@@ -29,24 +29,27 @@ export function selectClip(
   return { source, startSec, durationSec, isTrimmed };
 }
 
-/** Writes `clip` as a fast-start MP4 without metadata, and returns the probe of that file. */
+/** Writes `clip` as a fast-start MP4 without metadata. */
 export async function writeClip(
   input: InputFile,
   clip: Clip,
   streamArguments: string[],
   outputPath: string,
-): Promise<Probe> {
+): Promise<void> {
   const { stderr } = await runFfmpeg(input, clip, [
     ...streamArguments,
     ...MP4_OUTPUT_ARGUMENTS,
     outputPath,
   ]);
-  const output = await probeFile({ ...input, inputPath: outputPath });
-
   // ffmpeg exits with 0 on a truncated file, after converting the part that exists.
-  const isTruncated =
-    (clip.source.hasDeclaredDuration && TRUNCATION_PATTERN.test(stderr.toString())) ||
-    output.durationSec < clip.durationSec / 2;
-  if (isTruncated) throw new MediaRejection('media_damaged');
-  return output;
+  if (clip.source.hasDeclaredDuration && TRUNCATION_PATTERN.test(stderr.toString())) {
+    throw new MediaRejection('media_damaged');
+  }
+}
+
+/** Returns the duration of a written clip, and rejects it if most of its content is missing. */
+export async function verifyClipDuration(writtenFile: InputFile, clip: Clip): Promise<number> {
+  const { durationSec } = await probeFile(writtenFile);
+  if (durationSec < clip.durationSec / 2) throw new MediaRejection('media_damaged');
+  return durationSec;
 }

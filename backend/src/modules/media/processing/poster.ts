@@ -1,8 +1,7 @@
 import sharp from 'sharp';
 import { runFfmpeg, toArguments, type TimeRange } from './ffmpeg';
 import { writeImageRenditions } from './imageRenditions';
-import type { ProbedStream } from './probe';
-import { MediaRejection, type Conversion } from './types';
+import { MediaRejection, type Conversion, type Size } from './types';
 
 // The first frame is preferred, because playback then starts without a visible jump.
 const CANDIDATE_POSITIONS = [0, 0.1, 0.3, 0.5, 0.7, 0.9];
@@ -44,9 +43,10 @@ async function choosePosterFrame(conversion: Conversion, durationSec: number): P
 /** Writes the image renditions of a converted video. */
 export async function writePoster(
   conversion: Conversion,
-  { width, height, duration }: ProbedStream,
+  { width, height }: Size,
+  durationSec: number,
 ): ReturnType<typeof writeImageRenditions> {
-  const pixels = await choosePosterFrame(conversion, duration);
+  const pixels = await choosePosterFrame(conversion, durationSec);
   return writeImageRenditions(
     sharp(pixels, { raw: { width, height, channels: 3 } }),
     conversion.workDirectory,

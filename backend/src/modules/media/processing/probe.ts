@@ -26,6 +26,7 @@ const streamSchema = z.object({
   pix_fmt: z.string().optional(),
   field_order: z.string().default('progressive'),
   color_space: z.string().optional(),
+  color_range: z.string().optional(),
   color_transfer: z.string().default(''),
   sample_aspect_ratio: ratioSchema,
   avg_frame_rate: ratioSchema,

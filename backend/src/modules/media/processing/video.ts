@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { writeClip, type Clip } from './clip';
+import { verifyClipDuration, writeClip, type Clip } from './clip';
 import { toArguments } from './ffmpeg';
 import { writePoster } from './poster';
 import { probeFile, type ProbedStream } from './probe';
@@ -121,19 +121,19 @@ export async function convertVideo(
   if (video.width * video.height > MAX_VIDEO_PIXELS)
     throw new MediaRejection('media_too_many_pixels');
   const outputPath = join(conversion.workDirectory, 'video');
-  const output = await writeClip(
-    conversion,
-    clip,
-    buildMainStreamArguments(clip, video),
-    outputPath,
-  );
-  if (!output.video) throw new MediaRejection('media_no_video');
+  await writeClip(conversion, clip, buildMainStreamArguments(clip, video), outputPath);
 
+  const writtenFile = { ...conversion, inputPath: outputPath };
+  const [durationSec, picture] = await Promise.all([
+    verifyClipDuration(writtenFile, clip),
+    writePoster(writtenFile, getOutputSize(video, MAIN_PROFILE), clip.durationSec),
+  ]);
+  const hasAudio = clip.source.audio !== undefined;
   return {
-    ...(await writePoster({ ...conversion, inputPath: outputPath }, output.video)),
+    ...picture,
     kind: 'video',
-    hasAudio: output.audio !== undefined,
-    durationSec: output.durationSec,
+    hasAudio,
+    durationSec,
     renditions: ['video', 'image', 'thumbnail'],
   };
 }

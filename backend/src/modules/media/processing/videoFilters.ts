@@ -59,6 +59,14 @@ export function buildPictureFilters(stream: ProbedStream, { width, height }: Siz
       'format=yuv420p,setsar=1',
     ].join(',');
   }
+  // zscale is faster than scale, but it refuses untagged colours and odd dimensions.
+  const isPlainBt709 =
+    stream.color_space === 'bt709' &&
+    stream.color_range === 'tv' &&
+    stream.width % 2 === 0 &&
+    stream.height % 2 === 0;
+  if (isPlainBt709) return `zscale=w=${width}:h=${height}:f=bicubic,format=yuv420p,setsar=1`;
+
   // Players read untagged HD video as BT.709, whereas ffmpeg assumes BT.601.
   const isUntaggedHd =
     !stream.color_space && Math.min(stream.width, stream.height) >= MIN_HD_SHORT_SIDE;
