@@ -8,12 +8,14 @@ function getButton({ page }: Phone, name: string | RegExp) {
 }
 
 function getBalance({ page }: Phone, coins: number) {
-  return page.getByRole('group', { name: `Balance: ${coins} coins` });
+  return page.getByLabel(`Balance: ${coins} coins`);
 }
 
 /** A running session, and a viewer who has bought 100 coins. */
 async function createRoom(server: TestServer) {
-  const [host, viewer] = await Promise.all(['Host', 'Viewer'].map(displayName => server.createUser({ displayName })));
+  const [host, viewer] = await Promise.all(
+    ['Host', 'Viewer'].map(displayName => server.createUser({ displayName })),
+  );
   const [live, receipt] = await Promise.all([startLive(host, { mode: 'audio' }), buyCoins(viewer)]);
   await host.join(live.topic);
   return { host, viewer, live, receipt, viewerOptions: { user: viewer, link: `/l/${live.id}` } };
@@ -39,7 +41,12 @@ async function recordGiftOverlay({ page }: Phone) {
       const layers = overlay.querySelectorAll<HTMLElement>('[aria-label=Comet] div');
       state.texts.add(overlay.textContent);
       state.cometFrames.add([...layers].map(layer => layer.style.transform).join());
-    }).observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
+    }).observe(document.body, {
+      subtree: true,
+      childList: true,
+      attributes: true,
+      characterData: true,
+    });
     return state;
   });
   return {
@@ -48,9 +55,14 @@ async function recordGiftOverlay({ page }: Phone) {
   };
 }
 
-test('acceptance 5: a 50-coin gift with 10 coins shows "Not enough coins" and costs nothing', async ({ server, openPhone }) => {
+test('acceptance 5: a 50-coin gift with 10 coins shows "Not enough coins" and costs nothing', async ({
+  server,
+  openPhone,
+}) => {
   const { viewer, live, viewerOptions } = await createRoom(server);
-  await Promise.all(['comet', 'butterfly', 'butterfly'].map(giftId => sendGift(viewer, live, giftId)));
+  await Promise.all(
+    ['comet', 'butterfly', 'butterfly'].map(giftId => sendGift(viewer, live, giftId)),
+  );
   const phone = await openPhone(viewerOptions);
 
   await selectComet(phone);
@@ -67,7 +79,10 @@ test('acceptance 5: a 50-coin gift with 10 coins shows "Not enough coins" and co
   });
 });
 
-test('acceptance 6: after a 100-coin purchase, a 50-coin gift leaves 50 and plays for the host', async ({ server, openPhone }) => {
+test('acceptance 6: after a 100-coin purchase, a 50-coin gift leaves 50 and plays for the host', async ({
+  server,
+  openPhone,
+}) => {
   const { host, viewer, live, viewerOptions } = await createRoom(server);
   const hostPhone = await openPhone({ user: host });
   await getButton(hostPhone, 'Resume').click();
@@ -87,7 +102,10 @@ test('acceptance 6: after a 100-coin purchase, a 50-coin gift leaves 50 and play
   ]);
 });
 
-test('with reduced motion, a burst is counted and its artwork stands still', async ({ server, openPhone }) => {
+test('with reduced motion, a burst is counted and its artwork stands still', async ({
+  server,
+  openPhone,
+}) => {
   const { viewer, live, viewerOptions } = await createRoom(server);
   const phone = await openPhone({ user: viewer });
   await phone.page.emulateMedia({ reducedMotion: 'reduce' });
@@ -102,11 +120,16 @@ test('with reduced motion, a burst is counted and its artwork stands still', asy
   expect(await overlay.countCometFrames()).toBe(1);
 });
 
-test('a gift whose reply was lost is charged once when it is sent again', async ({ server, openPhone }) => {
+test('a gift whose reply was lost is charged once when it is sent again', async ({
+  server,
+  openPhone,
+}) => {
   const { viewer, viewerOptions } = await createRoom(server);
   const phone = await openPhone(viewerOptions);
   await selectComet(phone);
-  await phone.page.route('**/live/*/gifts', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await phone.page.route('**/live/*/gifts', route => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
 
   await getButton(phone, 'Send Comet').click();
   await expect(getBalance(phone, 50)).toBeVisible();
@@ -128,12 +151,18 @@ test('sending and buying are disabled offline', async ({ server, openPhone }) =>
   await expect(getButton(phone, 'Send Spark')).toBeDisabled();
 });
 
-test('a purchase cut off before verification is finished at the next launch', async ({ server, openPhone }) => {
+test('a purchase cut off before verification is finished at the next launch', async ({
+  server,
+  openPhone,
+}) => {
   const { viewer, viewerOptions } = await createRoom(server);
   const phone = await openPhone(viewerOptions);
   await openWallet(phone);
   await phone.page.route('**/coins/verify', route => route.abort());
-  await Promise.all([phone.page.waitForRequest('**/coins/verify'), getButton(phone, /Buy 550 coins/).click()]);
+  await Promise.all([
+    phone.page.waitForRequest('**/coins/verify'),
+    getButton(phone, /Buy 550 coins/).click(),
+  ]);
   await phone.killApp();
   await phone.page.unrouteAll();
   expect(await getCoinBalance(viewer)).toBe(100);
@@ -148,7 +177,10 @@ test('the wallet follows a restored purchase and a refund', async ({ server, ope
   const phone = await openPhone(viewerOptions);
   await openWallet(phone);
   const unfinishedPurchases = [await createReceipt(viewer, 'coins_550')];
-  await phone.setStorageItem('localBilling:unfinishedPurchases', JSON.stringify(unfinishedPurchases));
+  await phone.setStorageItem(
+    'localBilling:unfinishedPurchases',
+    JSON.stringify(unfinishedPurchases),
+  );
 
   await getButton(phone, 'Restore purchases').click();
   await expect(phone.page.getByText('+550')).toBeVisible();

@@ -56,7 +56,11 @@ export async function verifyPurchase(
   const verifier = context.adapters.storeReceipts?.[store];
   if (!verifier) throw new AppError('store_unavailable');
 
-  const receipt = await verifier.verifyReceipt(submission);
+  const receipt = await verifier.verifyReceipt(submission).catch((error: unknown) => {
+    // A wrong store setting shows only as refused receipts, so the operator needs to see them.
+    context.logger.warn('Receipt verification failed', { store, error });
+    throw error;
+  });
   const { transactionId, productId } = receipt;
   await assertRedeemableByUser(context, userId, receipt);
   const product = findCoinProduct(productId);

@@ -7,14 +7,19 @@ import { Coin } from './artwork/Coin';
 
 interface CoinAmountProps {
   coins: number;
-  /** What a screen reader announces. */
-  label: string;
+  /** What a screen reader announces. Omit it inside a control that has its own label. */
+  label?: string;
   variant?: TextVariant;
 }
 
 export function CoinAmount({ coins, label, variant = 'label' }: CoinAmountProps): ReactElement {
   return (
-    <View accessible role="group" aria-label={label} className="flex-row items-center gap-1.5">
+    <View
+      accessible={label !== undefined}
+      role="group"
+      aria-label={label}
+      className="flex-row items-center gap-1.5"
+    >
       <Coin size={typography[variant].fontSize} />
       <Text variant={variant} color="coin">
         {formatNumber(coins)}

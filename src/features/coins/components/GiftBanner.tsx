@@ -45,7 +45,7 @@ export const GiftBanner = memo(function GiftBanner({ burst }: { burst: GiftBurst
   return (
     <Animated.View style={entryStyle}>
       <View accessible className="flex-row items-center gap-2">
-        <View className="max-w-56 shrink flex-row items-center gap-2 rounded-full bg-surface-high py-1 pl-1 pr-3">
+        <View className="max-w-56 shrink flex-row items-center gap-2 rounded-full border border-outline bg-surface-high py-1 pl-1 pr-3">
           <Avatar user={sender} size={36} />
           <View className="shrink">
             <Text variant="label" numberOfLines={1} className="text-left">

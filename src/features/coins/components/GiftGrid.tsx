@@ -50,7 +50,7 @@ export function GiftGrid({ gifts, selectedGiftId, onSelect }: GiftGridProps): Re
               >
                 {name}
               </Text>
-              <CoinAmount coins={gift.coinPrice} label={price} />
+              <CoinAmount coins={gift.coinPrice} />
             </Touchable>
           </View>
         );

@@ -54,7 +54,7 @@ export function GiftSheetFooter({
           onPress={onBuy}
           className="min-h-12 flex-row items-center gap-2 rounded-full bg-coin-soft pl-4 pr-3"
         >
-          <CoinAmount coins={coinBalance} label={balanceLabel} variant="heading" />
+          <CoinAmount coins={coinBalance} variant="heading" />
           <Icon name="add-circle" size={20} color="coin" />
         </Touchable>
         {isBalanceInsufficient ? (

@@ -43,7 +43,7 @@ export function SendAgainButton({ gift, onPress, onTimeout }: SendAgainButtonPro
       >
         <Artwork size={36} />
         <Text variant="small">{t('sheet.sendAgain')}</Text>
-        <CoinAmount coins={gift.coinPrice} label={price} variant="small" />
+        <CoinAmount coins={gift.coinPrice} variant="small" />
       </Touchable>
     </View>
   );
