@@ -173,6 +173,21 @@ describe('creating a post', () => {
   });
 });
 
+describe('reading a post again', () => {
+  test("shows the author's new name", async () => {
+    const post = await createPost(server, author);
+    await updateAccount(author, { displayName: 'Renamed' });
+    expect((await getPost(viewer, post)).author.displayName).toBe('Renamed');
+  });
+
+  test('gives a valid media URL after the first one has expired', async () => {
+    const post = await createPost(server, author, { mediaIds: [(await uploadPhoto(author)).id] });
+    await server.advanceClock(24 * 3600);
+    const { mediaUrls } = await getPost(viewer, post);
+    expect((await fetch(mediaUrls[0], { method: 'HEAD' })).status).toBe(200);
+  });
+});
+
 describe('editing and deleting', () => {
   test('a new caption moves the post between tag pages', async () => {
     const post = await createPost(server, author, { caption: '#before' });

@@ -30,7 +30,7 @@ function createFirstCursor(now: Date): RankingCursor {
 }
 
 function listShownFolloweeIds(cursor: RankingCursor, shownRows: RankedPostRow[]): string[] {
-  const newIds = shownRows.filter(row => row.isFollowed).map(row => row.author.id);
+  const newIds = shownRows.filter(row => row.isFollowed).map(row => row.authorId);
   return [...new Set([...newIds, ...cursor.shownFolloweeIds])].slice(0, MAX_SHOWN_FOLLOWEE_COUNT);
 }
 
@@ -57,6 +57,8 @@ export async function getRankedFeed(
     viewerInterestMask: lastRow.viewerInterestMask,
     shownFolloweeIds: listShownFolloweeIds(cursor, rows.slice(0, limit)),
   }));
-  const posts = items.map(row => ({ ...toPost(context, row), reason: getFeedReason(row) }));
+  const posts = items.map(row =>
+    Object.assign(toPost(context, row), { reason: getFeedReason(row) }),
+  );
   return { items: interleaveAuthors(posts), nextCursor };
 }

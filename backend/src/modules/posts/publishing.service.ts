@@ -75,7 +75,7 @@ export function createPost(
       await applyMediaStatuses(context, transaction, postId);
     }
     const [row] = await listPostRows(transaction, authorId, [postId], now);
-    if (row?.author.id !== authorId) throw new AppError('post_id_taken');
+    if (row?.authorId !== authorId) throw new AppError('post_id_taken');
     return toPost(context, row);
   });
 }
