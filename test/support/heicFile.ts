@@ -22,7 +22,7 @@ function findBox(file: Buffer, type: string): Buffer {
 /** ffmpeg cannot write HEIC, so this wraps one HEVC frame of `photo` in the HEIF boxes. */
 export async function createHeic(
   photo: Buffer,
-  { width, height, anticlockwiseQuarterTurns = 0 },
+  { width, height, anticlockwiseQuarterTurns = 0, colorProfile = null },
 ): Promise<Buffer> {
   const video = await runFfmpeg(
     `-i input -s ${width}x${height} -c:v libx265 -x265-params log-level=none:info=0 -tag:v hvc1 -pix_fmt yuv420p -f mp4`,
@@ -33,6 +33,7 @@ export async function createHeic(
   const properties = [
     findBox(video, 'hvcC'),
     buildBox('ispe', FULL_BOX_HEADER, encodeIntegers(4, width, height)),
+    ...(colorProfile ? [buildBox('colr', 'prof', colorProfile)] : []),
     buildBox('irot', encodeIntegers(1, anticlockwiseQuarterTurns)),
   ];
   const essentialPropertyIndexes = properties.map((_property, index) => 0x80 | (index + 1));

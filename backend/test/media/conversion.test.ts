@@ -98,6 +98,20 @@ describe('photos', () => {
     expect([media.width, media.height, await readCornerColor(output)]).toEqual([64, 128, 'blue']);
   });
 
+  test('converts a Display P3 HEIC to sRGB', async () => {
+    // sRGB red is (234, 51, 35) in Display P3.
+    const photo = await sharp(await createPhoto({ color: 'red' }))
+      .withIccProfile('p3')
+      .png()
+      .toBuffer();
+    const { icc: colorProfile } = await sharp(photo).metadata();
+    const { output } = await convertFile(
+      await createHeic(photo, { width: 96, height: 64, colorProfile }),
+    );
+    const [, green] = await sharp(output).raw().toBuffer();
+    expect(green).toBeLessThan(20);
+  });
+
   test('removes EXIF from every rendition', async () => {
     const source = await sharp(await createPhoto())
       .withExif({ IFD3: { GPSLatitude: '48/1 51/1 0/1' } })

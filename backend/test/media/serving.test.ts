@@ -31,7 +31,15 @@ async function countStoredFiles() {
   return (await listStoredFiles(server.storage, media.id)).length;
 }
 
+function publishPost(visibility = 'public') {
+  return owner.call(postRoutes.createPost, {
+    body: { id: randomUUID(), kind: 'post', mediaIds: [media.id], visibility },
+  });
+}
+
 async function purgeOwner() {
+  // Attached, so that the sweep of abandoned uploads is not what deletes it.
+  await publishPost();
   await owner.http.delete('/me').expect(200);
   await server.advanceClock(PURGE_DELAY_SEC);
   await server.waitForJobs();
@@ -140,9 +148,7 @@ describe('renewal', () => {
   test("follows the post's visibility", async () => {
     const [follower, stranger] = await server.createUsers(2);
     await follower.http.put(`/users/${owner.id}/follow`);
-    await owner.call(postRoutes.createPost, {
-      body: { id: randomUUID(), kind: 'post', mediaIds: [media.id], visibility: 'followers' },
-    });
+    await publishPost('followers');
     expect(await getStatus((await renewUrl(follower, media.id)).url)).toBe(200);
     await expect(renewUrl(stranger, media.id)).rejects.toMatchObject({ status: 404 });
   });

@@ -16,6 +16,8 @@ interface MediaImageProps {
   className?: string;
   style?: StyleProp<ViewStyle>;
   onLoad?: () => void;
+  /** Called when the picture fails to load, also with a renewed URL. */
+  onFailure?: () => void;
 }
 
 export function MediaImage({
@@ -26,6 +28,7 @@ export function MediaImage({
   className,
   style,
   onLoad,
+  onFailure,
 }: MediaImageProps): ReactElement {
   const { uri, handleError } = useRenewableUrl(url ?? '');
   const [loadedUri, setLoadedUri] = useState<string | null>(null);
@@ -36,6 +39,11 @@ export function MediaImage({
   useEffect(() => {
     if (loadedUri) reportLoad();
   }, [loadedUri]);
+
+  const reportFailure = useEffectEvent(() => onFailure?.());
+  useEffect(() => {
+    if (uri === null) reportFailure();
+  }, [uri]);
 
   return (
     <View

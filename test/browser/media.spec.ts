@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { postRoutes } from '@afterglow/contract/posts';
+import { createAudio, createPhoto, createVideo, uploadMedia } from '../support/media';
+import { expect, test } from './support';
+
+/** Returns the path of the post's shared link. */
+async function publishFile(server, kind, bytes) {
+  const author = await server.createUser();
+  const { id: mediaId } = await uploadMedia(author, bytes, { purpose: kind });
+  const post = await author.call(postRoutes.createPost, {
+    body: { id: randomUUID(), kind, mediaIds: [mediaId] },
+  });
+  await server.waitForJobs();
+  return `/p/${post.id}`;
+}
+
+test('a picture whose URL has expired is loaded from a renewed one', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone({ user: await server.createUser() });
+  let clockChange;
+  await phone.page.route(/\/image\?/, async route => {
+    await (clockChange ??= server.advanceClock(13 * 3600));
+    await route.continue();
+  });
+  await phone.openLink(await publishFile(server, 'post', await createPhoto()));
+
+  await expect(phone.page.locator('img[src*="/image?"]').last()).toHaveJSProperty(
+    'naturalWidth',
+    96,
+  );
+});
+
+test('a video that stalls continues at 360p', async ({ server, openPhone }) => {
+  const phone = await openPhone({ user: await server.createUser() });
+  await phone.page.route(/\/video\?/, () => {});
+  await phone.openLink(
+    await publishFile(server, 'post', await createVideo({ width: 480, height: 480 })),
+  );
+
+  await expect(phone.page.locator('video[src*="/lowVideo?"]').last()).toHaveJSProperty(
+    'videoWidth',
+    360,
+  );
+});
+
+test('a voice note plays from the tapped point of its waveform', async ({ server, openPhone }) => {
+  const link = await publishFile(server, 'voice', await createAudio({ durationSec: 80 }));
+  const { page } = await openPhone({ user: await server.createUser(), link });
+  await page.getByRole('button', { name: 'Back' }).waitFor();
+  await page.getByRole('slider', { name: 'Playback position' }).click();
+  await page.getByRole('button', { name: 'Play voice note' }).click();
+
+  const readFirstPlayedSec = () =>
+    page
+      .locator('audio')
+      .evaluate(({ played }) => played.length && played.start(played.length - 1));
+  await expect.poll(readFirstPlayedSec).toBeCloseTo(40, -1);
+});
