@@ -194,6 +194,22 @@ test('a viewer who leaves is no longer counted', async ({ server, openPhone }) =
   await expect(getButton(phone, 'Leave the live')).toBeHidden();
 });
 
+test('leaving from the bar also closes the room beneath the screen', async ({
+  server,
+  openPhone,
+}) => {
+  const [host, viewer] = await server.createUsers(2);
+  const phone = await openPhone({ user: viewer, link: `/l/${(await startLive(host)).id}` });
+  await expect(getButton(phone, '1 watching')).toBeVisible();
+  await phone.openLink(`/u/${host.handle}`);
+  await expect(getButton(phone, /^Open Evening session/)).toBeVisible();
+
+  await getButton(phone, 'Leave the live').click();
+  await getButton(phone, 'Back').click();
+
+  await expect(phone.page.getByRole('tab', { name: 'Discover' })).toBeVisible();
+});
+
 test('a host schedules a live and starts it', async ({ server, openPhone }) => {
   const phone = await openPhone({ user: await server.createUser() });
   const { page } = phone;

@@ -101,9 +101,16 @@ export function clearStageStatus(db: Queryable, participant: ParticipantKey): Pr
   return updateParticipant(db, participant, OFF_STAGE);
 }
 
-export function markRemoved(db: Queryable, participant: ParticipantKey): Promise<void> {
-  const assignments = sql`is_removed = true, is_admitted = false, ${OFF_STAGE}`;
-  return updateParticipant(db, participant, assignments);
+export async function markRemoved(
+  db: Queryable,
+  { sessionId, userId }: ParticipantKey,
+  now: Date,
+): Promise<void> {
+  await db.execute(sql`
+    INSERT INTO live_participants (session_id, user_id, joined_at, is_removed, is_admitted)
+    VALUES (${sessionId}, ${userId}, ${now}, true, false)
+    ON CONFLICT (session_id, user_id)
+    DO UPDATE SET is_removed = true, is_admitted = false, ${OFF_STAGE}`);
 }
 
 /** Returns the admitted participants within the filter who may no longer take part. */

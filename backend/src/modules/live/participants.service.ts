@@ -82,8 +82,9 @@ export async function announceRevocation(
 
 export function removeViewer(context: ServerContext, viewer: ParticipantKey): Promise<void> {
   return context.db.runTransaction(async transaction => {
-    await lockRunningSession(transaction, viewer.sessionId);
-    await markRemoved(transaction, viewer);
+    if (!(await lockRunningSession(transaction, viewer.sessionId)))
+      throw new AppError('live_ended');
+    await markRemoved(transaction, viewer, context.clock.now());
     await context.bus.publish(transaction, accessChangedEvent, { userIds: [viewer.userId] });
     await announceRevocation(context, transaction, viewer);
   });

@@ -9,7 +9,7 @@ import { useAction } from '../hooks/useAction';
 import { useOwnRunningLive } from '../hooks/useLives';
 import { confirmEndSession, hostExistingSession } from '../services/hosting';
 import { openSession } from '../services/sessionLinks';
-import { leaveRoom } from '../services/stageActions';
+import { leaveRoomAndScreen } from '../services/stageActions';
 import { selectConnectionIssue, useRoomStore, type RoomState } from '../store/roomStore';
 import { MicrophoneButton } from './room/MicrophoneButton';
 
@@ -76,7 +76,7 @@ function ActiveRoomBar({ session }: { session: LiveSession }): ReactElement {
       {isHost ? (
         <IconButton icon="stop" color="danger" label={t('end.confirm')} onPress={openAndEnd} />
       ) : (
-        <IconButton icon="close" label={t('room.leave')} onPress={leaveRoom} />
+        <IconButton icon="close" label={t('room.leave')} onPress={leaveRoomAndScreen} />
       )}
     </Bar>
   );

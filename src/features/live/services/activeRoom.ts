@@ -52,6 +52,7 @@ function createListener(session: LiveSession): RoomListener {
     },
 
     onRefused(error) {
+      if (!isInRoom(session.id)) return;
       if (isApiError(error, 'live_ended')) {
         applySessionEnd({ ...session, state: 'ended' });
         void queryClient.invalidateQueries({ queryKey: liveKeys.session(session.id) });

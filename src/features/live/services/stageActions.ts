@@ -5,6 +5,7 @@ import { i18n } from '#shared/i18n';
 import { useRoomStore } from '../store/roomStore';
 import { closeRoom, getActiveRoom } from './activeRoom';
 import { releaseCapture, requestCapture } from './capture';
+import { closeRoomScreens } from './sessionLinks';
 
 /** Accepts an invitation, or reopens the microphone of a speaker who still has a seat. */
 export async function startSpeaking(sessionId: string): Promise<void> {
@@ -61,4 +62,9 @@ export function leaveRoom(): void {
   if (session && (seat !== null || isHandRaised || isInvited)) {
     leaveStage(session.id).catch(() => undefined);
   }
+}
+
+export function leaveRoomAndScreen(): void {
+  closeRoomScreens();
+  leaveRoom();
 }

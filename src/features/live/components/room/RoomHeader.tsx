@@ -9,7 +9,7 @@ import { formatCount } from '#shared/format';
 import { useAppNavigation } from '#shared/navigation';
 import { useAction } from '../../hooks/useAction';
 import { confirmEndSession } from '../../services/hosting';
-import { leaveRoom } from '../../services/stageActions';
+import { leaveRoomAndScreen } from '../../services/stageActions';
 import { useRoomStore } from '../../store/roomStore';
 import { AUDIENCE_ICONS } from '../modeIcons';
 import { CONTROL_VARIANTS, SURFACE_CLASSES } from './surfaces';
@@ -45,15 +45,9 @@ function HostPill({
 
 function ExitButton({ session }: { session: LiveSession }): ReactElement {
   const { t } = useTranslation('live');
-  const navigation = useAppNavigation();
   const isHost = useRoomStore(state => state.isHost);
   const endAction = useAction(() => confirmEndSession(session));
   const variant = CONTROL_VARIANTS[session.mode];
-
-  function leaveAndGoBack(): void {
-    navigation.goBack();
-    leaveRoom();
-  }
 
   return isHost ? (
     <Button
@@ -70,7 +64,7 @@ function ExitButton({ session }: { session: LiveSession }): ReactElement {
       label={t('room.leave')}
       variant={variant}
       size="small"
-      onPress={leaveAndGoBack}
+      onPress={leaveRoomAndScreen}
     />
   );
 }
