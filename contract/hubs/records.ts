@@ -70,7 +70,7 @@ export interface HubActivity {
   hubId: string;
   afterSequence: number;
   lastSequence: number;
-  /** The messages in the range that the subscriber may see and did not write. */
+  /** The last MAX_UNREAD_COUNT messages in the range that others wrote and the subscriber may see. */
   receivedSequences: number[];
   lastMessage: MessagePreview | null;
 }

@@ -89,6 +89,9 @@ export async function listMentionCandidates(
   { conversationId, userId }: ConversationAccess,
   prefix: string,
 ): Promise<UserSummaryRow[]> {
+  const isOtherMember = sql`candidate.id <> ${userId} AND EXISTS (
+    SELECT FROM conversation_members
+    WHERE conversation_id = ${conversationId} AND user_id = candidate.id)`;
   const rows = await db.queryRows<{ summary: UserSummaryRow }>(sql`
     WITH recent_author AS (
       SELECT author_id AS id, max(sequence) AS sequence FROM (
@@ -97,18 +100,17 @@ export async function listMentionCandidates(
         ORDER BY sequence DESC LIMIT ${RECENT_MESSAGE_COUNT}) AS recent
       GROUP BY author_id),
     handle_match AS (
-      SELECT person.id FROM visible_users(${userId}) AS person
-      JOIN conversation_members ON conversation_id = ${conversationId} AND user_id = person.id
-      WHERE person.handle >= ${prefix} AND person.handle < ${`${prefix}~`} AND person.id <> ${userId}
+      SELECT candidate.id FROM visible_users(${userId}) AS candidate
+      WHERE candidate.handle >= ${prefix} AND candidate.handle < ${`${prefix}~`} AND ${isOtherMember}
       LIMIT ${MENTION_SUGGESTION_COUNT})
     SELECT ${selectUserSummary(sql`person`)} AS summary
-    FROM recent_author FULL JOIN handle_match USING (id)
-    JOIN visible_users(${userId}) AS person USING (id)
-    JOIN conversation_members ON conversation_id = ${conversationId} AND user_id = person.id
-    WHERE person.id <> ${userId} AND (
-      starts_with(person.handle, ${prefix})
-      OR strpos(' ' || fold_search_text(person.display_name), ' ' || fold_search_text(${prefix})) > 0)
-    ORDER BY recent_author.sequence DESC NULLS LAST, person.handle
+    FROM (recent_author FULL JOIN handle_match USING (id)) AS found,
+      LATERAL (
+        SELECT * FROM visible_users(${userId}) AS candidate
+        WHERE candidate.id = found.id AND ${isOtherMember} OFFSET 0) AS person
+    WHERE starts_with(person.handle, ${prefix})
+      OR strpos(' ' || fold_search_text(person.display_name), ' ' || fold_search_text(${prefix})) > 0
+    ORDER BY found.sequence DESC NULLS LAST, person.handle
     LIMIT ${MENTION_SUGGESTION_COUNT}`);
   return rows.map(row => row.summary);
 }

@@ -1,5 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { canModerate, type MemberRole, type MessagePreview } from '@afterglow/contract/chat';
+import {
+  canModerate,
+  MAX_UNREAD_COUNT,
+  type MemberRole,
+  type MessagePreview,
+} from '@afterglow/contract/chat';
 import type { HubActivity } from '@afterglow/contract/hubs';
 import type { ServerContext } from '../../context';
 import { AppError } from '../../errors';
@@ -35,6 +40,7 @@ function summarizeMessages(
   return {
     receivedSequences: visibleMessages
       .filter(({ author }) => author.id !== userId)
+      .slice(-MAX_UNREAD_COUNT)
       .map(({ sequence }) => sequence),
     lastMessage: visibleMessages.at(-1) ?? null,
   };

@@ -67,7 +67,7 @@ export async function findSuccessorId(db: Queryable, hubId: string): Promise<str
     const successor = await db.queryOptional<{ userId: string }>(sql`
       SELECT user_id FROM hub_members JOIN users ON users.id = user_id
       WHERE hub_id = ${hubId} AND role <> 'owner' AND users.status = ${status}
-      ORDER BY role, joined_at, user_id LIMIT 1`);
+      ORDER BY role, joined_at, user_id LIMIT 1 FOR SHARE OF users`);
     if (successor) return successor.userId;
   }
   return null;

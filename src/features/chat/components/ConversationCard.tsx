@@ -1,4 +1,5 @@
 import type { ConversationSummary } from '@afterglow/contract/chat';
+import { truncateText } from '@afterglow/contract/text';
 import { isToday } from 'date-fns/isToday';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,8 @@ import { useMute } from '../hooks/useMute';
 import { messageHandler } from '../services/outboxHandlers';
 import { getPreviewText } from '../services/previewText';
 import { useDraft } from '../store/draftStore';
+
+const MAX_AUTHOR_NAME_CHARACTERS = 12;
 
 interface ConversationCardProps {
   conversation: ConversationSummary;
@@ -57,7 +60,9 @@ function usePreviewLine(
       : { label: t('status.queued'), text };
   }
   if (!lastMessage) return { text: t('empty.title') };
-  const authorName = showsAuthor ? lastMessage.author.displayName : undefined;
+  const authorName = showsAuthor
+    ? truncateText(lastMessage.author.displayName, MAX_AUTHOR_NAME_CHARACTERS)
+    : undefined;
   return {
     label: lastMessage.author.id === currentUser.id ? t('list.you') : authorName,
     text: getPreviewText(lastMessage),

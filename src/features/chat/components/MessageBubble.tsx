@@ -112,7 +112,7 @@ export function MessageBubble(props: MessageBubbleProps): ReactElement {
       )}
       <View className="flex-row flex-wrap items-end justify-end gap-x-2">
         {message.body ? (
-          <RichText testID="message-body" className="shrink grow">
+          <RichText testID="message-body" className="max-w-full shrink grow">
             {message.body}
           </RichText>
         ) : null}

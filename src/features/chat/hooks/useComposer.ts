@@ -1,10 +1,16 @@
-import { messageCaptionSchema, messageTextSchema } from '@afterglow/contract/chat';
+import {
+  getConversationTopic,
+  messageCaptionSchema,
+  messageTextSchema,
+  type ConversationEvents,
+} from '@afterglow/contract/chat';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { useVoiceRecorder, type VoiceRecorderController } from '#features/media';
 import { showErrorToast } from '#shared/components';
 import { getDevice, type PickedMedia } from '#shared/device';
 import { outbox } from '#shared/outbox';
+import { useChannel } from '#shared/socket';
 import type { Attachment } from '../services/messageHandler';
 import { messageHandler } from '../services/outboxHandlers';
 import { updateDraft, useDraft, type Draft } from '../store/draftStore';
@@ -32,6 +38,14 @@ export function useComposer({ conversationId, storyId, onQueued }: ComposerOptio
   const [photo, setPhoto] = useState<PickedMedia | null>(null);
   const [isStoringPhoto, setIsStoringPhoto] = useState(false);
   const parsedText = (photo ? messageCaptionSchema : messageTextSchema).safeParse(draft.text);
+
+  useChannel<ConversationEvents>(getConversationTopic(conversationId), {
+    events: {
+      'message:remove': ({ id }) => {
+        if (id === draft.replyTo?.id) updateDraft(conversationId, { replyTo: undefined });
+      },
+    },
+  });
 
   function queueMessage(body: string, attachment?: Attachment): void {
     const { replyTo } = draft;

@@ -31,7 +31,9 @@ export function useMessageScroll(
 
   const scrollToTarget = useEffectEvent(() => {
     const index = findTargetIndex(rows, target);
-    if (target.type === 'latest' || index === undefined) listRef.current?.scrollToEnd({ animated });
+    // An animation to the end would stop short of rows that grow or arrive while it runs.
+    if (target.type === 'latest' || index === undefined)
+      listRef.current?.scrollToEnd({ animated: false });
     else
       void listRef.current?.scrollToIndex({
         index,

@@ -70,7 +70,7 @@ export function HubFormScreen({ route, navigation }: ScreenProps<'HubForm'>): Re
           maxCharacters={MAX_HUB_NAME_CHARACTERS}
         />
         <View className="gap-1">
-          <Text variant="label" color="secondary">
+          <Text variant="overline" color="secondary">
             {t('form.topic')}
           </Text>
           <View

@@ -1,6 +1,7 @@
 import type { Hub } from '@afterglow/contract/hubs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { isApiError } from '#shared/api';
 import {
   Button,
@@ -80,7 +81,13 @@ export function HubInfoScreen({ route, navigation }: ScreenProps<'HubInfo'>): Re
   return (
     <Screen
       header={<ScreenHeader actions={headerActions} />}
-      footer={hub && <HubEntry hub={hub} onOpenChat={openChat} />}
+      footer={
+        hub && (
+          <View className="px-gutter">
+            <HubEntry hub={hub} onOpenChat={openChat} />
+          </View>
+        )
+      }
     >
       <QueryView query={hubQuery} skeleton={<HubInfoSkeleton />}>
         {loadedHub => (
