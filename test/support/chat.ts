@@ -31,6 +31,12 @@ export function sendText(author: TestUser, conversationId: string, body: string,
   });
 }
 
+export async function sendTexts(author: TestUser, conversationId: string, bodies: string[]) {
+  const messages = [];
+  for (const body of bodies) messages.push(await sendText(author, conversationId, body));
+  return messages;
+}
+
 export function getConversation(user: TestUser, conversationId: string) {
   return user.call(chatRoutes.getConversation, { params: { id: conversationId } });
 }

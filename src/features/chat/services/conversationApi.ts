@@ -52,6 +52,10 @@ export class ConversationApi {
     });
   }
 
+  fetchAdjacentPage(side: 'before' | 'after', messageId: string): Promise<MessagePage | null> {
+    return this.fetchPage({ [side]: messageId, limit: MAX_PAGE_SIZE });
+  }
+
   /** Falls back to the latest page. */
   async fetchPageAround(messageId: string | null): Promise<MessagePage> {
     const page = messageId ? await this.fetchPage({ around: messageId }) : null;
@@ -75,7 +79,7 @@ export class ConversationApi {
     let cursor = findLastSyncedMessage(timeline)?.id ?? null;
     if (!cursor) return null;
     while (cursor && pages.length < MAX_CATCH_UP_PAGE_COUNT) {
-      const page = await this.fetchPage({ after: cursor, limit: MAX_PAGE_SIZE });
+      const page = await this.fetchAdjacentPage('after', cursor);
       if (!page) return null;
       pages.push(page);
       cursor = page.nextCursor;

@@ -104,7 +104,7 @@ export class ConversationSession {
 
       const anchor = isOlder ? timeline.messages[0] : findLastSyncedMessage(timeline);
       const page =
-        anchor && (await this.api.fetchPage({ [isOlder ? 'before' : 'after']: anchor.id }));
+        anchor && (await this.api.fetchAdjacentPage(isOlder ? 'before' : 'after', anchor.id));
       if (page) this.updateTimeline(current => (isOlder ? prependPage : appendPage)(current, page));
       else this.replaceWindow(await this.api.fetchLatestPage(), { type: 'latest' });
     });
