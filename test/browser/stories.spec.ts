@@ -15,6 +15,22 @@ function getStory(page: Page, name: string) {
   return page.getByRole('slider', { name: `Story ${name}` });
 }
 
+async function dragStory(
+  page: Page,
+  name: string,
+  target: { x: number; y: number },
+): Promise<void> {
+  await getStory(page, name).hover();
+  await page.mouse.down();
+  await page.mouse.move(target.x, target.y, { steps: 8 });
+  await page.mouse.up();
+}
+
+// One event, so that a busy machine cannot stretch the tap into a hold.
+function tapStory(page: Page, name: string, clientX: number): Promise<void> {
+  return getStory(page, name).dispatchEvent('click', { clientX });
+}
+
 test('acceptance 3: after 24 h 1 min a story has left the rail and is in the archive', async ({
   server,
   openPhone,
@@ -54,11 +70,11 @@ test('taps move through stories and authors, and the rail marks them seen', asyn
   await followUser(follower, secondAuthor);
   for (const user of [secondAuthor, author, author]) await createStory(server, user);
   const { page } = await openPhone({ user: follower });
-  const tapForward = (name: string) => getStory(page, name).click({ position: { x: 300, y: 400 } });
+  const tapForward = (name: string) => tapStory(page, name, 300);
 
   await getButton(page, 'New story from Ana').click();
   await tapForward('1 of 2 by Ana');
-  await getStory(page, '2 of 2 by Ana').click({ position: { x: 40, y: 400 } });
+  await tapStory(page, '2 of 2 by Ana', 40);
   await tapForward('1 of 2 by Ana');
   await tapForward('2 of 2 by Ana');
   await tapForward('1 of 1 by Cleo');
@@ -103,16 +119,27 @@ test('a photo story waits while it is held, and then advances', async ({
   await expect(getStory(page, '2 of 2 by Ana')).toBeVisible();
 });
 
+test("swiping sideways skips the rest of an author's stories", async ({
+  server,
+  openPhone,
+  author,
+  follower,
+}) => {
+  for (const user of [author, author, follower, follower]) await createStory(server, user);
+  const { page } = await openPhone({ user: follower });
+
+  await getButton(page, 'Watch your story').click();
+  await dragStory(page, '1 of 2 by Ben', { x: 20, y: 422 });
+  await expect(getStory(page, '1 of 2 by Ana')).toBeVisible();
+});
+
 test('swiping down closes the viewer', async ({ server, openPhone, author, follower }) => {
   await createStory(server, author);
   await createStory(server, author);
   const { page } = await openPhone({ user: follower });
 
   await getButton(page, 'New story from Ana').click();
-  await getStory(page, '1 of 2 by Ana').hover();
-  await page.mouse.down();
-  await page.mouse.move(195, 640, { steps: 8 });
-  await page.mouse.up();
+  await dragStory(page, '1 of 2 by Ana', { x: 195, y: 640 });
   await expect(getButton(page, 'New story from Ana')).toBeVisible();
 });
 

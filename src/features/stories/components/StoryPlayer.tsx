@@ -2,7 +2,7 @@ import type { Story } from '@afterglow/contract/posts';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useSharedValue } from 'react-native-reanimated';
 import { EdgeOverlay, OverlayCaption } from '#features/posts';
@@ -58,7 +58,7 @@ export function StoryPlayer({
     else changeAuthor(step);
   }
 
-  const { gesture, dragStyle, isHeld } = useStoryGestures({
+  const { panGesture, pressableProps, dragStyle, isHeld } = useStoryGestures({
     onTap: changeStory,
     onSwipeSideways: changeAuthor,
     onSwipeDown: closeViewer,
@@ -76,9 +76,9 @@ export function StoryPlayer({
   return (
     <View className="flex-1 select-none overflow-hidden bg-background-deep">
       <Animated.View style={[styles.frame, dragStyle]}>
-        <GestureDetector gesture={gesture}>
-          <View
-            accessible
+        <GestureDetector gesture={panGesture}>
+          <Pressable
+            {...pressableProps}
             role="slider"
             aria-label={t('viewer.position', {
               name: story.author.displayName,
@@ -104,7 +104,7 @@ export function StoryPlayer({
                 onEnd={() => changeStory(1)}
               />
             ))}
-          </View>
+          </Pressable>
         </GestureDetector>
         <View
           pointerEvents="box-none"

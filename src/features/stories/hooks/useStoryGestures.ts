@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useWindowDimensions, type ViewStyle } from 'react-native';
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { useWindowDimensions, type PressableProps, type ViewStyle } from 'react-native';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { durations, radii } from '#shared/theme';
 
-const HOLD_DELAY_MS = 250;
+const HOLD_DELAY_MS = 300;
 const PREVIOUS_ZONE_SHARE = 0.3;
 const SWIPE_DISTANCE = 90;
 const SWIPE_VELOCITY = 900;
@@ -18,7 +18,9 @@ interface StoryGestureHandlers {
 }
 
 interface StoryGestures {
-  gesture: ComposedGesture;
+  panGesture: PanGesture;
+  /** Taps go through a Pressable, so that a button inside the story takes its own presses. */
+  pressableProps: PressableProps;
   dragStyle: ReturnType<typeof useAnimatedStyle<ViewStyle>>;
   /** A finger rests on the story or drags it. */
   isHeld: boolean;
@@ -32,11 +34,16 @@ export function useStoryGestures({
   const { width, height } = useWindowDimensions();
   const [isPressed, setIsPressed] = useState(false);
   const [isDragged, setIsDragged] = useState(false);
+  const hasTouchMoved = useSharedValue(false);
   const offsetY = useSharedValue(0);
 
-  const pan = Gesture.Pan()
+  const panGesture = Gesture.Pan()
     .minDistance(12)
+    .onBegin(() => {
+      hasTouchMoved.set(false);
+    })
     .onStart(() => {
+      hasTouchMoved.set(true);
       scheduleOnRN(setIsDragged, true);
     })
     .onUpdate(({ translationY }) => {
@@ -50,26 +57,24 @@ export function useStoryGestures({
       }
       offsetY.set(withTiming(0, { duration: durations.fast }));
       scheduleOnRN(setIsDragged, false);
-      if (isSideways && Math.abs(translationX) > SWIPE_DISTANCE)
+      if (isSideways && Math.abs(translationX) > SWIPE_DISTANCE) {
         scheduleOnRN(onSwipeSideways, -Math.sign(translationX));
+      }
     });
-  const longPress = Gesture.LongPress()
-    .minDuration(HOLD_DELAY_MS)
-    .runOnJS(true)
-    .onStart(() => setIsPressed(true))
-    .onFinalize(() => setIsPressed(false));
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .onStart(({ x }) => onTap(x < width * PREVIOUS_ZONE_SHARE ? -1 : 1));
+
+  const pressableProps: PressableProps = {
+    delayLongPress: HOLD_DELAY_MS,
+    onLongPress: () => setIsPressed(true),
+    onPressOut: () => setIsPressed(false),
+    onPress: ({ nativeEvent }) => {
+      if (!hasTouchMoved.get()) onTap(nativeEvent.pageX < width * PREVIOUS_ZONE_SHARE ? -1 : 1);
+    },
+  };
 
   const dragStyle = useAnimatedStyle<ViewStyle>(() => ({
     borderRadius: Math.min(radii.sheet, offsetY.get() / 2),
     transform: [{ translateY: offsetY.get() }, { scale: 1 - offsetY.get() / (3 * height) }],
   }));
 
-  return {
-    gesture: Gesture.Race(Gesture.Simultaneous(pan, longPress), tap),
-    dragStyle,
-    isHeld: isPressed || isDragged,
-  };
+  return { panGesture, pressableProps, dragStyle, isHeld: isPressed || isDragged };
 }
