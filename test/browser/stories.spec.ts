@@ -20,7 +20,7 @@ async function dragStory(
   name: string,
   target: { x: number; y: number },
 ): Promise<void> {
-  await getStory(page, name).hover();
+  await getStory(page, name).hover({ position: { x: 195, y: 300 } });
   await page.mouse.down();
   await page.mouse.move(target.x, target.y, { steps: 8 });
   await page.mouse.up();
@@ -129,7 +129,7 @@ test("swiping sideways skips the rest of an author's stories", async ({
   const { page } = await openPhone({ user: follower });
 
   await getButton(page, 'Watch your story').click();
-  await dragStory(page, '1 of 2 by Ben', { x: 20, y: 422 });
+  await dragStory(page, '1 of 2 by Ben', { x: 20, y: 300 });
   await expect(getStory(page, '1 of 2 by Ana')).toBeVisible();
 });
 
@@ -158,6 +158,26 @@ test('a reply opens the direct chat and quotes the story', async ({
   await getButton(page, 'Send').click();
   await page.getByRole('button', { name: 'View story' }).click();
   await expect(getStory(page, '1 of 1 by Ana')).toBeVisible();
+});
+
+test('a photo that failed to load is retried without leaving the story', async ({
+  server,
+  openPhone,
+  author,
+  follower,
+}) => {
+  const photo = await uploadPhoto(author, 'story');
+  await createStory(server, author, photo);
+  const { page } = await openPhone({ user: follower });
+  const photoPattern = `**/media/${photo.id}/**`;
+  await page.route(photoPattern, route => route.fulfill({ status: 404 }));
+
+  await getButton(page, 'New story from Ana').click();
+  await getButton(page, 'Pause').click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await page.unroute(photoPattern);
+  await getButton(page, 'Try again').click();
+  await expect(getStory(page, '1 of 1 by Ana').locator(`img[src*="${photo.id}"]`)).toBeAttached();
 });
 
 test('the author sees who watched', async ({ server, openPhone, author, follower }) => {

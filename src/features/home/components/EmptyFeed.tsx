@@ -18,6 +18,7 @@ export function EmptyFeed({ feedName }: { feedName: FeedName }): ReactElement {
       title={t(`${feedName}.emptyTitle`)}
       message={t(`${feedName}.emptyMessage`)}
       action={{ label: t(`${feedName}.emptyAction`), onPress }}
+      isCompact
     />
   );
 }

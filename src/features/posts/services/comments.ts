@@ -1,6 +1,6 @@
 import { postRoutes, type Comment, type NewComment } from '@afterglow/contract/posts';
 import { callApi } from '#shared/api';
-import { confirmAction, showErrorToast } from '#shared/components';
+import { confirmAction, showErrorToast, showToast } from '#shared/components';
 import { i18n } from '#shared/i18n';
 import { defineOutboxHandler, outbox } from '#shared/outbox';
 import { prependPagedItem, queryClient, removePagedItems } from '#shared/query';
@@ -32,10 +32,11 @@ export const commentHandler = defineOutboxHandler<QueuedComment, Comment>({
       .then(() => queryClient.invalidateQueries({ queryKey }));
   },
   onFailed(failure, { id }) {
-    showErrorToast(failure);
+    if (failure.code !== 'not_found') return showErrorToast(failure);
+    showToast(i18n.t('posts:comments.postUnavailable'), { kind: 'error' });
     // Without its post, a failed comment has no row that could offer Discard.
     const item = outbox.getItems(commentHandler).find(({ payload }) => payload.id === id);
-    if (item && failure.code === 'not_found') void outbox.discard(item.id);
+    if (item) void outbox.discard(item.id);
   },
 });
 

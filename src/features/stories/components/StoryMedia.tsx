@@ -1,5 +1,6 @@
 import type { Media } from '@afterglow/contract/media';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import {
   cancelAnimation,
@@ -10,7 +11,7 @@ import {
 } from 'react-native-reanimated';
 import { getAspectRatio, MediaImage, useExclusivePlayback, VideoPlayer } from '#features/media';
 import { chooseMediaFit, MediaBackdrop, useIsMuted } from '#features/posts';
-import { Spinner } from '#shared/components';
+import { Button, Spinner, Text } from '#shared/components';
 import { PLAYBACK_PROGRESS_INTERVAL_MS, type PlayerHandle } from '#shared/device';
 
 const PHOTO_DURATION_MS = 6000;
@@ -42,9 +43,13 @@ function PhotoPlayback({
   progress,
   onEnd,
 }: PlaybackProps): ReactElement {
-  const [isLoaded, setIsLoaded] = useState(false);
+  const { t } = useTranslation(['stories', 'common']);
+  const [loadState, setLoadState] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const [retryCount, setRetryCount] = useState(0);
   const elapsedMsRef = useRef(0);
-  const isRunning = useExclusivePlayback(isActive && isLoaded && !isPaused, { isSilent: true });
+  const isRunning = useExclusivePlayback(isActive && loadState === 'loaded' && !isPaused, {
+    isSilent: true,
+  });
   const handleEnd = useEffectEvent(onEnd);
 
   useEffect(() => {
@@ -61,15 +66,36 @@ function PhotoPlayback({
     };
   }, [isActive, isRunning, progress]);
 
+  function retryLoad(): void {
+    setLoadState('loading');
+    setRetryCount(retryCount + 1);
+  }
+
   return (
     <>
       <MediaImage
+        key={retryCount}
         url={media.url}
         placeholder={media.placeholder}
         fit={fit}
-        onLoad={() => setIsLoaded(true)}
+        onLoad={() => setLoadState('loaded')}
+        onFailure={() => setLoadState('failed')}
       />
-      {isActive && !isLoaded && <Spinner size="large" color="white" />}
+      {isActive && loadState === 'loading' && <Spinner size="large" color="white" />}
+      {isActive && loadState === 'failed' && (
+        <View className="absolute inset-0 items-center justify-center gap-2 bg-scrim px-gutter">
+          <Text variant="label" className="text-center">
+            {t('viewer.photoFailed')}
+          </Text>
+          <Button
+            label={t('common:actions.retry')}
+            variant="glass"
+            size="small"
+            icon="refresh"
+            onPress={retryLoad}
+          />
+        </View>
+      )}
     </>
   );
 }
