@@ -14,30 +14,42 @@ const CAMERA = { width: 1280, height: 720, frameRate: 30 };
 const events = [];
 let peerConnection: RTCPeerConnection;
 let client: { close(): void };
-let localStream: MediaStream;
 
 function recordEvent(type: string, value?: unknown): void {
   events.push({ type, value, atMs: Date.now() });
 }
 
-/** `hasSingleVideo` leaves out the small video, for WHIP servers that refuse a second one. */
-function createClientOptions({ hasSingleVideo = false } = {}) {
-  function createPeerConnection(configuration: RTCConfiguration) {
-    peerConnection = new (class extends RTCPeerConnection {
-      async setRemoteDescription({ type, sdp }: RTCSessionDescriptionInit) {
-        return super.setRemoteDescription({
-          type,
-          sdp: (await window.rerouteAnswer?.(sdp)) ?? sdp,
-        });
-      }
+class ReroutedPeerConnection extends RTCPeerConnection {
+  async setRemoteDescription({ type, sdp }: RTCSessionDescriptionInit) {
+    return super.setRemoteDescription({ type, sdp: (await window.rerouteAnswer?.(sdp)) ?? sdp });
+  }
+}
 
-      addTransceiver(source, options: RTCRtpTransceiverInit) {
-        const isOmitted = hasSingleVideo && options.sendEncodings[0].scaleResolutionDownBy;
-        return isOmitted
-          ? new RTCPeerConnection().addTransceiver(source, options)
-          : super.addTransceiver(source, options);
-      }
-    })(configuration);
+/** Sends MediaMTX the large video in the relay's codec and bitrate. It refuses a second video. */
+class MediaMtxPeerConnection extends RTCPeerConnection {
+  addTransceiver(track: MediaStreamTrack, options: RTCRtpTransceiverInit) {
+    if (options.sendEncodings[0].scaleResolutionDownBy)
+      return new RTCPeerConnection().addTransceiver(track.kind);
+    const transceiver = super.addTransceiver(track, options);
+    const { codecs } = RTCRtpSender.getCapabilities(track.kind);
+    transceiver.setCodecPreferences(
+      codecs.filter(({ mimeType }) => /opus|H264|rtx/.test(mimeType)),
+    );
+    return transceiver;
+  }
+
+  setRemoteDescription({ type, sdp }: RTCSessionDescriptionInit) {
+    const bitrateParameters = 'x-google-start-bitrate=1500;x-google-min-bitrate=1500';
+    return super.setRemoteDescription({
+      type,
+      sdp: sdp.replaceAll('packetization-mode', `${bitrateParameters};$&`),
+    });
+  }
+}
+
+function createClientOptions(PeerConnection = ReroutedPeerConnection) {
+  function createPeerConnection(configuration: RTCConfiguration) {
+    peerConnection = new PeerConnection(configuration);
     return peerConnection;
   }
   return {
@@ -48,14 +60,14 @@ function createClientOptions({ hasSingleVideo = false } = {}) {
 }
 
 window.streamPage = {
-  async publish({ mode = 'video', camera = CAMERA, hasTimeMarks = false, hasSingleVideo = false }) {
+  async publish({ mode = 'video', camera = CAMERA, hasTimeMarks = false, isMediaMtx = false }) {
     const audio = { echoCancellation: false, noiseSuppression: false, autoGainControl: false };
-    localStream = await navigator.mediaDevices.getUserMedia({
+    const localStream = await navigator.mediaDevices.getUserMedia({
       audio,
       video: mode === 'video' && camera,
     });
     client = publishStream({
-      ...createClientOptions({ hasSingleVideo }),
+      ...createClientOptions(isMediaMtx ? MediaMtxPeerConnection : ReroutedPeerConnection),
       localStream: hasTimeMarks ? addTimeMarks(localStream) : localStream,
       onSpeakingChange: isSpeaking => recordEvent('speaking', isSpeaking),
     });

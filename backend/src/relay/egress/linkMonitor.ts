@@ -4,12 +4,14 @@ const LOSS_WINDOW_PACKET_COUNT = 80;
 // Far enough above the random loss of a radio link, which retransmission repairs.
 const CONGESTION_LOSS_RATIO = 0.18;
 const CONGESTION_QUEUE_DELAY_MS = 400;
+const QUEUE_DRAIN_MS = 2000;
 const RTT_SAMPLE_COUNT = 30;
 const SENDER_REPORT_COUNT = 10;
 
 /** Estimates the loss and queueing delay of a viewer's downlink from its NACKs and reports. */
 export class LinkMonitor {
-  readonly repairDelay = new RepairDelayEstimator();
+  repairDelay = new RepairDelayEstimator();
+  private congestedUntilMs = 0;
   private sentCount = 0;
   private lostCount = 0;
   private senderReports: { compactNtp: number; sentAtMs: number }[] = [];
@@ -24,11 +26,11 @@ export class LinkMonitor {
 
   recordLoss(lostCount: number, nowMs: number): void {
     if (lostCount === 0) return;
-    this.repairDelay.recordLoss(nowMs);
+    if (nowMs >= this.congestedUntilMs) this.repairDelay.recordLoss(nowMs);
     this.lostCount += lostCount;
     if (this.lostCount > LOSS_WINDOW_PACKET_COUNT * CONGESTION_LOSS_RATIO) {
       this.resetLossWindow();
-      this.onCongestion(nowMs);
+      this.reportCongestion(nowMs);
     }
   }
 
@@ -45,7 +47,14 @@ export class LinkMonitor {
     this.rttSamplesMs = [...this.rttSamplesMs, rttMs].slice(-RTT_SAMPLE_COUNT);
     const baseRttMs = Math.min(...this.rttSamplesMs);
     this.repairDelay.recordRoundTrip(baseRttMs);
-    if (rttMs - baseRttMs > CONGESTION_QUEUE_DELAY_MS) this.onCongestion(nowMs);
+    if (rttMs - baseRttMs > CONGESTION_QUEUE_DELAY_MS) this.reportCongestion(nowMs);
+  }
+
+  private reportCongestion(nowMs: number): void {
+    // Loss from an overfull queue ends with the switch to the small video, and needs no buffering.
+    this.repairDelay = new RepairDelayEstimator();
+    this.congestedUntilMs = nowMs + QUEUE_DRAIN_MS;
+    this.onCongestion(nowMs);
   }
 
   private resetLossWindow(): void {
