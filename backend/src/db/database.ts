@@ -6,13 +6,19 @@ import { createPool } from './pool';
 
 const MAX_TRANSACTION_ATTEMPTS = 3;
 
-// Each distinct SQL text becomes a prepared statement, so pass lists as arrays (ANY, unnest).
-const statementNames = new Map<string, string>();
+interface PreparedStatement {
+  name: string;
+  /** The camelCase column names, known after the first run. */
+  rowKeys?: string[];
+}
 
-function getStatementName(text: string): string {
-  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
-  statementNames.set(text, name);
-  return name;
+// Each distinct SQL text becomes a prepared statement, so pass lists as arrays (ANY, unnest).
+const statementsByText = new Map<string, PreparedStatement>();
+
+function getPreparedStatement(text: string): PreparedStatement {
+  const prepared = statementsByText.get(text) ?? { name: `statement_${statementsByText.size}` };
+  statementsByText.set(text, prepared);
+  return prepared;
 }
 
 function toCamelCase(columnName: string): string {
@@ -27,11 +33,10 @@ export abstract class Queryable {
   abstract runAfterCommit(callback: () => Promise<void>): Promise<void>;
 
   async queryRows<Row>(statement: Sql): Promise<Row[]> {
-    const { fields, rows } = await this.runStatement(statement);
-    const keys = fields.map(field => toCamelCase(field.name));
+    const { rowKeys, rows } = await this.runStatement(statement);
     return rows.map(values => {
       const row: Record<string, unknown> = {};
-      keys.forEach((key, index) => (row[key] = values[index]));
+      rowKeys.forEach((key, index) => (row[key] = values[index]));
       return row as Row;
     });
   }
@@ -54,8 +59,19 @@ export abstract class Queryable {
     return rowCount ?? 0;
   }
 
-  private runStatement({ text, values }: Sql): Promise<pg.QueryArrayResult> {
-    return this.connection.query({ name: getStatementName(text), text, values, rowMode: 'array' });
+  private async runStatement({
+    text,
+    values,
+  }: Sql): Promise<{ rowKeys: string[]; rows: unknown[][]; rowCount: number | null }> {
+    const prepared = getPreparedStatement(text);
+    const { fields, rows, rowCount } = await this.connection.query({
+      name: prepared.name,
+      text,
+      values,
+      rowMode: 'array',
+    });
+    prepared.rowKeys ??= fields.map(field => toCamelCase(field.name));
+    return { rowKeys: prepared.rowKeys, rows, rowCount };
   }
 }
 

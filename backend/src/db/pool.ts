@@ -4,12 +4,11 @@ import type { Logger } from '../logger';
 const CONNECTION_TIMEOUT_MS = 15_000;
 
 const { INT8, TIMESTAMPTZ } = pg.types.builtins;
-const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
 
 // Counts arrive as numbers and timestamps as ISO strings, the forms that the contract uses.
 const typeParsers = new pg.TypeOverrides();
 typeParsers.setTypeParser(INT8, Number);
-typeParsers.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
+typeParsers.setTypeParser(TIMESTAMPTZ, text => new Date(text).toISOString());
 
 export function createPool(databaseUrl: string, poolSize: number, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
@@ -20,7 +19,7 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
     keepAlive: true,
     types: typeParsers,
     // JIT compilation takes longer than any of these short queries.
-    options: '-c jit=off',
+    options: '-c jit=off -c TimeZone=UTC',
   });
   pool.on('error', error => logger.warn('Idle PostgreSQL connection failed', { error }));
   // Without a listener, an error on a checked-out client is an uncaught exception. The client's
