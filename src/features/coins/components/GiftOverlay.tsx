@@ -33,7 +33,7 @@ export function GiftOverlay({ sessionId }: { sessionId: string }): ReactElement 
       className="absolute inset-0 overflow-hidden"
       style={{ pointerEvents: 'none' }}
     >
-      <View className="absolute inset-x-0 top-0 h-3/4 items-center justify-center">
+      <View className="absolute inset-x-0 top-0 h-2/3 items-center justify-center">
         <GiftPlayer
           key={`${playingBurst.id}:${playingBurst.replayCount}`}
           gift={playingBurst.gift}
