@@ -19,6 +19,10 @@ try {
   );
   (exitCode === 0 ? process.stdout : process.stderr).write(`${output}\n`);
   process.exitCode = exitCode;
+} catch (error) {
+  const { message, code } = error as NodeJS.ErrnoException;
+  process.stderr.write(`Cannot use the database at DATABASE_URL: ${message || code}\n`);
+  process.exitCode = 1;
 } finally {
   await db.close();
 }

@@ -15,10 +15,16 @@ const TOAST_STYLE = {
   fontFamily: 'Inter',
 };
 
+document.querySelector('link[rel="icon"]')?.setAttribute('href', LOGO_URL);
+
 createRoot(document.getElementById('root') as HTMLElement).render(
   <QueryClientProvider client={queryClient}>
-    <link rel="icon" href={LOGO_URL} />
     <RouterProvider router={router} />
-    <Toaster theme="dark" offset={{ bottom: 80 }} toastOptions={{ style: TOAST_STYLE }} />
+    <Toaster
+      theme="dark"
+      offset={{ bottom: 80 }}
+      mobileOffset={{ bottom: 104 }}
+      toastOptions={{ style: TOAST_STYLE }}
+    />
   </QueryClientProvider>,
 );

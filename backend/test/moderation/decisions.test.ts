@@ -3,7 +3,7 @@ import { getConversationTopic } from '@afterglow/contract/chat';
 import { hubRoutes } from '@afterglow/contract/hubs';
 import { consoleRoutes, reportRoutes } from '@afterglow/contract/moderation';
 import { postRoutes } from '@afterglow/contract/posts';
-import { waitUntil } from '../../../test/support';
+import { sql, waitUntil } from '../../../test/support';
 import { createHub, listMessageBodies, sendText } from '../../../test/support/chat';
 import { buyCoins, refundReceipt, sendGift } from '../../../test/support/coins';
 import { startLive } from '../../../test/support/live';
@@ -11,6 +11,7 @@ import { uploadPhoto } from '../../../test/support/media';
 import {
   createStaff,
   dismissCase,
+  listCaseIds,
   submitReport,
   suspendMember,
   upholdCase,
@@ -22,7 +23,8 @@ import {
   getPost,
   listAllItems,
 } from '../../../test/support/posts';
-import { setUpModeration } from './support';
+import { accountPurgingEvent } from '../../src/modules/accounts';
+import { listEvidenceTexts, setUpModeration } from './support';
 
 const { server, staff, getLatestCase, createReportedPost } = setUpModeration();
 
@@ -214,6 +216,34 @@ describe('suspension', () => {
       status: 'active',
       suspensionReason: null,
     });
+  });
+});
+
+describe('purging an account', () => {
+  function purgeAccount({ id: userId }) {
+    return server.db.runTransaction(async transaction => {
+      await server.context.events.emit(transaction, accountPurgingEvent, { userId });
+      await transaction.execute(sql`DELETE FROM users WHERE id = ${userId}`);
+    });
+  }
+
+  test('keeps the evidence of an open case about it', async () => {
+    const { author, post } = await createReportedPost({ caption: 'Evidence' });
+    await purgeAccount(author);
+    expect(listEvidenceTexts(await getLatestCase(post.id))).toEqual(['Evidence']);
+  });
+
+  test('deletes the decided cases about it', async () => {
+    const { author, post, caseId } = await createReportedPost();
+    await upholdCase(staff, caseId);
+    await purgeAccount(author);
+    expect(await listCaseIds(server, post.id)).toEqual([]);
+  });
+
+  test('anonymizes its reports', async () => {
+    const { reporter, post } = await createReportedPost({}, { note: 'Personal details' });
+    await purgeAccount(reporter);
+    expect((await getLatestCase(post.id)).reports).toMatchObject([{ reporter: null, note: '' }]);
   });
 });
 

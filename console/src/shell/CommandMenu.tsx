@@ -41,6 +41,7 @@ export function CommandMenu({ onClose }: { onClose: () => void }): ReactElement 
     <Dialog label="Search" onClose={onClose}>
       <Command label="Search people and pages" shouldFilter={false} loop>
         <Command.Input
+          data-autofocus
           value={text}
           onValueChange={setText}
           maxLength={MAX_SEARCH_LENGTH}

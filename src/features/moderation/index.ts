@@ -1,4 +1,5 @@
 import type { AppFeature } from '#shared/feature';
+import { ModerationRuntime } from './components/ModerationRuntime';
 import { OwnReportsScreen } from './screens/OwnReportsScreen';
 import { ReportScreen } from './screens/ReportScreen';
 
@@ -7,4 +8,5 @@ export const moderationFeature: AppFeature = {
     Report: { getComponent: () => ReportScreen, presentation: 'sheet' },
     OwnReports: { getComponent: () => OwnReportsScreen },
   },
+  Runtime: ModerationRuntime,
 };

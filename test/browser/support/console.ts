@@ -25,7 +25,8 @@ export const test = postsTest.extend({
 });
 
 export async function expectNoAxeViolations(page: Page): Promise<void> {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // Legacy mode avoids opening a page for each run. It skips cross-origin frames; there are none.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const descriptions = violations.flatMap(({ id, nodes }) =>
     nodes.map(node => `${id}: ${node.html}`),
   );

@@ -41,7 +41,7 @@ function CurrentTotals({ overview }: { overview: Overview }): ReactElement {
     {
       label: 'Open cases',
       value: formatNumber(openCaseCount),
-      caption: `${formatNumber(urgentCaseCount)} urgent`,
+      caption: `of which ${formatNumber(urgentCaseCount)} urgent`,
       path: '/queue',
     },
     {

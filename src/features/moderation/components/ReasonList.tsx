@@ -1,7 +1,7 @@
 import { REPORT_REASONS, type ReportReason } from '@afterglow/contract/moderation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Card, ListRow, Text } from '#shared/components';
 
 export function ReasonList({
@@ -11,7 +11,7 @@ export function ReasonList({
 }): ReactElement {
   const { t } = useTranslation('moderation');
   return (
-    <View className="gap-1">
+    <ScrollView contentContainerClassName="gap-1 px-gutter pb-3">
       <Text variant="bodyStrong">{t('reasonStep.question')}</Text>
       <Text variant="caption" color="muted" className="mb-2">
         {t('reasonStep.anonymity')}
@@ -21,6 +21,6 @@ export function ReasonList({
           <ListRow key={reason} label={t(`reasons.${reason}`)} onPress={() => onSelect(reason)} />
         ))}
       </Card>
-    </View>
+    </ScrollView>
   );
 }

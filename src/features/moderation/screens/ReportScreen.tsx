@@ -61,7 +61,12 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
     </>
   );
   return (
-    <Sheet {...sheetProps} footer={footer} onClose={closeUnsentReport}>
+    <Sheet
+      {...sheetProps}
+      size={hasReason ? 'content' : 'tall'}
+      footer={footer}
+      onClose={closeUnsentReport}
+    >
       {hasReason ? (
         <ReportDetails control={form.control} onChangeReason={() => setHasReason(false)} />
       ) : (
