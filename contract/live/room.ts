@@ -5,6 +5,8 @@ import { createTextSchema } from '../text';
 import type { LiveSession } from './session';
 
 export const MAX_LIVE_COMMENT_CHARACTERS = 200;
+// Fits 200 of the longest emoji, but not thousands of combining marks sent to every viewer.
+const MAX_LIVE_COMMENT_CODE_UNITS = 3000;
 export const LIVE_COMMENT_RETENTION_DAYS = 7;
 export const MAX_REACTIONS_PER_PUSH = 20;
 
@@ -57,7 +59,9 @@ export interface LiveComment {
 /** The payload of a `live:comment` push. Its reply is the stored LiveComment. */
 export const liveCommentPushSchema = z.object({
   id: idSchema.optional(),
-  text: createTextSchema({ maxCharacters: MAX_LIVE_COMMENT_CHARACTERS, singleLine: true }),
+  text: createTextSchema({ maxCharacters: MAX_LIVE_COMMENT_CHARACTERS, singleLine: true }).max(
+    MAX_LIVE_COMMENT_CODE_UNITS,
+  ),
 });
 
 /** The payload of a `live:reaction` push. */

@@ -1,9 +1,11 @@
+import type { Duplex } from 'node:stream';
 import { idSchema } from '@afterglow/contract/core';
 import type { WebSocket } from 'ws';
 import { AppError, toAppError } from '../errors';
 import type { Identity } from '../http';
 import type { Logger } from '../logger';
 import type { Channel } from './channel';
+import { corkUntilNextTick } from './corking';
 import { decodeFrame, encodeReply, type Frame } from './frames';
 import { Subscription } from './subscription';
 import { TokenBucket } from './tokenBucket';
@@ -33,6 +35,8 @@ export class Connection {
 
   constructor(
     readonly socket: WebSocket,
+    /** The TCP stream under `socket`. */
+    private readonly stream: Duplex,
     readonly identity: Identity,
     private readonly options: ConnectionOptions,
   ) {
@@ -40,9 +44,11 @@ export class Connection {
   }
 
   send(frame: Buffer): void {
+    if (!this.isOpen) return;
     // A slow reader is dropped; it catches up over HTTP after reconnecting.
-    if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) this.socket.terminate();
-    else if (this.isOpen) this.socket.send(frame, { binary: false });
+    if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) return this.socket.terminate();
+    corkUntilNextTick(this.stream);
+    this.socket.send(frame, { binary: false });
   }
 
   /** `onPong` replaces the listener of an earlier ping that is still unanswered. */

@@ -64,7 +64,7 @@ export class SocketServer {
       const identity = await this.authenticateHandshake(readAuthToken(request));
       socket.off('error', ignoreSocketError);
       this.webSocketServer.handleUpgrade(request, socket, head, webSocket =>
-        this.addConnection(webSocket, identity),
+        this.addConnection(webSocket, socket, identity),
       );
     } catch (error) {
       const { status } = toAppError(error, this.options.logger);
@@ -113,8 +113,8 @@ export class SocketServer {
     return disconnectedUserIds.has(identity.userId) ? this.authenticateHandshake(token) : identity;
   }
 
-  private addConnection(socket: WebSocket, identity: Identity): void {
-    const connection = new Connection(socket, identity, this.connectionOptions);
+  private addConnection(socket: WebSocket, stream: Duplex, identity: Identity): void {
+    const connection = new Connection(socket, stream, identity, this.connectionOptions);
     const userConnections = this.connectionsByUserId.get(identity.userId) ?? [];
     this.connectionsByUserId.set(identity.userId, userConnections.concat(connection));
 

@@ -79,6 +79,13 @@ describe('comments and reactions', () => {
     );
   });
 
+  test('a comment padded with combining marks is refused', async () => {
+    const { viewerChannel } = await openRoom();
+    const text = `a${'\u0301'.repeat(5000)}`;
+
+    await expectRefusal(viewerChannel.push('live:comment', { text }), 'invalid_request');
+  });
+
   test('a block between two viewers hides their comments from each other only', async () => {
     const { viewer, live, hostChannel, viewerChannel } = await openRoom();
     const blocker = await server.createUser();

@@ -2,7 +2,7 @@ import type { LiveComment } from '@afterglow/contract/live';
 
 export const COMMENT_HISTORY_LENGTH = 100;
 // Faster updates would be unreadable, and would cost frames in a busy room.
-const MIN_UPDATE_INTERVAL_MS = 400;
+const MIN_UPDATE_INTERVAL_MS = 500;
 
 /** Keeps the latest comments, newest first, and reports them at a bounded rate. */
 export class CommentBuffer {
