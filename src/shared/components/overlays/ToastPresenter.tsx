@@ -8,8 +8,8 @@ import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { removeToast, type ToastMessage } from './toastStore';
 
-const SHORT_VISIBILITY_MS = 3000;
-const LONG_VISIBILITY_MS = 6000;
+// A toast that waited for a sheet to close still gets time to be read.
+const MIN_VISIBILITY_MS = 1500;
 // Keeps the controls in the screen's header reachable.
 const TOP_OFFSET = 60;
 
@@ -57,8 +57,7 @@ export function ToastPresenter({ toast }: { toast: ToastMessage }): ReactElement
     Toast.show({
       type: 'message',
       props: toast,
-      visibilityTime:
-        toast.action || toast.kind === 'error' ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
+      visibilityTime: Math.max(MIN_VISIBILITY_MS, toast.expiresAtMs - Date.now()),
       onHide: () => setTimeout(() => removeToast(toast), durations.slow),
     });
   }, [toast]);

@@ -3,6 +3,9 @@ import { create } from 'zustand';
 import { translateError } from '#shared/i18n';
 import { registerSessionReset } from '#shared/session';
 
+const SHORT_VISIBILITY_MS = 3000;
+const LONG_VISIBILITY_MS = 6000;
+
 export interface ToastOptions {
   kind?: 'success' | 'info' | 'error';
   action?: { label: string; onPress: () => void };
@@ -10,6 +13,7 @@ export interface ToastOptions {
 
 export interface ToastMessage extends ToastOptions {
   message: string;
+  expiresAtMs: number;
 }
 
 // The message is kept outside the toast component so that it outlives a sheet that closes.
@@ -17,7 +21,9 @@ export const useToastStore = create<{ toast: ToastMessage | null }>(() => ({ toa
 registerSessionReset(() => useToastStore.setState({ toast: null }));
 
 export function showToast(message: string, options: ToastOptions = {}): void {
-  useToastStore.setState({ toast: { message, ...options } });
+  const isLong = options.action !== undefined || options.kind === 'error';
+  const expiresAtMs = Date.now() + (isLong ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS);
+  useToastStore.setState({ toast: { message, expiresAtMs, ...options } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
