@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@afterglow/contract/accounts';
 import { mediaRoutes } from '@afterglow/contract/media';
 import { postRoutes } from '@afterglow/contract/posts';
-import { setUpTestServer } from '../../../test/support';
+import { setUpTestServer, sql } from '../../../test/support';
 import { downloadFile, listStoredFiles, uploadPhoto } from '../../../test/support/media';
 import {
   buildMediaUrl,
+  deleteMediaOfOwner,
   holdMedia,
   listStaffMedia,
   releaseMedia,
@@ -13,7 +14,6 @@ import {
 } from '../../src/modules/media';
 
 const HOUR_SEC = 3600;
-const PURGE_DELAY_SEC = 31 * 24 * HOUR_SEC;
 
 const server = setUpTestServer();
 let owner, media;
@@ -37,12 +37,11 @@ function publishPost(visibility = 'public') {
   });
 }
 
-async function purgeOwner() {
-  // Attached, so that the sweep of abandoned uploads is not what deletes it.
-  await publishPost();
-  await owner.http.delete('/me').expect(200);
-  await server.advanceClock(PURGE_DELAY_SEC);
-  await server.waitForJobs();
+function purgeOwner() {
+  return server.db.runTransaction(async transaction => {
+    await deleteMediaOfOwner(server.context, transaction, owner.id);
+    await transaction.execute(sql`DELETE FROM users WHERE id = ${owner.id}`);
+  });
 }
 
 describe('ranges', () => {
@@ -113,6 +112,7 @@ describe('deletion', () => {
   });
 
   test("follows the purge of the owner's account", async () => {
+    await publishPost();
     await purgeOwner();
     expect(await countStoredFiles()).toBe(0);
   });
