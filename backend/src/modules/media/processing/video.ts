@@ -22,7 +22,7 @@ const MAIN_PROFILE: VideoProfile = {
   shortSide: 720,
   longSide: 1600,
   maxFrameRate: 60,
-  crf: 23,
+  crf: 22,
   maxBitRate: 6_000_000,
   audioBitRate: 128_000,
 };
@@ -30,7 +30,7 @@ const LOW_PROFILE: VideoProfile = {
   shortSide: 360,
   longSide: 800,
   maxFrameRate: 30,
-  crf: 26,
+  crf: 25,
   maxBitRate: 600_000,
   audioBitRate: 64_000,
 };
@@ -72,7 +72,9 @@ function buildVideoEncodeArguments(video: ProbedStream, profile: VideoProfile): 
     // Without the fps filter, a variable-rate source comes out shorter than it is.
     vf: `fps=${frameRate},${pictureFilters}`,
     'c:v': 'libx264',
-    preset: 'veryfast',
+    // With macroblock-tree rate control, superfast at CRF 22 has the SSIM of veryfast at CRF 23.
+    preset: 'superfast',
+    'x264-params': 'mbtree=1:rc-lookahead=10:b-adapt=0',
     crf: profile.crf,
     maxrate: profile.maxBitRate,
     bufsize: profile.maxBitRate * 2,
