@@ -127,6 +127,21 @@ test('a chat opens on its unread marker, and reading to the end clears the count
   await expect(page.getByRole('tab', { name: 'Hubs', exact: true })).toBeVisible();
 });
 
+test('the list stays at its end through a burst of messages', async ({ openPhone }) => {
+  await sendText(owner, hub.id, 'first');
+  const { page } = await openPhone({ user: member });
+  await openHubChat(page, HUB_NAME);
+  await getMessage(page, 'first').hover();
+
+  await Promise.all(
+    Array.from({ length: 40 }, (_value, index) =>
+      sendText(owner, hub.id, 'word '.repeat(index + 1)),
+    ),
+  );
+  await sendText(owner, hub.id, 'last');
+  await expect(getMessage(page, 'last')).toBeInViewport();
+});
+
 test('a quote jumps to a source that is not loaded', async ({ server, openPhone }) => {
   const source = await sendText(member, hub.id, 'the source');
   await insertMessages(server.db, hub.id, [member.id], 300);

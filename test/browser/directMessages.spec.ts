@@ -62,6 +62,8 @@ test('a direct chat shows typing and read state', async ({ openPhone }) => {
   await page.getByRole('button', { name: /^Messages.*1/ }).click();
   await page.getByRole('button', { name: 'Sender, 1 unread, hello' }).click();
   await expect(senderPage.getByRole('img', { name: /Read$/ })).toBeVisible();
+  await sendMessage(senderPage, 'while the chat is open');
+  await expect(senderPage.getByRole('img', { name: /Read$/ })).toHaveCount(2);
   await getComposer(page).fill('h');
   await expect(senderPage.getByText('Recipient is typing…')).toBeVisible();
 });

@@ -13,6 +13,8 @@ import {
   sendText,
 } from '../../../test/support/chat';
 import { createPost } from '../../../test/support/posts';
+import { sql } from '../../src/db';
+import { accountPurgingEvent } from '../../src/modules/accounts';
 import { canReportMessage } from '../../src/modules/chat';
 
 const server = setUpTestServer();
@@ -269,4 +271,24 @@ test("a deleted account's messages disappear and the visibility key changes", as
   const page = await listMessages(owner, hub.id);
   expect(page.items).toEqual([]);
   expect(page.visibilityKey).not.toBe(visibilityKey);
+});
+
+test("purging an account deletes its direct conversations and keeps others' replies to it", async () => {
+  const [owner, member] = await server.createUsers(2);
+  const hub = await createHub(owner, [member]);
+  const { id: replyToId } = await sendText(owner, hub.id, 'question');
+  await sendText(member, hub.id, 'answer', { replyToId });
+  const conversation = await openDirectConversation(member, owner);
+  await sendText(member, conversation.id, 'hi');
+  await owner.call(accountRoutes.deleteMe);
+  await server.db.runTransaction(async transaction => {
+    await server.context.events.emit(transaction, accountPurgingEvent, { userId: owner.id });
+    await transaction.execute(sql`DELETE FROM users WHERE id = ${owner.id}`);
+  });
+  await server.waitForJobs();
+
+  expect(await listMessageBodies(member, hub.id)).toEqual(['answer']);
+  expect(
+    await server.db.execute(sql`SELECT FROM conversations WHERE id = ${conversation.id}`),
+  ).toBe(0);
 });

@@ -1,6 +1,6 @@
 import { accountRoutes } from '@afterglow/contract/accounts';
 import { chatRoutes, getConversationTopic, MAX_UNREAD_COUNT } from '@afterglow/contract/chat';
-import { getJoinedHubsTopic, hubRoutes } from '@afterglow/contract/hubs';
+import { getJoinedHubsTopic, hubRoutes, MAX_JOINED_HUB_COUNT } from '@afterglow/contract/hubs';
 import { peopleRoutes } from '@afterglow/contract/people';
 import { setUpTestServer } from '../../../test/support';
 import {
@@ -114,6 +114,13 @@ describe('membership', () => {
     await expect(joinHub(member)).rejects.toMatchObject({ code: 'banned_from_hub' });
     await moderator.call(hubRoutes.unbanHubMember, { params: { ...params, userId: member.id } });
     expect(await joinHub(member)).toMatchObject({ role: 'member', memberCount: 3 });
+  });
+
+  test('joining past the limit of hubs is refused', async () => {
+    const collector = await server.createUser();
+    for (let index = 0; index < MAX_JOINED_HUB_COUNT; index++)
+      await createHub(collector, [], { topic: 'other' });
+    await expect(joinHub(collector)).rejects.toMatchObject({ code: 'hub_limit_reached' });
   });
 
   test('leaving does not evade a removal', async () => {

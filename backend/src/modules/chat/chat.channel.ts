@@ -23,6 +23,10 @@ export function registerConversationChannel(context: ServerContext): void {
   const subscriptionsByUserId = new SubscriptionIndex<ConversationAccess>();
   const lastTypingTimesMs = new WeakMap<ChatSubscription, number>();
 
+  function removeUnusedFeed(conversationId: string): void {
+    if (!channel.hasSubscriptions(conversationId)) feedsByConversationId.delete(conversationId);
+  }
+
   async function publishTyping(subscription: ChatSubscription): Promise<void> {
     const nowMs = performance.now();
     const elapsedMs = nowMs - (lastTypingTimesMs.get(subscription) ?? -Infinity);
@@ -51,9 +55,7 @@ export function registerConversationChannel(context: ServerContext): void {
     },
     onLeave(subscription) {
       subscriptionsByUserId.remove(subscription.userId, subscription);
-      const { resourceId } = subscription;
-      if (channel.listSubscriptions(resourceId).length === 0)
-        feedsByConversationId.delete(resourceId);
+      removeUnusedFeed(subscription.resourceId);
     },
     pushHandlers: {
       'message:new': ({ userId, resourceId }, payload) =>
@@ -62,9 +64,11 @@ export function registerConversationChannel(context: ServerContext): void {
     },
   });
 
-  bus.subscribe(conversationChangedEvent, ({ conversationId }) =>
-    feedsByConversationId.get(conversationId)?.broadcastChanges(),
-  );
+  bus.subscribe(conversationChangedEvent, ({ conversationId }) => {
+    // A refused join ends without `onLeave`, and it can have been the last subscription.
+    removeUnusedFeed(conversationId);
+    return feedsByConversationId.get(conversationId)?.broadcastChanges();
+  });
   bus.subscribe(conversationSignalEvent, ({ conversationId, senderId, event, payload }) =>
     channel.broadcastEach(conversationId, event, ({ userId, state }) =>
       userId === senderId || state.hiddenUserIds.has(senderId) ? null : payload,

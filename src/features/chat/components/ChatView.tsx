@@ -1,7 +1,7 @@
 import { canModerate, type MemberRole, type Message } from '@afterglow/contract/chat';
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, type TextInput } from 'react-native';
+import { ScrollView, View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState, Screen, showErrorToast, Text, type SheetAction } from '#shared/components';
 import { useConversationSession } from '../hooks/useConversationSession';
@@ -90,7 +90,8 @@ export function ChatView(props: ChatViewProps): ReactElement {
   );
 
   return (
-    <Screen header={header} footer={refusal ? null : footer}>
+    // An empty footer still keeps the list clear of the home bar.
+    <Screen header={header} footer={refusal ? <View /> : footer}>
       {snapshot && (
         <PinnedBanner
           pins={snapshot.conversation.pins}

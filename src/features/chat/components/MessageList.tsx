@@ -6,7 +6,7 @@ import {
 } from '@shopify/flash-list';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { View } from 'react-native';
 import { IconButton, showErrorToast } from '#shared/components';
 import { useCurrentUser } from '#shared/session';
 import { useAdjacentPage } from '../hooks/useAdjacentPage';
@@ -18,9 +18,8 @@ import type { MessageRowData } from '../services/messageRows';
 import { AdjacentPageStatus } from './AdjacentPageStatus';
 import { MessageRow, type MessageActions } from './MessageRow';
 
-// Both are multiples of the list's height.
+/** A multiple of the list's height. */
 const PREFETCH_THRESHOLD = 2;
-const AUTOSCROLL_THRESHOLD = 0.2;
 /** Leaves some earlier messages in view above the one that the list opens on. */
 const INITIAL_SCROLL_PARAMS = { viewOffset: -96 };
 const VIEWABILITY_CONFIG = { minimumViewTime: 100, itemVisiblePercentThreshold: 1 };
@@ -49,8 +48,10 @@ export function MessageList({
   const { kind, readSequence = 0, peerReadSequence = 0 } = state.snapshot?.conversation ?? {};
   const listRef = useRef<FlashListRef<MessageRowData>>(null);
   const [displayedSequence, setDisplayedSequence] = useState(0);
-  const [isScrolledUp, setIsScrolledUp] = useState(false);
-  const { initialScrollIndex, highlightedId } = useMessageScroll(listRef, rows, state.scrollTarget);
+  const { initialScrollIndex, highlightedId, autoscroll } = useMessageScroll(listRef, rows, {
+    target: state.scrollTarget,
+    hasNewer,
+  });
   const olderPage = useAdjacentPage(session, 'older');
   const newerPage = useAdjacentPage(session, 'newer');
   useReadReceipts(conversationId, { isLive: state.isLive, displayedSequence, readSequence });
@@ -79,12 +80,6 @@ export function MessageList({
     [session],
   );
 
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const distanceFromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    setIsScrolledUp(distanceFromEnd > layoutMeasurement.height * AUTOSCROLL_THRESHOLD);
-  }
-
   const seenSequence = Math.max(displayedSequence, readSequence);
   const unseenRows = rows.filter(
     ({ message }) => message.sequence > seenSequence && message.authorId !== currentUser.id,
@@ -103,17 +98,12 @@ export function MessageList({
         initialScrollIndexParams={
           initialScrollIndex === undefined ? undefined : INITIAL_SCROLL_PARAMS
         }
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: true,
-          // Following the end would skip each newer page as it loads.
-          autoscrollToBottomThreshold: hasNewer ? undefined : AUTOSCROLL_THRESHOLD,
-          animateAutoScrollToBottom: false,
-        }}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableItemsChanged}
-        onScroll={handleScroll}
+        {...autoscroll.listProps}
         onStartReached={hasOlder ? olderPage.loadPage : undefined}
         onStartReachedThreshold={PREFETCH_THRESHOLD}
         onEndReached={hasNewer ? newerPage.loadPage : undefined}
@@ -129,7 +119,7 @@ export function MessageList({
           </View>
         }
       />
-      {(isScrolledUp || hasNewer) && (
+      {(!autoscroll.isEnabled || hasNewer) && (
         <IconButton
           icon="chevron-down"
           label={t('jumpToLatest')}
