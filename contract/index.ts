@@ -8,7 +8,7 @@ import { hubErrors, hubRoutes } from './hubs';
 import { liveErrors, liveRoutes } from './live';
 import { mediaErrors, mediaRoutes } from './media';
 import { moderationErrors, moderationRoutes } from './moderation';
-import { notificationErrors, notificationRoutes } from './notifications';
+import { notificationRoutes } from './notifications';
 import { peopleErrors, peopleRoutes } from './people';
 import { postErrors, postRoutes } from './posts';
 import { privacyErrors, privacyRoutes } from './privacy';
@@ -45,7 +45,6 @@ export const ERRORS = {
   ...liveErrors,
   ...mediaErrors,
   ...moderationErrors,
-  ...notificationErrors,
   ...peopleErrors,
   ...postErrors,
   ...privacyErrors,

@@ -1,1 +1,7 @@
-export const pushSettingsShape = {};
+import { z } from 'zod';
+import { httpUrlSetting } from './settingTypes';
+
+export const pushSettingsShape = {
+  PUSH_GATEWAY_URL: httpUrlSetting.optional(),
+  PUSH_GATEWAY_TOKEN: z.string().optional(),
+};

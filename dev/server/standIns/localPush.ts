@@ -1,8 +1,29 @@
+import type { PushMessage } from '@afterglow/contract/notifications';
 import { Router } from 'express';
 import type { PushSender } from '../../../backend/src/adapters/pushSender';
-import type { Settings } from '../../../backend/src/config';
 import type { StandIn } from './standIn';
 
-export function createLocalPush(_settings: Settings): StandIn<PushSender | null> {
-  return { adapter: null, createRouter: () => Router() };
+const MAX_QUEUED_PUSH_COUNT = 50;
+
+/** Queues pushes by token until the local PushChannel takes them. */
+export function createLocalPush(_settings: unknown): StandIn<PushSender> {
+  const queuesByToken = new Map<string, PushMessage[]>();
+  return {
+    adapter: {
+      async sendPushes(pushes) {
+        for (const { token, message } of pushes) {
+          queuesByToken.set(
+            token,
+            [...(queuesByToken.get(token) ?? []), message].slice(-MAX_QUEUED_PUSH_COUNT),
+          );
+        }
+        return { invalidTokens: [] };
+      },
+    },
+    createRouter: () =>
+      Router().post('/push/take', ({ body }, response) => {
+        response.json(queuesByToken.get(body?.token) ?? []);
+        queuesByToken.delete(body?.token);
+      }),
+  };
 }

@@ -1,12 +1,7 @@
+import type { PushMessage } from '@afterglow/contract/notifications';
 import type { Unsubscribe } from './subscription';
 
-export interface PushMessage {
-  id: string;
-  title: string;
-  body: string;
-  /** The deep link that a tap opens. */
-  link: string;
-}
+export type { PushMessage };
 
 export interface PushChannel {
   /** Resolves to the token by which the server's push sender addresses this installation. */

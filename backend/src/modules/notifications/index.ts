@@ -1,5 +1,16 @@
 import type { ServerContext, ServerModule } from '../../context';
+import { createLiveStartJob, createRetentionSweep } from './notifications.jobs';
+import { createNotificationRoutes } from './notifications.router';
+import { subscribeToNotifiableEvents } from './notifications.subscriptions';
+import { createPushJobs } from './push.jobs';
 
-export function createNotificationsModule(_context: ServerContext): ServerModule {
-  return {};
+export { sendModerationNotice, sendNotification } from './notifications.service';
+
+export function createNotificationsModule(context: ServerContext): ServerModule {
+  subscribeToNotifiableEvents(context);
+  return {
+    routes: createNotificationRoutes(context),
+    jobs: [createLiveStartJob(context), ...createPushJobs(context)],
+    sweeps: [createRetentionSweep(context)],
+  };
 }
