@@ -59,7 +59,7 @@ function createStandIns(settings: Settings, state: DevState, serverUrl: string) 
     clock: createMovableClock(state.clockOffsetMs),
     identity: createLocalIdentityProvider(serverUrl),
     store: createLocalStore(settings),
-    push: createLocalPush(settings),
+    push: createLocalPush(),
   };
 }
 

@@ -6,7 +6,7 @@ import type { StandIn } from './standIn';
 const MAX_QUEUED_PUSH_COUNT = 50;
 
 /** Queues pushes by token until the local PushChannel takes them. */
-export function createLocalPush(_settings: unknown): StandIn<PushSender> {
+export function createLocalPush(): StandIn<PushSender> {
   const queuesByToken = new Map<string, PushMessage[]>();
   return {
     adapter: {
