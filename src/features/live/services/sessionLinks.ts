@@ -13,7 +13,9 @@ export function openSession(session: LiveSession): void {
 
 /** A room screen that stayed in the stack would enter its room again when it is uncovered. */
 export function closeRoomScreens(): void {
-  const { key: target, routes } = navigationRef.getRootState();
+  const rootState = navigationRef.getRootState();
+  if (!rootState) return;
+  const { key: target, routes } = rootState;
   for (const { key: source } of routes.filter(route => route.name === 'LiveRoom')) {
     navigationRef.dispatch({ ...StackActions.pop(), source, target });
   }
