@@ -18,6 +18,7 @@ import { startServer } from '../../backend/src/server';
 import { SOCKET_PATH } from '../../backend/src/socket';
 import { loadDevState, type DevState } from './devState';
 import { SAMPLE_ACCOUNTS } from './sampleData/accounts';
+import { runBackdated } from './sampleData/backdating';
 import { createCannedCompanion } from './standIns/cannedCompanion';
 import { createLocalIdentityProvider } from './standIns/identityProvider';
 import { createLocalPush } from './standIns/localPush';
@@ -132,7 +133,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   httpServer.on('request', (request, response) => {
     if (handleConsoleRequest && isConsolePageRequest(request))
       handleConsoleRequest(request, response);
-    else server.handleRequest(request, response);
+    else runBackdated(request, () => server.handleRequest(request, response));
   });
   httpServer.on('upgrade', (request, socket, head) => {
     const isPageUpgrade = handlePageUpgrade && !request.url?.startsWith(SOCKET_PATH);

@@ -4,6 +4,7 @@ import { DAY_MS, SECOND_MS, type Clock } from '../../../backend/src/clock';
 import { sql } from '../../../backend/src/db';
 import { parseInput } from '../../../backend/src/errors';
 import { defineBusEvent } from '../../../backend/src/events';
+import { getBackdateMs } from '../sampleData/backdating';
 import type { StandIn } from './standIn';
 
 const MAX_ADVANCE_SECONDS = (3650 * DAY_MS) / SECOND_MS;
@@ -12,7 +13,7 @@ const clockMovedEvent = defineBusEvent<{ clockOffsetMs: number }>('dev.clockMove
 
 export function createMovableClock(initialOffsetMs: number): StandIn<Clock> {
   let offsetMs = initialOffsetMs;
-  const clock: Clock = { now: () => new Date(Date.now() + offsetMs) };
+  const clock: Clock = { now: () => new Date(Date.now() + offsetMs - getBackdateMs()) };
 
   return {
     adapter: clock,

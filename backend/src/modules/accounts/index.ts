@@ -11,10 +11,11 @@ export { resolveMentions, type MentionedUser } from './mentions';
 export {
   authenticateAccount,
   authenticateMember,
+  createSession,
   generateToken,
   hashToken,
 } from './sessions.service';
-export { findUserIdByEmail } from './users.queries';
+export { findUserIdByEmail, upsertUserByEmail } from './users.queries';
 export { getUser } from './users.service';
 export { selectUserSummary, toUserSummary, type UserSummaryRow } from './userSummary';
 
