@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUnreadConversationCount } from '#features/chat';
+import { useUnreadNotificationCount } from '#features/notifications';
 import { IconButton, ScreenHeader, Wordmark } from '#shared/components';
 import { navigate } from '#shared/navigation';
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation('home');
   const unreadConversationCount = useUnreadConversationCount();
+  const unreadNotificationCount = useUnreadNotificationCount();
   return (
     <ScreenHeader
       leading="none"
@@ -22,6 +24,7 @@ export function HomeHeader(): ReactElement {
           <IconButton
             icon="notifications-outline"
             label={t('header.notifications')}
+            badgeCount={unreadNotificationCount}
             onPress={() => navigate('Notifications')}
           />
           <IconButton
