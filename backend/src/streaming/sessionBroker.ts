@@ -104,7 +104,9 @@ export class SessionBroker {
         }
       });
     }
-    return openAt(relayUrl);
+    return openAt(relayUrl).catch((error: unknown) => {
+      throw error instanceof RelayUnreachableError ? new AppError('service_unavailable') : error;
+    });
   }
 
   private async completeSession(

@@ -1,10 +1,12 @@
 import { jest } from '@jest/globals';
+import { AudioSender } from '../../src/relay/egress/audioSender';
 import { BandwidthProbe } from '../../src/relay/egress/bandwidthProbe';
 import { DelayQueue } from '../../src/relay/egress/delayQueue';
 import { LayerSelector } from '../../src/relay/egress/layerSelector';
 import { LinkMonitor } from '../../src/relay/egress/linkMonitor';
 import { PlayoutDelay } from '../../src/relay/egress/playoutDelay';
 import { LossTracker } from '../../src/relay/ingress/lossTracker';
+import { RtpTemplate } from '../../src/relay/rtp/rtpTemplate';
 
 describe('LayerSelector', () => {
   function createCongestedSelector() {
@@ -143,5 +145,43 @@ describe('LossTracker', () => {
 
   test('requests only the end of a very long gap', () => {
     expect(createTracker([1, 30_000]).takeDueNacks(0)).toHaveLength(256);
+  });
+});
+
+describe('AudioSender', () => {
+  function createSender() {
+    const sentSequenceNumbers = [];
+    const offered = { codecs: [{ name: 'opus', payloadType: 111 }] };
+    const sender = new AudioSender(offered, packet =>
+      sentSequenceNumbers.push(packet.readUInt16BE(2)),
+    );
+    const source = { clockRate: 48_000, findPacket: () => ({ isLate: false }) };
+    function forwardPackets(indexes: number[]) {
+      for (const index of indexes) {
+        const template = new RtpTemplate(Buffer.of(1), false);
+        sender.forwardPacket(
+          { source, index, template, timestamp: index * 960, receivedAtMs: index * 20 },
+          0,
+        );
+      }
+    }
+    return { sender, sentSequenceNumbers, forwardPackets };
+  }
+
+  test('sends each packet twice after the viewer reports a loss', () => {
+    const { sender, sentSequenceNumbers, forwardPackets } = createSender();
+    forwardPackets([1, 2]);
+    sender.handleRtcp(
+      { type: 'nack', ssrc: sender.section.sendSsrcs[0], sequenceNumbers: [1] },
+      40,
+    );
+    forwardPackets([3, 4]);
+    expect(sentSequenceNumbers).toEqual([1, 2, 2, 3, 3, 4]);
+  });
+
+  test('passes a short gap on, and closes the gap of a mute', () => {
+    const { sentSequenceNumbers, forwardPackets } = createSender();
+    forwardPackets([1, 3, 40_000]);
+    expect(sentSequenceNumbers).toEqual([1, 3, 4]);
   });
 });
