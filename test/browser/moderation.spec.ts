@@ -17,7 +17,7 @@ async function openReportSheet(page) {
   await page.getByRole('button', { name: /^Report/ }).click();
 }
 
-test('a reported post is hidden from an open feed, with the reason shown to its author', async ({
+test('a reported post is hidden from an open feed, and its author and reporter are told', async ({
   server,
   author,
   follower,
@@ -41,6 +41,12 @@ test('a reported post is hidden from an open feed, with the reason shown to its 
   await expect(consolePage.getByText('All clear')).toBeVisible();
   await expect(reporterPage.getByText(post.caption)).toBeHidden();
   await expect(authorPage.getByText('Reason: Scam or illegal goods')).toBeVisible();
+  await reporterPage.getByRole('button', { name: /^Notifications/ }).click();
+  await reporterPage
+    .getByRole('button', { name: /took action/ })
+    .first()
+    .click();
+  await expect(reporterPage.getByText('Action taken')).toBeVisible();
 });
 
 test('a reported message leaves an open chat, and returns when it is restored', async ({

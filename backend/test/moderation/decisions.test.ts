@@ -2,6 +2,7 @@ import { accountRoutes, getUserTopic } from '@afterglow/contract/accounts';
 import { getConversationTopic } from '@afterglow/contract/chat';
 import { hubRoutes } from '@afterglow/contract/hubs';
 import { consoleRoutes, reportRoutes } from '@afterglow/contract/moderation';
+import { notificationRoutes } from '@afterglow/contract/notifications';
 import { postRoutes } from '@afterglow/contract/posts';
 import { sql, waitUntil } from '../../../test/support';
 import { createHub, listMessageBodies, sendText } from '../../../test/support/chat';
@@ -119,6 +120,42 @@ describe('deciding', () => {
       'restoreContent',
       'reinstateMember',
     ]);
+  });
+});
+
+describe('notices', () => {
+  const listNotifications = user => listAllItems(user, notificationRoutes.listNotifications);
+
+  test.each([
+    ['reportActioned', upholdCase],
+    ['reportDismissed', dismissCase],
+  ])('the reporter gets %s', async (kind, decideCase) => {
+    const { reporter, caseId } = await createReportedPost();
+    await decideCase(staff, caseId);
+    expect(await listNotifications(reporter)).toMatchObject([{ notice: { kind } }]);
+  });
+
+  test('the author gets the reason, and nothing about the reporter', async () => {
+    const { author, reporter, post, caseId } = await createReportedPost();
+    await upholdCase(staff, caseId, { reason: 'scam' });
+    const notifications = await listNotifications(author);
+    expect(notifications).toMatchObject([
+      { actor: null, notice: { kind: 'contentRemoved', targetId: post.id, reason: 'scam' } },
+    ]);
+    expect(JSON.stringify(notifications)).not.toContain(reporter.id);
+  });
+
+  test('the author is not notified of a dismissed report', async () => {
+    const { author, caseId } = await createReportedPost();
+    await dismissCase(staff, caseId);
+    expect(await listNotifications(author)).toEqual([]);
+  });
+
+  test('the author is notified of a restoration', async () => {
+    const { author, post } = await createReportedPost();
+    await removeTarget('post', post.id);
+    await restoreTarget('post', post.id);
+    expect((await listNotifications(author))[0].notice.kind).toBe('contentRestored');
   });
 });
 

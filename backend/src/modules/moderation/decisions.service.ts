@@ -1,10 +1,12 @@
 import { removableTargetSchema, type Decision } from '@afterglow/contract/moderation';
 import { AppError, parseInput } from '../../errors';
 import { releaseMedia } from '../media';
+import { sendModerationNotice } from '../notifications';
 import { lockCase, markCaseDecided, type CaseRow } from './cases.queries';
 import { deleteEvidence } from './evidence.queries';
 import { suspendMember } from './members.service';
 import { removeTarget } from './removals.service';
+import { listReporterIds } from './reports.queries';
 import { recordAuditEntry, type StaffAction } from './staffAction';
 
 async function dismissCase(
@@ -46,6 +48,20 @@ async function upholdCase(
   }
 }
 
+async function notifyReporters(
+  { context, transaction }: StaffAction,
+  { id, targetType }: CaseRow,
+  { state }: Decision,
+): Promise<void> {
+  // Only the word filter reports this type.
+  if (targetType === 'liveComment') return;
+  const kind = state === 'actioned' ? 'reportActioned' : 'reportDismissed';
+  await sendModerationNotice(context, transaction, await listReporterIds(transaction, id), {
+    kind,
+    targetType,
+  });
+}
+
 export async function decideCase(
   staffAction: StaffAction,
   caseId: string,
@@ -68,4 +84,5 @@ export async function decideCase(
   );
   await deleteEvidence(transaction, caseId);
   await releaseMedia(transaction, caseId);
+  await notifyReporters(staffAction, reportCase, decision);
 }

@@ -8,6 +8,7 @@ import { AppError } from '../../errors';
 import { setMessageHidden } from '../chat';
 import { setHubClosed } from '../hubs';
 import { endLive } from '../live';
+import { sendModerationNotice } from '../notifications';
 import { hideComment, hidePost, restoreComment, restorePost } from '../posts';
 import { publishHiddenContent } from './moderation.channel';
 import { recordAuditEntry, type StaffAction } from './staffAction';
@@ -81,6 +82,11 @@ export async function removeTarget(
   if (!(await applyRemoval(staffAction, reference, reason))) return;
 
   await publishHiddenContent(staffAction, reference);
+  await sendModerationNotice(staffAction.context, staffAction.transaction, [target.authorId], {
+    kind: 'contentRemoved',
+    ...reference,
+    reason,
+  });
   const action = REMOVAL_ACTIONS[reference.targetType];
   await recordAuditEntry(staffAction, {
     ...reference,
@@ -99,6 +105,10 @@ export async function restoreTarget(
   if (!target?.authorId) throw new AppError('not_found');
   if (!(await applyRestoration(staffAction, reference))) return;
 
+  await sendModerationNotice(staffAction.context, staffAction.transaction, [target.authorId], {
+    kind: 'contentRestored',
+    ...reference,
+  });
   const action = reference.targetType === 'hub' ? 'reopenHub' : 'restoreContent';
   await recordAuditEntry(staffAction, { ...reference, action, subjectId: target.authorId });
 }
