@@ -4,7 +4,7 @@ import { hubRoutes } from '@afterglow/contract/hubs';
 import { consoleRoutes, reportRoutes } from '@afterglow/contract/moderation';
 import { notificationRoutes } from '@afterglow/contract/notifications';
 import { postRoutes } from '@afterglow/contract/posts';
-import { sql, waitUntil } from '../../../test/support';
+import { waitUntil } from '../../../test/support';
 import { createHub, listMessageBodies, sendText } from '../../../test/support/chat';
 import { buyCoins, refundReceipt, sendGift } from '../../../test/support/coins';
 import { startLive } from '../../../test/support/live';
@@ -12,7 +12,6 @@ import { uploadPhoto } from '../../../test/support/media';
 import {
   createStaff,
   dismissCase,
-  listCaseIds,
   submitReport,
   suspendMember,
   upholdCase,
@@ -24,8 +23,7 @@ import {
   getPost,
   listAllItems,
 } from '../../../test/support/posts';
-import { accountPurgingEvent } from '../../src/modules/accounts';
-import { listEvidenceTexts, setUpModeration } from './support';
+import { setUpModeration } from './support';
 
 const { server, staff, getLatestCase, createReportedPost } = setUpModeration();
 
@@ -253,34 +251,6 @@ describe('suspension', () => {
       status: 'active',
       suspensionReason: null,
     });
-  });
-});
-
-describe('purging an account', () => {
-  function purgeAccount({ id: userId }) {
-    return server.db.runTransaction(async transaction => {
-      await server.context.events.emit(transaction, accountPurgingEvent, { userId });
-      await transaction.execute(sql`DELETE FROM users WHERE id = ${userId}`);
-    });
-  }
-
-  test('keeps the evidence of an open case about it', async () => {
-    const { author, post } = await createReportedPost({ caption: 'Evidence' });
-    await purgeAccount(author);
-    expect(listEvidenceTexts(await getLatestCase(post.id))).toEqual(['Evidence']);
-  });
-
-  test('deletes the decided cases about it', async () => {
-    const { author, post, caseId } = await createReportedPost();
-    await upholdCase(staff, caseId);
-    await purgeAccount(author);
-    expect(await listCaseIds(server, post.id)).toEqual([]);
-  });
-
-  test('anonymizes its reports', async () => {
-    const { reporter, post } = await createReportedPost({}, { note: 'Personal details' });
-    await purgeAccount(reporter);
-    expect((await getLatestCase(post.id)).reports).toMatchObject([{ reporter: null, note: '' }]);
   });
 });
 

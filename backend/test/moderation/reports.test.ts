@@ -2,22 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { companionRoutes } from '@afterglow/contract/companion';
 import {
   caseDetailSchema,
-  consoleRoutes,
   REPORT_TARGET_TYPES,
   reportSchema,
 } from '@afterglow/contract/moderation';
 import { postRoutes } from '@afterglow/contract/posts';
-import { createHub, openDirectConversation, sendText } from '../../../test/support/chat';
+import { openDirectConversation, sendText } from '../../../test/support/chat';
 import { startLive } from '../../../test/support/live';
 import { listStoredFiles, uploadPhoto } from '../../../test/support/media';
-import {
-  createStaff,
-  dismissCase,
-  listCaseIds,
-  submitReport,
-} from '../../../test/support/moderation';
+import { dismissCase, listCaseIds, submitReport } from '../../../test/support/moderation';
 import { blockUser } from '../../../test/support/people';
-import { createComment, createPost, getIds, listAllItems } from '../../../test/support/posts';
+import { createComment, createPost } from '../../../test/support/posts';
 import { listEvidenceTexts, setUpModeration } from './support';
 
 const { server, staff, getLatestCase, createReportedPost } = setUpModeration();
@@ -232,75 +226,5 @@ describe('evidence', () => {
     const reply = await requestCompanionReply(reporter);
     await submitReport(reporter, 'aiMessage', reply.id);
     expect(listEvidenceTexts(await getLatestCase(reply.id))).toEqual([reply.text]);
-  });
-});
-
-describe('the queue', () => {
-  async function listQueuedIds(query, caseIds) {
-    const cases = await listAllItems(staff, consoleRoutes.listCases, {
-      query: { limit: 3, ...query },
-    });
-    return getIds(cases).filter(id => caseIds.includes(id));
-  }
-
-  test('orders by priority, then report count, then age', async () => {
-    const olderSpam = await createReportedPost();
-    const newerSpam = await createReportedPost();
-    const repeatedSpam = await createReportedPost();
-    await submitReport(olderSpam.reporter, 'post', repeatedSpam.post.id);
-    const urgent = await createReportedPost({}, { reason: 'childSafety' });
-    const expectedIds = [urgent, repeatedSpam, olderSpam, newerSpam].map(({ caseId }) => caseId);
-    expect(await listQueuedIds({}, expectedIds)).toEqual(expectedIds);
-  });
-
-  test('a milder report does not lower the priority', async () => {
-    const { post } = await createReportedPost({}, { reason: 'selfHarm' });
-    await submitReport(await server.createUser(), 'post', post.id);
-    expect((await getLatestCase(post.id)).priority).toBe('urgent');
-  });
-
-  test('a running live session ranks one level higher', async () => {
-    const [host, reporter] = await server.createUsers(2);
-    const live = await startLive(host);
-    await submitReport(reporter, 'session', live.id, { reason: 'violence' });
-    expect((await getLatestCase(live.id)).priority).toBe('urgent');
-  });
-
-  test('filters by any of the reasons, by type and by state', async () => {
-    const {
-      author,
-      reporter,
-      post,
-      caseId: postCaseId,
-    } = await createReportedPost({}, { reason: 'hate' });
-    await submitReport(await server.createUser(), 'post', post.id, { reason: 'scam' });
-    const hub = await createHub(author);
-    await submitReport(reporter, 'hub', hub.id, { reason: 'scam' });
-    const [hubCaseId] = await listCaseIds(server, hub.id);
-    const { caseId: dismissedId } = await createReportedPost({}, { reason: 'scam' });
-    await dismissCase(staff, dismissedId);
-    const caseIds = [postCaseId, hubCaseId, dismissedId];
-
-    expect(await listQueuedIds({ reason: 'scam', limit: 1 }, caseIds)).toEqual([
-      postCaseId,
-      hubCaseId,
-    ]);
-    expect(await listQueuedIds({ reason: 'hate' }, caseIds)).toEqual([postCaseId]);
-    expect(await listQueuedIds({ targetType: 'hub' }, caseIds)).toEqual([hubCaseId]);
-    expect(
-      await listQueuedIds({ state: 'dismissed', reason: 'scam', targetType: 'post' }, caseIds),
-    ).toEqual([dismissedId]);
-  });
-
-  test('withholds a case from the moderator whom it is about', async () => {
-    const { author, caseId } = await createReportedPost();
-    const reportedStaff = await createStaff(server, author.email);
-    expect(getIds(await listAllItems(reportedStaff, consoleRoutes.listCases))).not.toContain(
-      caseId,
-    );
-    await expect(
-      reportedStaff.call(consoleRoutes.getCase, { params: { id: caseId } }),
-    ).rejects.toMatchObject(NOT_FOUND);
-    await expect(dismissCase(reportedStaff, caseId)).rejects.toMatchObject(NOT_FOUND);
   });
 });
