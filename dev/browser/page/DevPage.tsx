@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { LOGO_SVG } from '#shared/theme';
+import { SAMPLE_STAFF_EMAIL } from '../../server/sampleData/staffEmail';
 import { ClockCard } from './ClockCard';
 import { InboxCard } from './InboxCard';
 import { PhoneFrame } from './PhoneFrame';
@@ -48,6 +49,7 @@ export function DevPage() {
           <a className="field" href="/console" target="_blank" rel="noreferrer">
             Moderators’ console <span aria-hidden>↗</span>
           </a>
+          <p className="hint">Sign in as {SAMPLE_STAFF_EMAIL}. The code arrives in the inbox.</p>
           <a className="field" href="/openapi.json" target="_blank" rel="noreferrer">
             OpenAPI document <span aria-hidden>↗</span>
           </a>

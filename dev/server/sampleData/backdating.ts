@@ -15,3 +15,8 @@ export function runBackdated(request: IncomingMessage, handleRequest: () => void
   if (backdateMs > 0) backdateStorage.run(backdateMs, handleRequest);
   else handleRequest();
 }
+
+/** While enabled, AsyncLocalStorage slows every promise, and timers keep their request's offset. */
+export function stopBackdating(): void {
+  backdateStorage.disable();
+}
