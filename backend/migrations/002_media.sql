@@ -30,7 +30,8 @@ CREATE TABLE media (
 );
 CREATE INDEX media_owner ON media (owner_id, id);
 CREATE INDEX media_unfinished_by_owner ON media (owner_id) WHERE status = 'uploading';
-CREATE INDEX media_unfinished_expiry ON media (expires_at) WHERE status = 'uploading';
+CREATE INDEX media_unfinished_expiry ON media (expires_at)
+  WHERE status IN ('uploading', 'processing');
 CREATE INDEX media_unattached_expiry ON media (expires_at) WHERE NOT is_attached;
 
 -- Deleted media keeps its row and files, for staff only, while a hold refers to it.

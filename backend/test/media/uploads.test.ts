@@ -2,7 +2,7 @@ import { appendFile, stat } from 'node:fs/promises';
 import { request as createHttpRequest } from 'node:http';
 import { join } from 'node:path';
 import { MAX_FILE_BYTES, mediaRoutes } from '@afterglow/contract/media';
-import { setUpTestServer, waitUntil } from '../../../test/support';
+import { setUpTestServer, sql, waitUntil } from '../../../test/support';
 import {
   createPhoto,
   createUpload,
@@ -223,6 +223,13 @@ describe('cleanup', () => {
     await sendChunk(owner, id, 0, photo.subarray(0, 100));
     await server.advanceClock(20 * HOUR_SEC);
     expect(await readOffset(id)).toBe(100);
+  });
+
+  test('fails an upload whose processing job was lost', async () => {
+    const [{ id }] = await attachUploads([await createPhotoUpload()]);
+    await server.db.execute(sql`UPDATE media SET status = 'processing' WHERE id = ${id}`);
+    await server.advanceClock(24 * HOUR_SEC);
+    expect((await getMedia(id)).status).toBe('failed');
   });
 
   test('keeps attached media', async () => {

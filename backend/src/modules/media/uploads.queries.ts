@@ -39,9 +39,10 @@ export async function setUploadExpiry(
   await db.execute(sql`UPDATE media SET expires_at = ${expiresAt} WHERE id = ${mediaId}`);
 }
 
+/** A row stays `processing` when its worker is killed during the job's last attempt. */
 export async function lockExpiredUploadIds(transaction: Transaction, now: Date): Promise<string[]> {
   const rows = await transaction.queryRows<{ id: string }>(sql`
-    SELECT id FROM media WHERE status = 'uploading' AND expires_at <= ${now}
+    SELECT id FROM media WHERE status IN ('uploading', 'processing') AND expires_at <= ${now}
     FOR NO KEY UPDATE SKIP LOCKED`);
   return rows.map(row => row.id);
 }
