@@ -7,10 +7,13 @@ import { loadSampleData } from '../server/sampleData';
 import { getSampleEmail } from '../server/sampleData/accounts';
 import { PERSON_KEYS, type PersonKey } from '../server/sampleData/content/people';
 
+const ACTION_TIMEOUT_MS = 60_000;
+
 export interface SampleApp {
   server: TestServer;
   users: Record<PersonKey, TestUser>;
   openPhone(options?: PhoneOptions): Promise<Phone>;
+  closePhones(): Promise<void>;
 }
 
 interface SampleAppOptions extends Pick<TestServerOptions, 'storage'> {
@@ -37,7 +40,14 @@ export async function runWithSampleApp<Result>(
     return await callback({
       server,
       users: Object.fromEntries(userEntries),
-      openPhone: options => createPhone(browser, server.url, options),
+      async openPhone(options) {
+        const phone = await createPhone(browser, server.url, options);
+        phone.page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+        return phone;
+      },
+      async closePhones() {
+        await Promise.all(browser.contexts().map(context => context.close()));
+      },
     }).finally(() => browser.close());
   } finally {
     await server.stop();

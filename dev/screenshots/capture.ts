@@ -1,0 +1,19 @@
+import type { Page } from '@playwright/test';
+
+const TRANSITION_DURATION_MS = 1200;
+
+export async function captureScreen(page: Page): Promise<Buffer> {
+  await page.waitForFunction(() => [...document.images].every(image => image.complete));
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  return page.screenshot();
+}
+
+export async function waitForVideo(page: Page, minimumWidth = 1): Promise<void> {
+  await page.waitForFunction(
+    width =>
+      [...document.querySelectorAll('video')].some(
+        video => !video.paused && video.currentTime > 0 && video.videoWidth >= width,
+      ),
+    minimumWidth,
+  );
+}
