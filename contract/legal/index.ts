@@ -4,6 +4,7 @@ import { buildEnglishSafetyStandards, buildFrenchSafetyStandards } from './safet
 import { buildEnglishTerms, buildFrenchTerms } from './terms';
 import type { LegalDocument, LegalDocumentName, LegalText, Operator } from './types';
 
+export * from './dataCategories';
 export * from './types';
 
 type LegalTextBuilder = (operator: Operator) => LegalText;

@@ -23,7 +23,9 @@ const ROUTES_OPEN_WHILE_SUSPENDED = [
   'DELETE /me',
   'GET /handles/:handle',
   'GET /me',
+  'GET /me/export',
   'POST /auth/sign-out',
+  'POST /me/export',
   'POST /me/onboarding',
   'POST /me/restore',
 ];

@@ -4,6 +4,7 @@ import { createNotificationRoutes } from './notifications.router';
 import { subscribeToNotifiableEvents } from './notifications.subscriptions';
 import { createPushJobs } from './push.jobs';
 
+export { deleteNotificationsOfSubject } from './notifications.queries';
 export { sendModerationNotice, sendNotification } from './notifications.service';
 
 export function createNotificationsModule(context: ServerContext): ServerModule {

@@ -1,10 +1,11 @@
+import { NOTIFICATION_RETENTION_DAYS } from '@afterglow/contract/privacy';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../clock';
 import type { ServerContext } from '../../context';
 import { defineJob, enqueueJob, handleJob, type JobHandler, type Sweep } from '../../jobs';
 import { deleteNotificationsBefore, listLiveFollowerIds } from './notifications.queries';
 import { sendNotification } from './notifications.service';
 
-const RETENTION_MS = 90 * DAY_MS;
+const RETENTION_MS = NOTIFICATION_RETENTION_DAYS * DAY_MS;
 
 /** Notifies one batch of followers and enqueues the next, so that other jobs run in between. */
 export const notifyLiveStartJob = defineJob<{ sessionId: string; hostId: string; cursor?: string }>(

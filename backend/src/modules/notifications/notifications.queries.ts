@@ -86,3 +86,10 @@ export async function listLiveFollowerIds(
     row => row.followerId,
   );
 }
+
+export async function deleteNotificationsOfSubject(
+  db: Queryable,
+  subjectId: string,
+): Promise<void> {
+  await db.execute(sql`DELETE FROM notifications WHERE subject_id = ${subjectId}`);
+}

@@ -1,0 +1,106 @@
+import type { Language } from '@afterglow/contract/core';
+
+const ENGLISH_MESSAGES = {
+  title: 'Your Afterglow data',
+  introduction:
+    'This is a copy of what you shared and did on Afterglow. It leaves out other people’s messages and actions, sign-in secrets and moderators’ records. Keep it somewhere safe.',
+  missingHeading: 'Missing files',
+  missingDescription: 'We couldn’t find these files on our servers, so they aren’t in this copy.',
+  recordsHeading: 'Records',
+  recordsDescription: 'Each link opens a JSON file, which any browser or text editor can show.',
+  mediaHeading: 'Photos, videos and recordings',
+  mediaDescription: 'Each file is named after the media id that your records mention.',
+  purposes: {
+    reel: 'Reel',
+    post: 'Post',
+    story: 'Story',
+    voice: 'Voice note',
+    avatar: 'Profile picture',
+    chat: 'Sent in a chat',
+  },
+  recordFiles: {
+    account: 'Profile and settings',
+    'sign-in-methods': 'Apple and Google sign-in',
+    devices: 'Signed-in devices',
+    media: 'Details of your uploads',
+    following: 'People you follow',
+    followers: 'Followers',
+    blocked: 'People you blocked',
+    posts: 'Posts, reels, stories and voice notes',
+    comments: 'Comments',
+    likes: 'Likes',
+    'withdrawn-likes': 'Likes you took back',
+    'story-views': 'Stories you watched',
+    conversations: 'Your chats and hubs',
+    messages: 'Messages you sent',
+    reactions: 'Reactions to messages',
+    hubs: 'Hubs you own',
+    'hub-bans': 'Hubs you were removed from',
+    lives: 'Lives you hosted',
+    'live-attendance': 'Running lives you joined',
+    'live-comments': 'Recent comments in lives',
+    purchases: 'Coin purchases',
+    gifts: 'Gifts you sent',
+    'coin-history': 'Coin history',
+    wisp: 'Conversation with Wisp',
+    notifications: 'Notifications',
+    reports: 'Reports you made',
+  },
+};
+
+const FRENCH_MESSAGES: typeof ENGLISH_MESSAGES = {
+  title: 'Vos données Afterglow',
+  introduction:
+    'Voici une copie de ce que vous avez partagé et fait sur Afterglow. Elle ne contient ni les messages et actions des autres, ni vos secrets de connexion, ni les dossiers de modération. Gardez-la en lieu sûr.',
+  missingHeading: 'Fichiers manquants',
+  missingDescription:
+    'Ces fichiers sont introuvables sur nos serveurs et ne figurent donc pas dans cette copie.',
+  recordsHeading: 'Données',
+  recordsDescription:
+    'Chaque lien ouvre un fichier JSON, lisible dans un navigateur ou un éditeur de texte.',
+  mediaHeading: 'Photos, vidéos et enregistrements',
+  mediaDescription: 'Chaque fichier porte l’identifiant de média indiqué dans vos données.',
+  purposes: {
+    reel: 'Reel',
+    post: 'Publication',
+    story: 'Story',
+    voice: 'Note vocale',
+    avatar: 'Photo de profil',
+    chat: 'Envoi dans une conversation',
+  },
+  recordFiles: {
+    account: 'Profil et réglages',
+    'sign-in-methods': 'Connexion Apple et Google',
+    devices: 'Appareils connectés',
+    media: 'Détails de vos fichiers',
+    following: 'Abonnements',
+    followers: 'Abonnés',
+    blocked: 'Personnes que vous avez bloquées',
+    posts: 'Publications, reels, stories et notes vocales',
+    comments: 'Commentaires',
+    likes: 'Mentions J’aime',
+    'withdrawn-likes': 'Mentions J’aime retirées',
+    'story-views': 'Stories vues',
+    conversations: 'Vos conversations et hubs',
+    messages: 'Messages envoyés',
+    reactions: 'Réactions aux messages',
+    hubs: 'Hubs dont vous êtes propriétaire',
+    'hub-bans': 'Exclusions de hubs',
+    lives: 'Lives que vous avez animés',
+    'live-attendance': 'Lives en cours que vous avez rejoints',
+    'live-comments': 'Commentaires récents dans les lives',
+    purchases: 'Achats de pièces',
+    gifts: 'Cadeaux offerts',
+    'coin-history': 'Historique des pièces',
+    wisp: 'Conversation avec Wisp',
+    notifications: 'Notifications',
+    reports: 'Vos signalements',
+  },
+};
+
+export type RecordFileName = keyof typeof ENGLISH_MESSAGES.recordFiles;
+
+export const INDEX_MESSAGES: Record<Language, typeof ENGLISH_MESSAGES> = {
+  en: ENGLISH_MESSAGES,
+  fr: FRENCH_MESSAGES,
+};
