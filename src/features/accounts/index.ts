@@ -12,8 +12,11 @@ import { WelcomeScreen } from './screens/WelcomeScreen';
 import { preferencesHandler } from './services/preferences';
 
 export { CodeForm } from './components/CodeForm';
+export { EmailStep } from './components/EmailStep';
+export { InterestCountStatus } from './components/InterestCountStatus';
 export { NotificationPreferences } from './components/NotificationPreferences';
 export { PrivacyPreferences } from './components/PrivacyPreferences';
+export { StepHeading } from './components/StepHeading';
 export { useHandleAvailability } from './hooks/useHandleAvailability';
 export { usePreferences } from './hooks/usePreferences';
 export { confirmSignOut } from './services/confirmSignOut';

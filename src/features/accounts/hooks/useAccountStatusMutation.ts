@@ -6,7 +6,7 @@ import { updateCurrentUser } from '#shared/session';
 
 /** The response's status selects the session phase, and with it the navigator. */
 export function useAccountStatusMutation(
-  routeName: 'getMe' | 'deleteMe' | 'restoreMe',
+  routeName: 'getMe' | 'restoreMe',
 ): UseMutationResult<User, Error, void> {
   return useMutation<User>({
     mutationFn: () => callApi(accountRoutes[routeName]),

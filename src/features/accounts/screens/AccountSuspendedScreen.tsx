@@ -1,10 +1,8 @@
-import { DELETION_GRACE_PERIOD_DAYS } from '@afterglow/contract/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
-  confirmAction,
   EmptyState,
   ListRow,
   Screen,
@@ -26,7 +24,6 @@ export function AccountSuspendedScreen({
   const reason = useSession(state => state.user?.suspensionReason);
   const contactEmail = useServerConfig().data?.operator.contactEmail;
   const statusCheck = useAccountStatusMutation('getMe');
-  const deletion = useAccountStatusMutation('deleteMe');
 
   function checkStatus(): void {
     statusCheck.mutate(undefined, {
@@ -34,16 +31,6 @@ export function AccountSuspendedScreen({
         if (user.status === 'suspended') showToast(t('suspended.unchanged'), { kind: 'info' });
       },
     });
-  }
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('suspended.deleteTitle'),
-      message: t('suspended.deleteMessage', { days: DELETION_GRACE_PERIOD_DAYS }),
-      confirmLabel: t('suspended.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.mutate();
   }
 
   return (
@@ -86,12 +73,17 @@ export function AccountSuspendedScreen({
           label={t('suspended.standards')}
           onPress={() => navigation.navigate('Legal', { document: 'safety' })}
         />
+        <ListRow
+          icon="download-outline"
+          label={t('suspended.yourData')}
+          onPress={() => navigation.navigate('YourData')}
+        />
         <ListRow icon="log-out-outline" label={t('signOut.action')} onPress={confirmSignOut} />
         <ListRow
           icon="trash-outline"
           label={t('suspended.delete')}
           isDestructive
-          onPress={confirmDeletion}
+          onPress={() => navigation.navigate('DeleteAccount')}
         />
       </Card>
     </Screen>

@@ -4,7 +4,8 @@ import { showErrorToast } from '#shared/components';
 import { defineOutboxHandler, outbox } from '#shared/outbox';
 import { updateCurrentUser } from '#shared/session';
 
-type PreferenceName = 'isPrivate' | 'dmPolicy' | 'trackingConsent' | 'notificationPrefs';
+type PreferenceName =
+  'interests' | 'isPrivate' | 'dmPolicy' | 'trackingConsent' | 'notificationPrefs';
 
 export type Preferences = Pick<User, PreferenceName>;
 export type PreferenceChanges = Pick<UserUpdate, PreferenceName>;

@@ -1,0 +1,5 @@
+export const settingsKeys = {
+  devices: ['settings', 'devices'],
+  dataExport: ['settings', 'dataExport'],
+  trackingPermission: ['settings', 'trackingPermission'],
+} as const;
