@@ -66,6 +66,7 @@ export const USER_COLUMNS: Record<`${string}.${string}`, UserColumnClass> = {
     suspension_reason, deleted_at, created_at`,
   ),
   'users.email': withholdAs('derived'),
+  'users.handle': withholdAs('derived'),
   'user_identities.user_id': exportAs('sign-in-methods', sql`provider, subject, created_at`),
   'sessions.user_id': exportAs('devices', sql`device_name, created_at, last_used_at`),
   'email_codes.email': withholdAs('credential'),
