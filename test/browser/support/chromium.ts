@@ -4,6 +4,19 @@ import type { LaunchOptions } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  'WebRtcHideLocalIpsWithMdns',
+  // This list replaces Playwright's own, which turns off these background network services.
+  'DialMediaRouteProvider',
+  'MediaRouter',
+  'OptimizationHints',
+  'Translate',
+  'AutofillServerCommunication',
+  // Rendering the address bar's hidden popups costs a second of CPU for each browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+];
+
 function findChromiumPath(): string {
   const executablePath = (process.env.PATH ?? '')
     .split(delimiter)
@@ -20,7 +33,7 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
       '--allow-loopback-in-peer-connection',
-      '--disable-features=WebRtcHideLocalIpsWithMdns',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--disable-background-networking',
       '--autoplay-policy=no-user-gesture-required',
     ],
