@@ -8,12 +8,10 @@ export async function captureScreen(page: Page): Promise<Buffer> {
   return page.screenshot();
 }
 
-export async function waitForVideo(page: Page, minimumWidth = 1): Promise<void> {
-  await page.waitForFunction(
-    width =>
-      [...document.querySelectorAll('video')].some(
-        video => !video.paused && video.currentTime > 0 && video.videoWidth >= width,
-      ),
-    minimumWidth,
+export async function waitForVideo(page: Page): Promise<void> {
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('video')].some(
+      video => !video.paused && video.currentTime > 0 && video.videoWidth > 0,
+    ),
   );
 }

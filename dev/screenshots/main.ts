@@ -29,7 +29,11 @@ async function captureAllScreens(app: SampleApp): Promise<Buffer[]> {
 
 const deviceDirectory = await mkdtemp(join(tmpdir(), 'afterglow-screenshots-'));
 try {
-  const chromiumArguments = await createFakeDevices(deviceDirectory);
+  const chromiumArguments = [
+    '--disable-lcd-text',
+    '--font-render-hinting=none',
+    ...(await createFakeDevices(deviceDirectory)),
+  ];
   const screenshots = await runWithSampleApp(captureAllScreens, { chromiumArguments });
   await writeFile(resolveRepositoryPath(OUTPUT_PATH), await composeStrip(screenshots));
   console.log(`Wrote ${OUTPUT_PATH}`);

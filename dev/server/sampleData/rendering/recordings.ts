@@ -7,10 +7,12 @@ import { createRandom, type Artwork } from '../artwork';
 import { getSceneWidth, IMAGE_SIZES, rasterizeShapes } from './images';
 import { SAMPLE_RATE, synthesizeTune, type Tune } from './music';
 
-const CLIP_DURATION_SEC = 7;
+const CLIP_DURATION_SEC = 6;
 const FRAME_RATE = 30;
 const FRAME_COUNT = CLIP_DURATION_SEC * FRAME_RATE;
 const MAX_LAYER_COUNT = 4;
+/** Layers are transparent above this height, so cropping them saves compositing time. */
+const LAYER_HEIGHT = 900;
 
 interface FfmpegInput {
   options: string;
@@ -55,9 +57,9 @@ function buildParallaxFilter(layerCount: number): string {
   const overlays = Array.from(
     { length: layerCount },
     (_, index) =>
-      `[stage${index}];[stage${index}][${index + 1}:v]overlay=x=-${index + 1}*round(t*${FRAME_RATE}):format=yuv444`,
+      `[stage${index}];[stage${index}][${index + 1}:v]overlay=x=-${index + 1}*round(t*${FRAME_RATE}):y=H-h:format=yuv444`,
   );
-  return `[0:v]format=yuv444p,loop=${FRAME_COUNT - 1}:1,setpts=N/${FRAME_RATE}/TB${overlays.join('')},format=yuv420p`;
+  return `[0:v]format=yuv444p,loop=${FRAME_COUNT - 1}:1,setpts=N/${FRAME_RATE}/TB${overlays.join('')},scale=flags=area,format=yuv420p`;
 }
 
 /** Returns a vertical MP4 file that the server can serve without encoding it again. */
@@ -76,7 +78,11 @@ export async function renderClip(
   });
   const images = [
     rasterizeShapes(backdrop, frameSize),
-    ...layers.map(layer => rasterizeShapes([layer], layerSize)),
+    ...layers.map(layer =>
+      rasterizeShapes([layer], layerSize).resize(layerSize.width, LAYER_HEIGHT, {
+        position: 'bottom',
+      }),
+    ),
   ];
   const imageInputs = await Promise.all(
     images.map(async image => ({
@@ -86,7 +92,7 @@ export async function renderClip(
   );
   return runFfmpeg(
     [...imageInputs, createAudioInput(tune, CLIP_DURATION_SEC)],
-    `-filter_complex ${buildParallaxFilter(layers.length)} -r ${FRAME_RATE} -c:v libx264 -preset superfast -crf 21 -maxrate 4M -bufsize 4M -colorspace smpte170m -c:a aac -f mp4`,
+    `-filter_complex_threads 1 -threads 2 -filter_complex ${buildParallaxFilter(layers.length)} -r ${FRAME_RATE} -c:v libx264 -preset ultrafast -crf 19 -maxrate 4M -bufsize 4M -colorspace smpte170m -c:a aac -f mp4`,
     signal,
   );
 }

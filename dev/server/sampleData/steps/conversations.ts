@@ -37,10 +37,13 @@ async function sendMessages(
     const id = getMessageId(index);
     const ageMs = ageMinutes * MINUTE_MS;
     const newMessage = await buildNewMessage(community, id, message);
-    await community.getClient(author, ageMs).call(chatRoutes.sendMessage, {
-      params: { id: conversationId },
+    const authorClient = community.getClient(author, ageMs);
+    const params = { id: conversationId };
+    const { sequence } = await authorClient.call(chatRoutes.sendMessage, {
+      params,
       body: { ...newMessage, replyToId: quotesPrevious ? getMessageId(index - 1) : null },
     });
+    await authorClient.call(chatRoutes.markConversationRead, { params, body: { sequence } });
 
     if (isPinned)
       await community.getClient(owner, ageMs).call(chatRoutes.pinMessage, { params: { id } });
