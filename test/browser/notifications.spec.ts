@@ -6,9 +6,10 @@ import { createComment, createPost, likePost } from '../support/posts';
 import { expect, test } from './support';
 
 async function openRegisteredPhone(server, openPhone, user) {
-  const { page } = await openPhone({ user });
+  const phone = await openPhone({ user });
+  const { page } = phone;
   await waitUntil(() => server.db.execute(sql`SELECT FROM push_tokens`));
-  return { page, pushBanners: page.getByRole('log', { name: 'System notifications' }) };
+  return { phone, page, pushBanners: page.getByRole('log', { name: 'System notifications' }) };
 }
 
 test('acceptance 12: with likes switched off, a like is listed but not pushed', async ({
@@ -18,7 +19,7 @@ test('acceptance 12: with likes switched off, a like is listed but not pushed', 
   const [author, liker] = await server.createUsers(2);
   const firstPost = await createPost(server, author, { caption: 'First caption' });
   const secondPost = await createPost(server, author, { caption: 'Second caption' });
-  const { page, pushBanners } = await openRegisteredPhone(server, openPhone, author);
+  const { phone, page, pushBanners } = await openRegisteredPhone(server, openPhone, author);
 
   await likePost(liker, firstPost);
   await expect(pushBanners).toContainText('Liked your post · First caption');
@@ -36,9 +37,7 @@ test('acceptance 12: with likes switched off, a like is listed but not pushed', 
   await expect(pushBanners).toContainText('Later comment');
   expect(await pushBanners.textContent()).not.toContain('Second caption');
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await phone.launchApp();
   await page.getByRole('button', { name: /^Notifications/ }).click();
   await expect(page.getByRole('button', { name: /liked your post.*Second caption/ })).toBeVisible();
 });

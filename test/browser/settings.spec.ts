@@ -1,7 +1,7 @@
 import { accountRoutes } from '@afterglow/contract/accounts';
 import { blockUser, setSuspended } from '../support/people';
 import { createPost } from '../support/posts';
-import { runUnzip } from '../support/privacy';
+import { extractZip, parseRecords } from '../support/privacy';
 import { expect, test } from './support';
 
 function clickButton(page, name) {
@@ -24,7 +24,7 @@ async function downloadRecordFile(page, name) {
     page.waitForEvent('download'),
     clickButton(page, 'Save to this phone'),
   ]);
-  return JSON.parse((await runUnzip('-p', await download.path(), `records/${name}.json`)).stdout);
+  return parseRecords(await extractZip(await download.createReadStream()), name);
 }
 
 test('the e-mail address changes after its code is entered', async ({ server, openPhone }) => {

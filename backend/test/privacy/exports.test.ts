@@ -10,18 +10,20 @@ import { setUpTestServer, sql, waitUntil } from '../../../test/support';
 import { createHub, insertMessages } from '../../../test/support/chat';
 import { downloadFile, insertReadyMedia, listStoredFiles } from '../../../test/support/media';
 import { setSuspended } from '../../../test/support/people';
-import { createExport, getExport, readArchive, waitForExport } from '../../../test/support/privacy';
+import {
+  createExport,
+  getExport,
+  parseRecords,
+  readArchive,
+  waitForExport,
+} from '../../../test/support/privacy';
 import { createMemberWithAllData, MEMBER_TEXT } from './support';
 
 const DAY_SECONDS = 86_400;
 
-const server = setUpTestServer();
+const server = setUpTestServer(() => ({ environment: { LOG_LEVEL: 'silent' } }));
 
 afterEach(() => jest.restoreAllMocks());
-
-function parseRecords(files, name) {
-  return JSON.parse(files[`records/${name}.json`].toString());
-}
 
 async function listNotificationKinds(user) {
   return (await user.call(notificationRoutes.listNotifications)).items.map(item => item.kind);

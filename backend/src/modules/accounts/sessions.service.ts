@@ -1,4 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { SESSION_IDLE_TIMEOUT_DAYS } from '@afterglow/contract/privacy';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../clock';
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db';
@@ -14,7 +15,7 @@ import {
   type SessionRow,
 } from './sessions.queries';
 
-const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+const SESSION_IDLE_TIMEOUT_MS = SESSION_IDLE_TIMEOUT_DAYS * DAY_MS;
 // Avoids a database write on every request.
 const LAST_USED_PRECISION_MS = HOUR_MS;
 

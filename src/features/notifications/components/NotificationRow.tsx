@@ -9,10 +9,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MediaImage } from '#features/media';
 import { FollowRequestActions } from '#features/people';
-import { Avatar, Icon, LiveBadge, Text, Touchable, type IconName } from '#shared/components';
+import { Avatar, Icon, Text, Touchable, type IconName } from '#shared/components';
 import { formatCount, formatRelativeTime } from '#shared/format';
 import { i18n } from '#shared/i18n';
 import { openLink } from '#shared/navigation';
+
+// Without it, a leading Arabic or Hebrew name lays the whole sentence out right to left.
+const LEFT_TO_RIGHT_MARK = '\u200e';
 
 const KIND_ICONS: Record<NotificationKind, IconName> = {
   like: 'heart',
@@ -73,7 +76,7 @@ export function NotificationRow({
       <Touchable onPress={() => openLink(link)} className="flex-1 flex-row items-center gap-3 py-3">
         {actor ? (
           <View>
-            <Avatar user={actor} size={44} />
+            <Avatar user={actor} size={44} ring={kind === 'liveStart' ? 'live' : undefined} />
             <View className="absolute -bottom-1 -right-1 h-5 w-5 items-center justify-center rounded-full bg-surface-highest">
               <Icon name={KIND_ICONS[kind]} size={11} color={kind === 'like' ? 'like' : 'accent'} />
             </View>
@@ -85,7 +88,9 @@ export function NotificationRow({
         )}
         <View className="flex-1">
           <Text color="secondary" className="text-left">
-            {actor && <Text variant="bodyStrong">{`${actor.displayName} `}</Text>}
+            {actor && (
+              <Text variant="bodyStrong">{`${LEFT_TO_RIGHT_MARK}${actor.displayName} `}</Text>
+            )}
             {describeNotification(notification)}
           </Text>
           {excerpt ? (
@@ -102,11 +107,6 @@ export function NotificationRow({
             <MediaImage url={thumbnailUrl} />
           </View>
         ) : null}
-        {kind === 'liveStart' && (
-          <View>
-            <LiveBadge />
-          </View>
-        )}
       </Touchable>
       {kind === 'followRequest' && actor && <FollowRequestActions user={actor} />}
     </View>

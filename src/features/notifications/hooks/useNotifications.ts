@@ -12,6 +12,8 @@ const notificationKeys = {
 } as const;
 
 export function refreshNotifications(): void {
+  // Invalidation alone does not restart a first fetch, whose reply may predate the change.
+  void queryClient.cancelQueries({ queryKey: notificationKeys.all });
   void queryClient.invalidateQueries({ queryKey: notificationKeys.all });
 }
 

@@ -23,7 +23,7 @@ export function SettingsScreen({
           user={user}
           trailing={
             <IconButton
-              icon="pencil-outline"
+              icon="create-outline"
               label={t('editProfile')}
               variant="glass"
               onPress={() => navigate('EditProfile')}
