@@ -2,7 +2,7 @@ import type pg from 'pg';
 import type { Sql } from 'sql-template-tag';
 import type { Logger } from '../logger';
 import { isDeadlock } from './databaseErrors';
-import { createPool } from './pool';
+import { createPool, QUERY_POOL_CONFIG } from './pool';
 
 const MAX_TRANSACTION_ATTEMPTS = 3;
 
@@ -89,7 +89,8 @@ export class Database extends Queryable {
   }
 
   static connect(databaseUrl: string, poolSize: number, logger: Logger): Database {
-    return new Database(createPool(databaseUrl, poolSize, logger));
+    const config = { ...QUERY_POOL_CONFIG, connectionString: databaseUrl, max: poolSize };
+    return new Database(createPool(config, logger));
   }
 
   runAfterCommit(callback: () => Promise<void>): Promise<void> {

@@ -1,6 +1,6 @@
 export { default as sql, empty as emptySql, type Sql } from 'sql-template-tag';
 export { Database, type Queryable, type Transaction } from './database';
-export { isUniqueViolation } from './databaseErrors';
+export { isConnectionError, isUniqueViolation } from './databaseErrors';
 export { escapeLikePattern } from './likePattern';
 export { migrateDatabase, type DatabaseEnvironment } from './migrate';
 export {
@@ -10,3 +10,4 @@ export {
   encodeCursor,
   mapPage,
 } from './pagination';
+export { createPool } from './pool';

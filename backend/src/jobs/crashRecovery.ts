@@ -12,27 +12,37 @@ const HEARTBEAT_TIMEOUT = sql`interval '20 seconds'`;
 async function recordHeartbeat(
   { db }: ServerContext,
   processId: string,
-  workerPoolIds: string[],
+  workerPoolIds: ReadonlySet<string>,
 ): Promise<void> {
   await db.execute(sql`
     INSERT INTO server_processes AS process (id, worker_pool_ids, heartbeat_at, healthy_since)
-    VALUES (${processId}, ${workerPoolIds}, now(), now())
+    VALUES (${processId}, ${[...workerPoolIds]}, now(), now())
     ON CONFLICT (id) DO UPDATE SET
+      worker_pool_ids = excluded.worker_pool_ids,
       heartbeat_at = now(),
       healthy_since = CASE WHEN process.heartbeat_at < now() - ${HEARTBEAT_TIMEOUT} / 2
         THEN now() ELSE process.healthy_since END`);
 }
 
-function recoverCrashedProcesses({ db, bus }: ServerContext, processId: string): Promise<void> {
+function deleteCrashedProcesses({ db, bus }: ServerContext, processId: string): Promise<void> {
   return db.runTransaction(async transaction => {
     const crashedCount = await transaction.execute(sql`
       DELETE FROM server_processes
       WHERE heartbeat_at < now() - ${HEARTBEAT_TIMEOUT}
         AND (SELECT healthy_since FROM server_processes WHERE id = ${processId})
-          < now() - ${HEARTBEAT_TIMEOUT} / 2
-      RETURNING graphile_worker.force_unlock_workers(worker_pool_ids)`);
+          < now() - ${HEARTBEAT_TIMEOUT} / 2`);
     if (crashedCount > 0) await bus.publish(transaction, busGapEvent, null);
   });
+}
+
+// A recent lock is kept, because a new worker pool is only registered by the next heartbeat.
+async function unlockOrphanedJobs({ db }: ServerContext): Promise<void> {
+  await db.execute(sql`
+    SELECT graphile_worker.force_unlock_workers(ARRAY[locked_by])
+    FROM graphile_worker.jobs
+    WHERE locked_at < now() - ${HEARTBEAT_TIMEOUT} / 2
+      AND NOT EXISTS (SELECT FROM server_processes WHERE locked_by = ANY(worker_pool_ids))
+    GROUP BY locked_by`);
 }
 
 /**
@@ -42,7 +52,7 @@ function recoverCrashedProcesses({ db, bus }: ServerContext, processId: string):
  */
 export async function startCrashRecovery(
   context: ServerContext,
-  workerPoolIds: string[],
+  workerPoolIds: ReadonlySet<string>,
 ): Promise<() => Promise<void>> {
   const processId = randomUUID();
   await recordHeartbeat(context, processId, workerPoolIds);
@@ -51,7 +61,8 @@ export async function startCrashRecovery(
     intervalMs: HEARTBEAT_INTERVAL_MS,
     async run() {
       await recordHeartbeat(context, processId, workerPoolIds);
-      await recoverCrashedProcesses(context, processId);
+      await deleteCrashedProcesses(context, processId);
+      if (workerPoolIds.size > 0) await unlockOrphanedJobs(context);
     },
   });
 

@@ -1,32 +1,27 @@
-import { EventEmitter } from 'node:events';
-import {
-  Logger as WorkerLogger,
-  run,
-  type Runner,
-  type TaskList,
-  type WorkerEvents,
-} from 'graphile-worker';
+import { Logger as WorkerLogger, type TaskList } from 'graphile-worker';
 import type { ServerContext } from '../context';
+import { createPool, isConnectionError } from '../db';
 import type { JobHandler, WorkerPoolName } from './job';
+import { startPeriodicTask } from './periodicTask';
+import { WorkerPool } from './workerPool';
 
 const DEFAULT_POOL_CONCURRENCY = 4;
+const QUEUE_CONNECTION_COUNT = 5;
+const RESTART_INTERVAL_MS = 1000;
 const SHUTDOWN_ABORT_DELAY_MS = 1000;
 
-function buildTaskList(handlers: JobHandler[]): TaskList {
+function buildTaskList(handlers: JobHandler[], signal: AbortSignal): TaskList {
   const taskList: TaskList = {};
   for (const handler of handlers) {
-    taskList[handler.job.name] = (payload, { job, abortSignal }) =>
-      handler.run(payload, {
-        isLastAttempt: job.attempts >= job.max_attempts,
-        signal: abortSignal,
-      });
+    taskList[handler.job.name] = (payload, { job }) =>
+      handler.run(payload, { isLastAttempt: job.attempts >= job.max_attempts, signal });
   }
   return taskList;
 }
 
 export interface JobRunner {
-  /** The values of `locked_by` on the jobs that this process runs. */
-  workerPoolIds: string[];
+  /** The current values of `locked_by` on the jobs that this process runs. */
+  workerPoolIds: ReadonlySet<string>;
   stop(): Promise<void>;
 }
 
@@ -41,30 +36,55 @@ export async function startJobRunner(
   const workerLogger = new WorkerLogger(() => (level, message) => {
     logger.log(level === 'error' ? 'error' : 'debug', message);
   });
-  const workerPoolIds: string[] = [];
-  const runners: Runner[] = [];
+  const pgPool = createPool(
+    { connectionString: settings.DATABASE_URL, max: QUEUE_CONNECTION_COUNT },
+    logger,
+  );
+  const shutdown = new AbortController();
+  const workerPoolIds = new Set<string>();
 
-  for (const poolName of new Set(handlers.map(handler => handler.job.pool))) {
-    const events: WorkerEvents = new EventEmitter();
-    events.on('pool:create', ({ workerPool }) => workerPoolIds.push(workerPool.id));
-    const runner = await run({
-      connectionString: settings.DATABASE_URL,
-      maxPoolSize: 3,
+  const poolNames = new Set(handlers.map(handler => handler.job.pool));
+  const pools = [...poolNames].map(poolName => {
+    const poolHandlers = handlers.filter(handler => handler.job.pool === poolName);
+    const options = {
+      pgPool,
       concurrency: concurrencyByPool[poolName],
-      taskList: buildTaskList(handlers.filter(handler => handler.job.pool === poolName)),
+      taskList: buildTaskList(poolHandlers, shutdown.signal),
       parsedCronItems: [],
       noHandleSignals: true,
-      gracefulShutdownAbortTimeout: SHUTDOWN_ABORT_DELAY_MS,
       logger: workerLogger,
-      events,
-    });
-    runners.push(runner);
+    };
+    return new WorkerPool(options, workerPoolIds);
+  });
+  const stopPools = (): Promise<unknown> => Promise.all(pools.map(pool => pool.stop()));
+
+  // graphile-worker does not await the query that records a job's result, so a job that ends during
+  // a database outage would crash the process. That job stays locked until its pool has stopped.
+  function handleUnhandledRejection(error: unknown): void {
+    if (!isConnectionError(error)) throw error;
+    logger.warn('Worker pools are restarting after a lost connection', { error });
+    void stopPools();
   }
+  process.on('unhandledRejection', handleUnhandledRejection);
+
+  for (const pool of pools) await pool.startIfStopped();
+  const restartStopFunctions = pools.map(pool =>
+    startPeriodicTask(logger, {
+      name: 'restartWorkerPool',
+      intervalMs: RESTART_INTERVAL_MS,
+      run: () => pool.startIfStopped(),
+    }),
+  );
 
   return {
     workerPoolIds,
     async stop() {
-      await Promise.all(runners.map(runner => runner.stop()));
+      const abortTimer = setTimeout(() => shutdown.abort(), SHUTDOWN_ABORT_DELAY_MS);
+      await Promise.all(restartStopFunctions.map(stopRestarts => stopRestarts()));
+      await stopPools();
+      clearTimeout(abortTimer);
+      await pgPool.end();
+      process.off('unhandledRejection', handleUnhandledRejection);
     },
   };
 }
