@@ -101,6 +101,7 @@ describe('errors', () => {
     new UnreachableError(),
     createApiError('unauthorized'),
     createApiError('rate_limited'),
+    createApiError('service_unavailable'),
   ])('$code uses no retry', async error => {
     const { outbox, handler } = await openOutbox({ send: createFailingSend(error) });
     await outbox.enqueue(handler, { text: 'a' });

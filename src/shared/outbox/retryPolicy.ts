@@ -22,7 +22,7 @@ export function chooseErrorAction(
   isPaused: boolean,
 ): 'wait' | 'retry' | 'fail' {
   if (error instanceof UnreachableError) return 'wait';
-  if (isApiError(error, 'unauthorized', 'rate_limited')) return 'wait';
+  if (isApiError(error, 'unauthorized', 'rate_limited', 'service_unavailable')) return 'wait';
   if (error instanceof PermanentSendError || isRefusal(error)) return 'fail';
   if (isPaused) return 'wait';
   return retryCount < MAX_RETRY_COUNT ? 'retry' : 'fail';
