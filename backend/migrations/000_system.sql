@@ -2,10 +2,11 @@ CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE EXTENSION IF NOT EXISTS unaccent;
 
 -- The form in which text is searched: lowercase and without accents. unaccent() itself is not
--- IMMUTABLE, so it cannot be indexed.
+-- IMMUTABLE, so it cannot be indexed. ICU lowercases every script whatever the database's locale.
+-- It writes a last sigma as ς, which would not match the same letter inside a longer word.
 CREATE FUNCTION fold_search_text(value text) RETURNS text
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
-RETURN lower(unaccent('unaccent', normalize(value, NFKC)));
+RETURN replace(lower(unaccent('unaccent', normalize(value, NFKC)) COLLATE "und-x-icu"), 'ς', 'σ');
 
 CREATE TABLE server_processes (
   id uuid PRIMARY KEY,

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
 import { ConfigurationError } from '../../backend/src/config';
+import { isConnectionError } from '../../backend/src/db';
 
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const MAINTENANCE_DATABASE_NAME = 'postgres';
@@ -33,8 +34,9 @@ async function runStatement(databaseUrl: string, statement: string): Promise<voi
     await client.query(statement);
   } catch (cause) {
     const { message, code } = cause as NodeJS.ErrnoException;
+    const firstStep = isConnectionError(cause) ? 'start it, or ' : '';
     throw new ConfigurationError(
-      `Cannot use PostgreSQL (${message || code}): start it, and set DATABASE_URL in .env to postgres://USER:PASSWORD@localhost for a role that may create databases.`,
+      `Cannot use PostgreSQL (${message || code}): ${firstStep}set DATABASE_URL in .env to postgres://USER:PASSWORD@localhost for a role that may create databases.`,
       { cause },
     );
   } finally {
@@ -42,8 +44,11 @@ async function runStatement(databaseUrl: string, statement: string): Promise<voi
   }
 }
 
-export function createDatabase(databaseName: string): Promise<void> {
-  const statement = `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`;
+export function createDatabase(
+  databaseName: string,
+  optionsSql = `ENCODING 'UTF8'`,
+): Promise<void> {
+  const statement = `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE template0 ${optionsSql}`;
   return runStatement(buildDatabaseUrl(MAINTENANCE_DATABASE_NAME), statement);
 }
 

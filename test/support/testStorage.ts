@@ -12,10 +12,10 @@ export interface TestStorage {
 }
 
 /** Creates an empty throwaway database and media directory. */
-export async function createTestStorage(): Promise<TestStorage> {
+export async function createTestStorage(databaseOptionsSql?: string): Promise<TestStorage> {
   loadEnvironmentFile({ quiet: true });
   const databaseName = `afterglow_test_${randomBytes(6).toString('hex')}`;
-  await createDatabase(databaseName);
+  await createDatabase(databaseName, databaseOptionsSql);
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'afterglow-test-'));
   return {
     databaseUrl: buildDatabaseUrl(databaseName),

@@ -6,6 +6,23 @@ import { resolveRepositoryPath } from '../entryPoints';
 
 export type DatabaseEnvironment = 'production' | 'development';
 
+async function checkDatabase(client: pg.Client): Promise<void> {
+  const { rows } = await client.query<{ encoding: string; canCreate: boolean }>(`
+    SELECT current_setting('server_encoding') AS encoding,
+      has_database_privilege(current_database(), 'CREATE')
+        AND has_schema_privilege('public', 'CREATE') AS "canCreate"`);
+  if (rows[0]?.encoding !== 'UTF8') {
+    throw new ConfigurationError(
+      `Database "${client.database}" has the encoding ${rows[0]?.encoding}: set DATABASE_URL to a UTF8 database.`,
+    );
+  }
+  if (!rows[0].canCreate) {
+    throw new ConfigurationError(
+      `Role "${client.user}" may not create tables in database "${client.database}": set DATABASE_URL to connect as its owner.`,
+    );
+  }
+}
+
 async function claimDatabase(client: pg.Client, environment: DatabaseEnvironment): Promise<void> {
   await client.query('CREATE TABLE IF NOT EXISTS database_environment (name text PRIMARY KEY)');
   await client.query(
@@ -32,6 +49,7 @@ export async function migrateDatabase(
     );
   });
   try {
+    await checkDatabase(client);
     // Serializes servers that start together. The lock is released with the connection.
     await client.query(`SELECT pg_advisory_lock(hashtext('afterglow.migrate'))`);
     await claimDatabase(client, environment);
