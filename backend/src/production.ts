@@ -1,4 +1,3 @@
-import { collectDefaultMetrics } from 'prom-client';
 import { connectCoordination } from './adapters/coordination';
 import { createIdentityProviders } from './adapters/identity';
 import { createLanguageModel } from './adapters/languageModel';
@@ -9,22 +8,20 @@ import { createStoreReceipts } from './adapters/storeReceipts';
 import { systemClock } from './clock';
 import { parseSettings } from './config';
 import { checkFfmpeg } from './config/checkFfmpeg';
-import type { ServerContext } from './context';
 import { migrateDatabase } from './db';
-import { listenHttp } from './http';
 import { createLogger } from './logger';
+import { serveMetrics } from './metrics';
 import { PRODUCTION_RATE_LIMITS } from './middlewares/rateLimits';
 import { startServer, type AfterglowServer } from './server';
 
-// Metrics have their own listener, so that the public origin never exposes them.
-async function serveMetrics({ settings, metrics }: ServerContext): Promise<void> {
-  if (!settings.METRICS_PORT) return;
-  collectDefaultMetrics({ register: metrics });
-  const metricsServer = await listenHttp(settings.METRICS_HOST, settings.METRICS_PORT);
-  metricsServer.on('request', (_request, response) => {
-    void metrics
-      .metrics()
-      .then(text => response.setHeader('Content-Type', metrics.contentType).end(text));
+/** An exit without `stop` counts as a crash, which makes every other server drop its sockets. */
+export function stopOnFailure<Result>(
+  server: AfterglowServer,
+  startupStep: Promise<Result>,
+): Promise<Result> {
+  return startupStep.catch(async (error: unknown) => {
+    await server.stop();
+    throw error;
   });
 }
 
@@ -52,6 +49,6 @@ export async function startProductionServer(
       pushSender: createPushSender(settings),
     },
   });
-  await serveMetrics(server.context);
+  await stopOnFailure(server, serveMetrics(server.context));
   return server;
 }

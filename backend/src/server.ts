@@ -1,7 +1,7 @@
 import type { IncomingMessage, RequestListener } from 'node:http';
 import type { Duplex } from 'node:stream';
 import type { RequestHandler } from 'express';
-import { Gauge, Registry } from 'prom-client';
+import { Registry } from 'prom-client';
 import type { Adapters } from './adapters';
 import type { Clock } from './clock';
 import type { Settings } from './config';
@@ -59,14 +59,6 @@ function createContext({
     }),
   };
   context.bus.subscribe(busGapEvent, () => context.sockets.disconnectAll());
-  new Gauge({
-    name: 'afterglow_socket_connections',
-    help: 'Open WebSocket connections.',
-    registers: [context.metrics],
-    collect() {
-      this.set(context.sockets.countConnections());
-    },
-  });
   return context;
 }
 

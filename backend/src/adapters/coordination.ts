@@ -7,6 +7,7 @@ import { PostgresTransport, RedisTransport, type BusTransport } from './busTrans
 
 const REDIS_COMMAND_TIMEOUT_MS = 2000;
 const REDIS_RECONNECT_DELAY_MS = 500;
+const REDIS_KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** What server processes share besides the database. */
 export interface Coordination {
@@ -31,6 +32,9 @@ export async function connectCoordination(
     lazyConnect: true,
     // While Redis is down, commands fail at once instead of delaying every request.
     enableOfflineQueue: false,
+    // A command whose reply was lost may have run, and a second PUBLISH would double its events.
+    autoResendUnfulfilledCommands: false,
+    keepAlive: REDIS_KEEP_ALIVE_DELAY_MS,
     commandTimeout: REDIS_COMMAND_TIMEOUT_MS,
     retryStrategy: () => REDIS_RECONNECT_DELAY_MS,
   });

@@ -8,14 +8,19 @@ import { ConfigurationError, httpUrlSetting, listSetting } from './settingTypes'
 import { storeSettingsShape } from './storeSettings';
 import { streamingSettingsShape } from './streamingSettings';
 
-const settingsSchema = z.object({
+const proxyAddressSchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  'expected IP addresses, CIDR ranges or "loopback"',
+);
+
+export const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   PUBLIC_URL: httpUrlSetting,
-  TRUSTED_PROXIES: listSetting.default([]),
+  TRUSTED_PROXIES: listSetting.pipe(z.array(proxyAddressSchema)).default([]),
   SERVER_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),

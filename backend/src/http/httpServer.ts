@@ -6,11 +6,15 @@ import { ConfigurationError } from '../config';
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const IDLE_CONNECTION_POLL_MS = 50;
 
-export async function listenHttp(host: string, port: number): Promise<Server> {
+export async function listenHttp(
+  host: string,
+  port: number,
+  portSettingName = 'PORT',
+): Promise<Server> {
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }).listen(port, host);
   await once(httpServer, 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new ConfigurationError(
-      `Cannot listen on ${host}:${port} (${error.code}): free that port or set PORT to another.`,
+      `Cannot listen on ${host}:${port} (${error.code}): free that port or set ${portSettingName} to another.`,
     );
   });
   return httpServer;

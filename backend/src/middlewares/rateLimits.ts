@@ -26,9 +26,15 @@ export function createRateLimiters(
   { adapters, logger }: ServerContext,
   limits: RateLimits,
 ): RateLimiters {
+  // During a Redis outage the store fails on every request.
+  let nextFailureLogAtMs = 0;
+  function logFailure(error: unknown): void {
+    if (performance.now() < nextFailureLogAtMs) return;
+    nextFailureLogAtMs = performance.now() + MINUTE_MS;
+    logger.warn('Rate limiter failed', { error });
+  }
+
   function createLimiter(limitName: string, options: Partial<Options>): RequestHandler {
-    const logFailure = (error: unknown): unknown =>
-      logger.warn('Rate limiter failed', { limitName, error });
     return rateLimit({
       store: adapters.coordination.createRateLimitStore(limitName),
       // A Redis outage must not stop the API. The limits on sign-in codes are in PostgreSQL.
