@@ -3,7 +3,8 @@ import { z } from 'zod';
 // Lowercased because PostgreSQL returns UUIDs in lowercase and services compare them as strings.
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
-export const timestampSchema = z.iso.datetime();
+// ISO 8601 allows any number of fractional digits, and PostgreSQL does not.
+export const timestampSchema = z.iso.datetime().max(40);
 
 export const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 100;
