@@ -2,11 +2,11 @@ import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { S3 } from '@aws-sdk/client-s3';
 import { waitUntil } from '../../support';
+import { findFreePorts } from '../../support/freePorts';
 
 const HOST = '127.0.0.1';
 const BUCKET = 'afterglow';
@@ -15,14 +15,6 @@ const PORT_FLAGS = ['s3', 'master', 'volume', 'filer'].flatMap(name => [
   `${name}.port`,
   `${name}.port.grpc`,
 ]);
-
-async function findFreePorts(portCount: number): Promise<number[]> {
-  const listeners = Array.from({ length: portCount }, () => createServer().listen(0, HOST));
-  await Promise.all(listeners.map(listener => once(listener, 'listening')));
-  const ports = listeners.map(listener => listener.address().port);
-  await Promise.all(listeners.map(listener => once(listener.close(), 'close')));
-  return ports;
-}
 
 /** Starts SeaweedFS (`weed` on PATH) on loopback, with one empty bucket. */
 export async function startS3Server() {
