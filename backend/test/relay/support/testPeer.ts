@@ -24,6 +24,7 @@ export class TestPeer {
   sessionUrl: string;
   answer: string;
   protected readonly tracks: Track[] = [];
+  private hasFailed = false;
   private timer: NodeJS.Timeout;
   private readonly connection = new PeerConnection('test', {
     iceServers: [],
@@ -38,7 +39,7 @@ export class TestPeer {
   constructor() {
     TestPeer.openPeers.add(this);
     // The binding frees connections and tracks only from these callbacks.
-    this.connection.onStateChange(() => undefined);
+    this.connection.onStateChange(state => (this.hasFailed ||= state === 'failed'));
   }
 
   createOffer(): string {
@@ -57,7 +58,8 @@ export class TestPeer {
     this.sessionUrl = new URL(response.headers.get('Location'), grant.url).href;
     this.answer = await response.text();
     this.connection.setRemoteDescription(this.answer, 'answer');
-    await waitUntil(() => this.tracks.every(track => track.isOpen()));
+    await waitUntil(() => this.tracks.every(track => track.isOpen()) || this.hasFailed);
+    if (this.hasFailed) throw new Error('The peer connection failed.');
     return this;
   }
 
