@@ -57,7 +57,7 @@ export const DATA_CATEGORIES: Record<Language, Record<DataCategoryName, DataCate
       contents:
         'Your follows, blocks, likes (also those you took back), reactions, story views, hubs and notifications.',
       purpose: 'To build your feeds, respect your blocks and tell you what’s new only once.',
-      retention: `Notifications are kept for ${NOTIFICATION_RETENTION_DAYS} days. The rest goes when you undo it, or with the post or your account. A hub you own passes to another member.`,
+      retention: `Notifications are kept for ${NOTIFICATION_RETENTION_DAYS} days, and an ended follow for one. The rest goes when you undo it, or with the post or your account. A hub you own passes to another member.`,
     },
     lives: {
       title: 'Lives',
@@ -126,7 +126,7 @@ export const DATA_CATEGORIES: Record<Language, Record<DataCategoryName, DataCate
         'Vos abonnements, blocages, mentions J’aime (même retirées), réactions, stories vues, hubs et notifications.',
       purpose:
         'Pour composer vos fils, respecter vos blocages et ne signaler chaque nouveauté qu’une fois.',
-      retention: `Les notifications sont gardées ${NOTIFICATION_RETENTION_DAYS} jours. Le reste disparaît quand vous l’annulez, ou avec la publication ou votre compte. Un hub qui vous appartient passe à un autre membre.`,
+      retention: `Les notifications sont gardées ${NOTIFICATION_RETENTION_DAYS} jours, et un abonnement terminé un jour. Le reste disparaît quand vous l’annulez, ou avec la publication ou votre compte. Un hub qui vous appartient passe à un autre membre.`,
     },
     lives: {
       title: 'Lives',

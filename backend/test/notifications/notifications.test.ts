@@ -1,7 +1,10 @@
 import { accountRoutes } from '@afterglow/contract/accounts';
+import { liveRoutes } from '@afterglow/contract/live';
 import { notificationRoutes } from '@afterglow/contract/notifications';
+import { peopleRoutes } from '@afterglow/contract/people';
+import { postRoutes } from '@afterglow/contract/posts';
 import express from 'express';
-import { setUpTestServer, sql } from '../../../test/support';
+import { setUpTestServer, sql, waitUntil } from '../../../test/support';
 import { createHub, openDirectConversation, sendText } from '../../../test/support/chat';
 import { startLive } from '../../../test/support/live';
 import { acceptFollowRequest, blockUser, followUser } from '../../../test/support/people';
@@ -239,4 +242,56 @@ describe('push tokens', () => {
     }
     expect(await listPushes('uninstalled')).toHaveLength(1);
   });
+});
+
+function waitForChangeCount(channel, changeCount) {
+  return waitUntil(() => channel.listPayloads('notifications:changed').length === changeCount);
+}
+
+test.each([
+  [
+    'a like is withdrawn',
+    async (recipient, actor) => {
+      const post = await createPost(server, recipient);
+      await likePost(actor, post);
+      return () => actor.call(postRoutes.unlikePost, { params: { id: post.id } });
+    },
+  ],
+  [
+    'a comment is deleted',
+    async (recipient, actor) => {
+      const comment = await createComment(actor, await createPost(server, recipient));
+      return () => actor.call(postRoutes.deleteComment, { params: { id: comment.id } });
+    },
+  ],
+  [
+    'a live ends',
+    async (recipient, actor) => {
+      await followUser(recipient, actor);
+      const live = await startLive(actor);
+      return () => actor.call(liveRoutes.endLive, live.request);
+    },
+  ],
+])('the badge is updated when %s', async (_description, createTarget) => {
+  const [recipient, actor] = await createRecipientAndActor();
+  const channel = await recipient.join(`user:${recipient.id}`);
+  const removeTarget = await createTarget(recipient, actor);
+  await waitForChangeCount(channel, 1);
+  await removeTarget();
+  await waitForChangeCount(channel, 2);
+  expect(await recipient.call(notificationRoutes.getUnreadCount)).toEqual({ unreadCount: 0 });
+});
+
+test.each([
+  [1, 0],
+  [24, 1],
+])('following again after %i hours leaves %i unread', async (elapsedHours, unreadCount) => {
+  const [recipient, actor] = await createRecipientAndActor();
+  await followUser(actor, recipient);
+  const [{ createdAt }] = await listNotifications(recipient);
+  await recipient.call(notificationRoutes.markRead, { body: { upTo: createdAt } });
+  await actor.call(peopleRoutes.unfollowUser, { params: { id: recipient.id } });
+  await server.advanceClock(elapsedHours * 3600);
+  await followUser(actor, recipient);
+  expect(await recipient.call(notificationRoutes.getUnreadCount)).toEqual({ unreadCount });
 });

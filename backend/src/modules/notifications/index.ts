@@ -1,5 +1,9 @@
 import type { ServerContext, ServerModule } from '../../context';
-import { createLiveStartJob, createRetentionSweep } from './notifications.jobs';
+import {
+  createBadgeRefreshJob,
+  createLiveStartJob,
+  createRetentionSweep,
+} from './notifications.jobs';
 import { createNotificationRoutes } from './notifications.router';
 import { subscribeToNotifiableEvents } from './notifications.subscriptions';
 import { createPushJobs } from './push.jobs';
@@ -11,7 +15,7 @@ export function createNotificationsModule(context: ServerContext): ServerModule 
   subscribeToNotifiableEvents(context);
   return {
     routes: createNotificationRoutes(context),
-    jobs: [createLiveStartJob(context), ...createPushJobs(context)],
+    jobs: [createLiveStartJob(context), createBadgeRefreshJob(context), ...createPushJobs(context)],
     sweeps: [createRetentionSweep(context)],
   };
 }

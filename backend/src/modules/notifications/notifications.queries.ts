@@ -17,7 +17,10 @@ export interface NewNotification {
   notice?: ModerationNotice;
 }
 
-/** Returns the rows that are new. A further like renews its post's existing row. */
+/**
+ * Returns the rows that are new or renewed. A further like renews its post's row, and a repeated
+ * follow renews a row that is at least a day old.
+ */
 export function insertNotifications(
   db: Queryable,
   recipientIds: string[],
@@ -33,7 +36,9 @@ export function insertNotifications(
       ${messageId}, ${liveSessionId}, ${JSON.stringify(notice)}::jsonb, ${now}
     FROM users WHERE id = ANY(${recipientIds}) AND id IS DISTINCT FROM ${actorId}
     ON CONFLICT (subject_id, kind, recipient_id) DO UPDATE
-    SET created_at = excluded.created_at, is_read = false WHERE excluded.kind = 'like'
+    SET created_at = excluded.created_at, is_read = false
+    WHERE excluded.kind = 'like' OR (excluded.kind IN ('follow', 'followAccepted')
+      AND notifications.created_at <= excluded.created_at - interval '1 day')
     RETURNING id, recipient_id`);
 }
 
@@ -92,4 +97,12 @@ export async function deleteNotificationsOfSubject(
   subjectId: string,
 ): Promise<void> {
   await db.execute(sql`DELETE FROM notifications WHERE subject_id = ${subjectId}`);
+}
+
+/** `targetId` is the id of a post, a comment, a message or a live session. */
+export async function listUnreadRecipientIds(db: Queryable, targetId: string): Promise<string[]> {
+  const rows = await db.queryRows<{ recipientId: string }>(sql`
+    SELECT DISTINCT recipient_id FROM notifications
+    WHERE ${targetId}::uuid IN (post_id, comment_id, message_id, live_session_id) AND NOT is_read`);
+  return rows.map(row => row.recipientId);
 }

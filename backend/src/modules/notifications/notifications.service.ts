@@ -20,7 +20,7 @@ import {
 import { canReceivePush, pushNotificationsJob } from './push.jobs';
 import { listNotificationRows, type NotificationRow } from './visibleNotifications.queries';
 
-function publishNotificationsChanged(
+export function publishNotificationsChanged(
   context: ServerContext,
   db: Queryable,
   userIds: string[],

@@ -1,18 +1,20 @@
 import type { ServerContext } from '../../context';
 import { enqueueJob } from '../../jobs';
-import { messageSentEvent } from '../chat';
-import { liveStartedEvent } from '../live';
+import { messageRemovedEvent, messageSentEvent } from '../chat';
+import { liveEndedEvent, liveStartedEvent } from '../live';
 import { followChangedEvent } from '../people';
 import {
   commentCreatedEvent,
+  commentDeletingEvent,
   findPosts,
+  postDeletingEvent,
   postLikedEvent,
   postMentionEvent,
   postUnlikedEvent,
 } from '../posts';
-import { notifyLiveStartJob } from './notifications.jobs';
+import { notifyLiveStartJob, refreshBadgesJob } from './notifications.jobs';
 import { hasWithdrawnLike, insertWithdrawnLike } from './notifications.queries';
-import { sendNotification } from './notifications.service';
+import { publishNotificationsChanged, sendNotification } from './notifications.service';
 import { canReceivePush, pushDirectMessageJob } from './push.jobs';
 
 export function subscribeToNotifiableEvents(context: ServerContext): void {
@@ -27,9 +29,10 @@ export function subscribeToNotifiableEvents(context: ServerContext): void {
     });
   });
 
-  events.subscribe(postUnlikedEvent, (transaction, { postId, userId }) =>
-    insertWithdrawnLike(transaction, postId, userId),
-  );
+  events.subscribe(postUnlikedEvent, async (transaction, { postId, postAuthorId, userId }) => {
+    await insertWithdrawnLike(transaction, postId, userId);
+    await publishNotificationsChanged(context, transaction, [postAuthorId]);
+  });
 
   events.subscribe(
     commentCreatedEvent,
@@ -92,5 +95,18 @@ export function subscribeToNotifiableEvents(context: ServerContext): void {
 
   events.subscribe(liveStartedEvent, (transaction, { sessionId, hostId }) =>
     enqueueJob(transaction, notifyLiveStartJob, { sessionId, hostId }),
+  );
+
+  events.subscribe(postDeletingEvent, (transaction, { postId }) =>
+    enqueueJob(transaction, refreshBadgesJob, { targetId: postId }),
+  );
+  events.subscribe(commentDeletingEvent, (transaction, { commentId }) =>
+    enqueueJob(transaction, refreshBadgesJob, { targetId: commentId }),
+  );
+  events.subscribe(messageRemovedEvent, (transaction, { messageId }) =>
+    enqueueJob(transaction, refreshBadgesJob, { targetId: messageId }),
+  );
+  events.subscribe(liveEndedEvent, (transaction, { sessionId }) =>
+    enqueueJob(transaction, refreshBadgesJob, { targetId: sessionId }),
   );
 }
