@@ -5,7 +5,7 @@ import {
   fillGradient,
   mixColors,
   pickItem,
-  placeShape,
+  transformShape,
   repeatShape,
   SCENE_HEIGHT,
   strokePath,
@@ -78,7 +78,9 @@ function drawBridge({ layerWidth }: Canvas, color: string): string {
     ) +
     drawGlow(95, -98, 62, '#ffcf87') +
     drawCircle(95, -98, 8, '#fff3d1');
-  return repeatShape(layerWidth / ARCH_WIDTH, index => placeShape(arch, index * ARCH_WIDTH, 915));
+  return repeatShape(layerWidth / ARCH_WIDTH, index =>
+    transformShape(arch, index * ARCH_WIDTH, 915),
+  );
 }
 
 export function createCity(palette: Palette): Artwork {

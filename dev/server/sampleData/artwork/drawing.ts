@@ -37,10 +37,16 @@ export function repeatShape(count: number, drawShape: (index: number) => string)
 }
 
 export function repeatAroundOrigin(count: number, shape: string): string {
-  return repeatShape(count, index => placeShape(shape, 0, 0, (360 * index) / count));
+  return repeatShape(count, index => transformShape(shape, 0, 0, (360 * index) / count));
 }
 
-export function placeShape(shape: string, x: number, y: number, degrees = 0, scale = 1): string {
+export function transformShape(
+  shape: string,
+  x: number,
+  y: number,
+  degrees = 0,
+  scale = 1,
+): string {
   return `<g transform="translate(${x} ${y}) rotate(${degrees}) scale(${scale})">${shape}</g>`;
 }
 

@@ -5,7 +5,7 @@ import {
   fillPath,
   mixColors,
   pickItem,
-  placeShape,
+  transformShape,
   repeatAroundOrigin,
   repeatShape,
   SCENE_HEIGHT,
@@ -52,28 +52,28 @@ function createFlatLay(tableColor: string, drawDishes: (random: Random) => strin
       repeatShape(400, () =>
         drawCircle(random(0, width), random(0, SCENE_HEIGHT), random(0.6, 2.2), '#fff', 0.16),
       ),
-      placeShape(drawDishes(random).join(''), width / 2, SCENE_HEIGHT / 2, 0, width / 800),
+      transformShape(drawDishes(random).join(''), width / 2, SCENE_HEIGHT / 2, 0, width / 800),
     ],
   });
 }
 
 export function createBerryTart(): Artwork {
   return createFlatLay('#9db9ac', random => [
-    placeShape(drawNapkin('#d8574f'), -470, 110, -16),
+    transformShape(drawNapkin('#d8574f'), -470, 110, -16),
     drawPlate(325, '#fdfaf3'),
     repeatAroundOrigin(30, drawCircle(0, 246, 28, '#d3934a')),
     drawCircle(0, 0, 250, '#e5ae66'),
     drawCircle(0, 0, 228, '#fff0c8'),
-    repeatAroundOrigin(21, placeShape(RASPBERRY, 0, 195)),
-    repeatAroundOrigin(25, placeShape(BLUEBERRY, 0, 146)),
-    repeatAroundOrigin(11, placeShape(RASPBERRY, 0, 98)),
-    repeatAroundOrigin(8, placeShape(BLUEBERRY, 0, 50)),
-    repeatAroundOrigin(3, placeShape(LEAF, 0, 0, 20, 0.8)),
+    repeatAroundOrigin(21, transformShape(RASPBERRY, 0, 195)),
+    repeatAroundOrigin(25, transformShape(BLUEBERRY, 0, 146)),
+    repeatAroundOrigin(11, transformShape(RASPBERRY, 0, 98)),
+    repeatAroundOrigin(8, transformShape(BLUEBERRY, 0, 50)),
+    repeatAroundOrigin(3, transformShape(LEAF, 0, 0, 20, 0.8)),
     repeatShape(260, () =>
       drawCircle(random(-165, 165), random(-165, 165), random(0.6, 1.6), '#fff', 0.8),
     ),
     repeatShape(11, index =>
-      placeShape(
+      transformShape(
         pickItem(random, [BLUEBERRY, RASPBERRY, LEAF]),
         -40 + index * 38,
         (index % 2 ? 1 : -1) * random(370, 450),
@@ -96,12 +96,12 @@ export function createRamen(): Artwork {
     return strokePath(arc, '#d39c44', 13) + strokePath(arc, '#fbe09a', 9);
   });
   return createFlatLay('#1f3550', random => [
-    placeShape(drawNapkin('#3d6796'), 60, -600, 20),
+    transformShape(drawNapkin('#3d6796'), 60, -600, 20),
     drawPlate(325, '#c9402f'),
     drawCircle(0, 0, 292, '#f8eedb'),
     drawCircle(0, 0, 268, '#cf8236'),
     repeatShape(60, () =>
-      placeShape(
+      transformShape(
         drawCircle(0, random(170, 254), random(3, 9), '#f6c05c', 0.7),
         0,
         0,
@@ -109,16 +109,20 @@ export function createRamen(): Artwork {
       ),
     ),
     repeatShape(2, index =>
-      placeShape(
+      transformShape(
         drawRectangle(-60, -310, 120, 190, index ? '#27402e' : '#1b3023', 5),
         0,
         0,
         -42 + index * 20,
       ),
     ),
-    repeatShape(14, () => placeShape(noodles, random(-115, 90), random(-110, 100), random(0, 360))),
-    placeShape(egg, 150, -85, 35) + placeShape(egg, 180, 40, 80),
-    repeatShape(3, index => placeShape(mushroom, -195 + index * 48, 55 + index * 58, index * 25)),
+    repeatShape(14, () =>
+      transformShape(noodles, random(-115, 90), random(-110, 100), random(0, 360)),
+    ),
+    transformShape(egg, 150, -85, 35) + transformShape(egg, 180, 40, 80),
+    repeatShape(3, index =>
+      transformShape(mushroom, -195 + index * 48, 55 + index * 58, index * 25),
+    ),
     repeatShape(36, () =>
       drawCircle(random(20, 115), random(135, 215), 9, pickItem(random, ['#ffd23e', '#f5b921'])),
     ),
@@ -146,14 +150,14 @@ export function createCitrus(): Artwork {
     );
   return createFlatLay('#f7c9bd', random => [
     repeatShape(26, () =>
-      placeShape(LEAF, random(-390, 390), random(-480, 480), random(0, 360), 1.3),
+      transformShape(LEAF, random(-390, 390), random(-480, 480), random(0, 360), 1.3),
     ),
     repeatShape(20, index => {
       const row = Math.floor(index / 4);
       const slice = drawSlice(
         pickItem(random, ['#fb8f1d', '#f9cd2f', '#f0564a', '#b3203c', '#9cc53d']),
       );
-      return placeShape(
+      return transformShape(
         slice,
         ((index % 4) - 1.75 + (row % 2) / 2) * 245 + random(-14, 14),
         (row - 2) * 218 + random(-14, 14),
@@ -166,7 +170,7 @@ export function createCitrus(): Artwork {
 
 export function createCoffee(): Artwork {
   const foam = repeatShape(4, index =>
-    placeShape(
+    transformShape(
       fillPath('M0 70C-120 0-70-95 0-45C70-95 120 0 0 70', index % 2 ? '#c58a50' : '#fff5e2'),
       0,
       0,
@@ -187,13 +191,13 @@ export function createCoffee(): Artwork {
   const bean =
     drawRectangle(-11, -16, 22, 32, '#4d2a17', 11) + strokePath('M0-13Q-5 0 1 13', '#a9713f', 2);
   return createFlatLay('#e8b45f', random => [
-    placeShape(drawNapkin('#27666b'), -420, 60, 10),
-    placeShape(cup, 80, -160, 20),
-    placeShape(
+    transformShape(drawNapkin('#27666b'), -420, 60, 10),
+    transformShape(cup, 80, -160, 20),
+    transformShape(
       bun + repeatShape(36, () => drawCircle(random(-75, 75), random(-75, 75), 3.5, '#fff')),
       -165,
       250,
     ),
-    repeatShape(12, () => placeShape(bean, random(110, 340), random(190, 430), random(0, 180))),
+    repeatShape(12, () => transformShape(bean, random(110, 340), random(190, 430), random(0, 180))),
   ]);
 }

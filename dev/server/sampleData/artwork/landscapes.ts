@@ -3,7 +3,7 @@ import {
   fillGradient,
   fillPath,
   mixColors,
-  placeShape,
+  transformShape,
   repeatShape,
   SCENE_HEIGHT,
   strokePath,
@@ -45,7 +45,7 @@ function drawForest(
   const spacing = 34 * treeScale;
   const trees = repeatShape(layerWidth / spacing + 1, index => {
     const x = (index + random(-0.5, 0.5)) * spacing;
-    return placeShape(fillPath(PINE_PATH, color), x, getY(x), 0, treeScale * random(0.5, 1.2));
+    return transformShape(fillPath(PINE_PATH, color), x, getY(x), 0, treeScale * random(0.5, 1.2));
   });
   return (
     fillPath(
@@ -99,7 +99,8 @@ export function createAurora(): Artwork {
     layers: [
       drawRange(canvas, palette, 650, 0),
       drawRange(canvas, palette, 740, 0.45),
-      drawForest(canvas, 870, 1.05, palette.near) + placeShape(tent, canvas.layerWidth * 0.42, 925),
+      drawForest(canvas, 870, 1.05, palette.near) +
+        transformShape(tent, canvas.layerWidth * 0.42, 925),
     ],
   });
 }
@@ -131,7 +132,7 @@ export function createLake(palette: Palette): Artwork {
         ranges,
         `<g opacity=".5" transform="translate(0 ${shoreY * 2}) scale(1 -1)">${ranges}</g>`,
         drawReflection(canvas, palette.light, width * 0.62, shoreY),
-        placeShape(canoe, width * 0.32, 870),
+        transformShape(canoe, width * 0.32, 870),
       ],
     };
   };
@@ -154,7 +155,7 @@ export function createSea(palette: Palette): Artwork {
           palette.far,
         ]),
         drawReflection(canvas, palette.light, width * 0.62, horizonY),
-        placeShape(boat, width * 0.28, 610, -3),
+        transformShape(boat, width * 0.28, 610, -3),
       ],
       layers: [0.2, 0.45, 0.7, 0.95].map(nearness => {
         const phase = random(0, 7);
@@ -197,7 +198,7 @@ export function createDunes(palette: Palette): Artwork {
       const spacing = 520 * scale;
       const startX = canvas.layerWidth + canvas.random(0.1, 0.9) * spacing;
       return repeatShape(startX / spacing + 1, index =>
-        placeShape(
+        transformShape(
           dune,
           startX - index * spacing,
           500 + nearness * 330 + canvas.random(-20, 20),

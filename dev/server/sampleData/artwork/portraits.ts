@@ -4,7 +4,7 @@ import {
   drawRing,
   fillPath,
   mixColors,
-  placeShape,
+  transformShape,
   repeatAroundOrigin,
   SCENE_HEIGHT,
   strokePath,
@@ -27,7 +27,7 @@ const HAIRSTYLES = {
   ],
   bun: (color: string) => [drawCircle(0, -31, 10, color), fillPath(PARTED_FRINGE, color)],
   curls: (color: string) => [
-    placeShape(repeatAroundOrigin(12, drawCircle(0, 23, 10, color)), 0, -7),
+    transformShape(repeatAroundOrigin(12, drawCircle(0, 23, 10, color)), 0, -7),
     fillPath('M-21-6C-22-32 22-32 21-6Q0-24-21-6', color),
   ],
   short: (color: string) => ['', fillPath(SHORT_FRINGE, color)],
@@ -78,7 +78,7 @@ export function createPortrait({
   return ({ width }) => ({
     backdrop: [
       drawRectangle(0, 0, width, SCENE_HEIGHT, background),
-      placeShape(figure.join(''), width / 2, 490, 0, 10.5),
+      transformShape(figure.join(''), width / 2, 490, 0, 10.5),
     ],
   });
 }

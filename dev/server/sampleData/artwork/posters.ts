@@ -7,7 +7,7 @@ import {
   fillPath,
   mixColors,
   pickItem,
-  placeShape,
+  transformShape,
   repeatAroundOrigin,
   repeatShape,
   SCENE_HEIGHT,
@@ -64,7 +64,7 @@ function drawBranch(random: Random, inks: Inks): string {
       mixColors(inks.dark, inks.tint, random(0, 0.4)),
     ) + strokePath('M0-6V-76', inks.paper, 1.4, 0.5);
   const leaves = repeatShape(9, index =>
-    placeShape(
+    transformShape(
       drawLeaf(),
       0,
       -150 - index * 30,
@@ -72,7 +72,9 @@ function drawBranch(random: Random, inks: Inks): string {
       1 - index * 0.04,
     ),
   );
-  return strokePath('M0 0V-410', inks.dark, 4) + leaves + placeShape(drawLeaf(), 0, -405, 0, 0.7);
+  return (
+    strokePath('M0 0V-410', inks.dark, 4) + leaves + transformShape(drawLeaf(), 0, -405, 0, 0.7)
+  );
 }
 
 function drawFlower(random: Random, inks: Inks): string {
@@ -87,7 +89,7 @@ function drawFlower(random: Random, inks: Inks): string {
   const height = random(330, 460);
   return (
     strokePath(`M0 0Q-24-200 0 ${-height}`, inks.dark, 5) +
-    placeShape(head, 0, -height, random(0, 36), random(0.8, 1.1))
+    transformShape(head, 0, -height, random(0, 36), random(0.8, 1.1))
   );
 }
 
@@ -108,12 +110,12 @@ export function createBotanicalPoster(inks: Inks, plant: 'branches' | 'flowers')
   return ({ width, random }) => {
     const drawStems = (angles: number[], drawStem: typeof drawBranch, scale: number) =>
       angles.map(degrees =>
-        placeShape(drawStem(random, inks), width / 2, 670, degrees, scale * random(0.92, 1.08)),
+        transformShape(drawStem(random, inks), width / 2, 670, degrees, scale * random(0.92, 1.08)),
       );
     return {
       backdrop: [
         drawRectangle(0, 0, width, SCENE_HEIGHT, inks.paper),
-        placeShape(fillPath('M-270 0V-480a270 270 0 0 1 540 0V0Z', inks.tint), width / 2, 840),
+        transformShape(fillPath('M-270 0V-480a270 270 0 0 1 540 0V0Z', inks.tint), width / 2, 840),
         drawCircle(width / 2 + 205, 190, 84, inks.bright),
         drawRectangle(0, 840, width, 160, mixColors(inks.tint, inks.accent, 0.25)),
         ...(plant === 'branches'
@@ -122,7 +124,7 @@ export function createBotanicalPoster(inks: Inks, plant: 'branches' | 'flowers')
               ...drawStems([-42, 42, 2], drawBranch, 0.72),
               ...drawStems([-27, 26, -9, 10], drawFlower, 1),
             ]),
-        placeShape(vase, width / 2, 650),
+        transformShape(vase, width / 2, 650),
       ],
     };
   };
@@ -152,7 +154,7 @@ export function createTilePoster(inks: Inks, columnCount: number): Artwork {
       const tile =
         drawRectangle(-50, -50, 100.4, 100.4, background) +
         pickItem(random, TILE_SHAPES)(foreground);
-      return placeShape(
+      return transformShape(
         tile,
         ((index % columnCount) + 0.5) * tileSize,
         (Math.floor(index / columnCount) + 0.5) * tileSize,
@@ -182,7 +184,7 @@ export function createRecordPoster(inks: Inks): Artwork {
   return ({ width }) => ({
     backdrop: [
       drawRectangle(0, 0, width, SCENE_HEIGHT, inks.dark),
-      placeShape(halos.join('') + record + toneArm, width / 2, 500, 0, width / 800),
+      transformShape(halos.join('') + record + toneArm, width / 2, 500, 0, width / 800),
     ],
   });
 }
@@ -228,9 +230,9 @@ export function createPlanetPoster(palette: Palette): Artwork {
           palette.horizon,
         ]),
         drawStars(canvas, 750),
-        placeShape(planet, width * 0.54, 370, -18, width / 800),
+        transformShape(planet, width * 0.54, 370, -18, width / 800),
         ...hills,
-        placeShape(robot, width * 0.3, 890),
+        transformShape(robot, width * 0.3, 890),
       ],
     };
   };

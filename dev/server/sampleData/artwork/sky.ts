@@ -3,7 +3,7 @@ import {
   drawGlow,
   drawRectangle,
   fillGradient,
-  placeShape,
+  transformShape,
   repeatShape,
   strokePath,
   SCENE_HEIGHT,
@@ -103,7 +103,7 @@ function drawClouds({ width, random }: Canvas, color: string): string {
     drawRectangle(-60, -16, 120, 26, color, 13) +
     drawRectangle(-10, 14, 170, 16, color, 8);
   const clouds = repeatShape(4, index =>
-    placeShape(
+    transformShape(
       cloud,
       width * ((index % 2) * 0.66 + random(0.02, 0.3)),
       120 + index * 72,
@@ -117,7 +117,7 @@ function drawClouds({ width, random }: Canvas, color: string): string {
 function drawBirds({ width, random }: Canvas, color: string): string {
   const bird = strokePath('M-13-3Q-6-9 0 0Q6-9 13-3', color, 2.2, 0.7);
   return repeatShape(5, index =>
-    placeShape(
+    transformShape(
       bird,
       width * 0.18 + index * 30,
       270 - index * 12 + random(-24, 24),
@@ -145,12 +145,16 @@ export function drawSky(canvas: Canvas, palette: Palette, horizonY: number): str
 export function drawLightSource(palette: Palette, x: number, horizonY: number): string {
   const { light, far, isNight } = palette;
   if (!isNight)
-    return placeShape(drawGlow(0, 0, 400, light) + drawCircle(0, 0, 70, light), x, horizonY - 150);
+    return transformShape(
+      drawGlow(0, 0, 400, light) + drawCircle(0, 0, 70, light),
+      x,
+      horizonY - 150,
+    );
   const craters =
     drawCircle(-16, -14, 12, far, 0.13) +
     drawCircle(18, 10, 16, far, 0.11) +
     drawCircle(-12, 26, 7, far, 0.13);
-  return placeShape(drawGlow(0, 0, 220, light) + drawCircle(0, 0, 54, light) + craters, x, 220);
+  return transformShape(drawGlow(0, 0, 220, light) + drawCircle(0, 0, 54, light) + craters, x, 220);
 }
 
 export function drawAurora({ width, random }: Canvas): string {

@@ -30,7 +30,7 @@ export interface SampleConversation {
 export interface SampleHub extends SampleConversation {
   fields: HubFields;
   /** Hosted by the owner. */
-  scheduledLive?: Pick<LiveSetup, 'title' | 'mode'> & { startsInHours: number };
+  scheduledLive?: Pick<LiveSetup, 'title' | 'mode'> & { startsInDays: number };
 }
 
 export const HUBS: SampleHub[] = [
@@ -43,7 +43,7 @@ export const HUBS: SampleHub[] = [
       rules: 'Say what you liked before what you’d change.\nAsk before you sample anyone.',
     },
     members: ['teo', 'imani', 'noor', 'rafa', 'kenji', 'wren', 'dex'],
-    scheduledLive: { title: 'Demo night: bring 30 seconds', mode: 'audio', startsInHours: 26 },
+    scheduledLive: { title: 'Demo night: bring 30 seconds', mode: 'audio', startsInDays: 1 },
     messages: [
       [
         'teo',
@@ -99,7 +99,7 @@ export const HUBS: SampleHub[] = [
     scheduledLive: {
       title: 'Printing a poster from start to finish',
       mode: 'video',
-      startsInHours: 50,
+      startsInDays: 2,
     },
     messages: [
       [
@@ -147,7 +147,7 @@ export const HUBS: SampleHub[] = [
       rules: 'Leave no trace.\nEvery pace is a good pace.',
     },
     members: ['solveig', 'rafa', 'noor', 'imani', 'kenji'],
-    scheduledLive: { title: 'What’s in my winter pack', mode: 'video', startsInHours: 98 },
+    scheduledLive: { title: 'What’s in my winter pack', mode: 'video', startsInDays: 4 },
     messages: [
       [
         'solveig',

@@ -1,7 +1,7 @@
 import { chatRoutes, type NewMessage } from '@afterglow/contract/chat';
 import { hubRoutes } from '@afterglow/contract/hubs';
 import { liveRoutes } from '@afterglow/contract/live';
-import { addHours, startOfHour } from 'date-fns';
+import { addDays, setHours, startOfDay } from 'date-fns';
 import { DAY_MS, MINUTE_MS } from '../../../../backend/src/clock';
 import { getSampleId, type Community } from '../community';
 import type { SampleConversation, SampleHub, SampleMessage } from '../content/conversations';
@@ -9,6 +9,7 @@ import { uploadSampleMedia } from './media';
 import { submitReport } from './reports';
 
 const CONVERSATION_AGE_MS = 10 * DAY_MS;
+const LIVE_START_HOUR = 20;
 
 async function buildNewMessage(
   community: Community,
@@ -70,10 +71,9 @@ async function scheduleLive(
   });
   if (scheduled.items.length > 0) return;
 
-  const { startsInHours, ...setup } = scheduledLive;
-  const scheduledAt = startOfHour(
-    addHours(community.server.context.clock.now(), startsInHours),
-  ).toISOString();
+  const { startsInDays, ...setup } = scheduledLive;
+  const startDay = addDays(startOfDay(community.server.context.clock.now()), startsInDays);
+  const scheduledAt = setHours(startDay, LIVE_START_HOUR).toISOString();
   await client.call(liveRoutes.scheduleLive, { body: { ...setup, hubId, scheduledAt } });
 }
 

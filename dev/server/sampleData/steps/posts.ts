@@ -10,6 +10,8 @@ import { submitReport } from './reports';
 const ENGAGEMENT_PROBABILITY = 0.72;
 /** Each like or comment has this fraction of the previous one's age. */
 const ENGAGEMENT_AGE_RATIO = 0.92;
+/** Few, so that most accounts open on a rail of unseen stories. */
+const STORY_VIEWERS: PersonKey[] = ['kenji', 'odile', 'dex'];
 
 function listAudience(authorKey: PersonKey): PersonKey[] {
   const { profile, pendingFollowers = [] } = PEOPLE[authorKey];
@@ -24,9 +26,10 @@ async function addEngagement(community: Community, post: SamplePost): Promise<vo
   const params = { id: getSampleId(post.key) };
   const random = createRandom(getSeed(post.key));
   const route = post.kind === 'story' ? postRoutes.viewStory : postRoutes.likePost;
+  const audience = post.kind === 'story' ? STORY_VIEWERS : listAudience(post.author);
   let ageMs = post.ageHours * HOUR_MS;
 
-  for (const personKey of listAudience(post.author)) {
+  for (const personKey of audience) {
     if (random(0, 1) > ENGAGEMENT_PROBABILITY) continue;
     ageMs *= ENGAGEMENT_AGE_RATIO;
     await community.getClient(personKey, ageMs).call(route, { params });
