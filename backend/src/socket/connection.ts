@@ -8,17 +8,16 @@ import type { Channel } from './channel';
 import { corkUntilNextTick } from './corking';
 import { decodeFrame, encodeReply, type Frame } from './frames';
 import { Subscription } from './subscription';
-import { TokenBucket } from './tokenBucket';
+import type { UserRateLimiter } from './userRateLimiter';
 
 const MAX_BUFFERED_BYTES = 2 * 1024 * 1024;
 const MAX_SUBSCRIPTION_COUNT = 100;
 const MAX_CONSECUTIVE_REJECTION_COUNT = 100;
-const BURST_SECONDS = 10;
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
 
 export interface ConnectionOptions {
   channelsByPrefix: Map<string, Channel<unknown>>;
-  framesPerSecond: number;
+  frameLimiter: UserRateLimiter;
   logger: Logger;
 }
 
@@ -27,7 +26,6 @@ export class Connection {
   readonly subscriptions = new Map<string, Subscription<unknown>>();
   /** Cleared by each liveness check and set by any sign of the peer. */
   isAlive = true;
-  private readonly frameBucket: TokenBucket;
   private lastTask: Promise<void> = Promise.resolve();
   private queuedTaskCount = 0;
   private consecutiveRejectionCount = 0;
@@ -39,9 +37,7 @@ export class Connection {
     private readonly stream: Duplex,
     readonly identity: Identity,
     private readonly options: ConnectionOptions,
-  ) {
-    this.frameBucket = new TokenBucket(this.burstFrameCount, options.framesPerSecond);
-  }
+  ) {}
 
   send(frame: Buffer): void {
     if (!this.isOpen) return;
@@ -75,9 +71,7 @@ export class Connection {
     if (!this.isOpen) return;
     this.isAlive = true;
     const frame = decodeFrame(text);
-    const isWithinLimit =
-      this.frameBucket.takeToken() && this.queuedTaskCount < this.burstFrameCount;
-    if (!frame || !isWithinLimit) {
+    if (!this.admitFrame() || !frame) {
       this.rejectFrame(frame);
       return;
     }
@@ -98,8 +92,11 @@ export class Connection {
     return this.socket.readyState === this.socket.OPEN;
   }
 
-  private get burstFrameCount(): number {
-    return this.options.framesPerSecond * BURST_SECONDS;
+  private admitFrame(): boolean {
+    const { frameLimiter } = this.options;
+    return (
+      frameLimiter.takeToken(this.identity.userId) && this.queuedTaskCount < frameLimiter.burstCount
+    );
   }
 
   private rejectFrame(frame: Frame | null): void {

@@ -1,29 +1,34 @@
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { WebSocketServer, type WebSocket } from 'ws';
-import { toAppError } from '../errors';
-import type { Identity } from '../http';
+import { AppError, toAppError } from '../errors';
+import { readBearerToken, type Identity } from '../http';
 import type { Logger } from '../logger';
 import { Channel, type ChannelDefinition } from './channel';
 import { Connection, type ConnectionOptions } from './connection';
 import { MAX_FRAME_BYTES } from './frames';
+import { UserRateLimiter } from './userRateLimiter';
 
 export const SOCKET_PATH = '/socket/websocket';
 const TOKEN_PROTOCOL_PATTERN = /base64url\.bearer\.phx\.([^\s,]+)/;
+const BURST_SECONDS = 10;
+const MAX_SOCKETS_PER_USER = 20;
 const LIVENESS_CHECK_INTERVAL_MS = 20_000;
 
 interface SocketServerOptions {
   /** Throws an AppError to refuse the handshake. */
   authenticate(token: string | undefined): Promise<Identity>;
+  /** Shared by all sockets of one user. */
   framesPerSecond: number;
   logger: Logger;
 }
 
+/** A browser cannot set headers on a WebSocket, so the phoenix client uses a subprotocol. */
 function readAuthToken(request: IncomingMessage): string | undefined {
   const encodedToken = TOKEN_PROTOCOL_PATTERN.exec(
     request.headers['sec-websocket-protocol'] ?? '',
   )?.[1];
-  return encodedToken && Buffer.from(encodedToken, 'base64').toString();
+  return encodedToken ? Buffer.from(encodedToken, 'base64').toString() : readBearerToken(request);
 }
 
 // ws and Node close the socket after an error; a listener only keeps it from being uncaught.
@@ -49,7 +54,8 @@ export class SocketServer {
 
   constructor(private readonly options: SocketServerOptions) {
     const { framesPerSecond, logger } = options;
-    this.connectionOptions = { channelsByPrefix: new Map(), framesPerSecond, logger };
+    const frameLimiter = new UserRateLimiter(framesPerSecond * BURST_SECONDS, framesPerSecond);
+    this.connectionOptions = { channelsByPrefix: new Map(), frameLimiter, logger };
   }
 
   registerChannel<State>(definition: ChannelDefinition<State>): Channel<State> {
@@ -62,6 +68,7 @@ export class SocketServer {
     socket.on('error', ignoreSocketError);
     try {
       const identity = await this.authenticateHandshake(readAuthToken(request));
+      this.enforceSocketLimit(identity.userId);
       socket.off('error', ignoreSocketError);
       this.webSocketServer.handleUpgrade(request, socket, head, webSocket =>
         this.addConnection(webSocket, socket, identity),
@@ -111,6 +118,11 @@ export class SocketServer {
       .authenticate(token)
       .finally(() => this.pendingHandshakes.delete(disconnectedUserIds));
     return disconnectedUserIds.has(identity.userId) ? this.authenticateHandshake(token) : identity;
+  }
+
+  private enforceSocketLimit(userId: string): void {
+    const socketCount = this.connectionsByUserId.get(userId)?.length ?? 0;
+    if (socketCount >= MAX_SOCKETS_PER_USER) throw new AppError('rate_limited');
   }
 
   private addConnection(socket: WebSocket, stream: Duplex, identity: Identity): void {

@@ -8,9 +8,9 @@ import { publishUserEvent } from '../../src/modules/accounts';
 
 const server = setUpTestServer(() => ({ rateLimits: { framesPerSecondPerSocket: 30 } }));
 
-async function openRawSocket(token) {
+async function openRawSocket(token, serverUrl = server.url) {
   const encodedToken = btoa(token).replaceAll('=', '');
-  const socket = new WebSocket(`${server.url}/socket/websocket?vsn=2.0.0`, [
+  const socket = new WebSocket(`${serverUrl}/socket/websocket?vsn=2.0.0`, [
     'phoenix',
     `base64url.bearer.phx.${encodedToken}`,
   ]);
@@ -24,6 +24,15 @@ function sendFrame(socket, topic, event, ref = '1') {
 
 test('a handshake with an unknown token is refused', async () => {
   await expect(openRawSocket('0123abcd')).rejects.toThrow('401');
+});
+
+test('a handshake accepts the token in an Authorization header', async () => {
+  const { token } = await server.createUser();
+  const socket = new WebSocket(`${server.url}/socket/websocket?vsn=2.0.0`, {
+    headers: { Authorization: `Bearer ${token}` },
+  });
+  await expect(once(socket, 'open')).resolves.toEqual([]);
+  socket.close();
 });
 
 test("joining another user's channel is refused", async () => {
@@ -92,6 +101,37 @@ test('a flooding connection is closed', async () => {
   const socket = await openRawSocket((await server.createUser()).token);
   for (let index = 0; index < 3000; index++) sendFrame(socket, 'phoenix', 'heartbeat');
   expect((await once(socket, 'close'))[0]).toBe(1008);
+});
+
+describe('the limits of one user', () => {
+  const limitedServer = setUpTestServer(() => ({
+    rateLimits: { framesPerSecondPerSocket: 0.1 },
+  }));
+  const openSocket = user => openRawSocket(user.token, limitedServer.url);
+
+  async function requestHeartbeatStatus(socket) {
+    sendFrame(socket, 'phoenix', 'heartbeat');
+    const [reply] = await once(socket, 'message');
+    return JSON.parse(reply)[4].status;
+  }
+
+  test('refuse a 21st socket', async () => {
+    const user = await limitedServer.createUser();
+    await Promise.all(Array.from({ length: 20 }, () => openSocket(user)));
+    await expect(openSocket(user)).rejects.toThrow('429');
+  });
+
+  test('count the frames of all their sockets together', async () => {
+    const user = await limitedServer.createUser();
+    const sockets = await Promise.all([user, user].map(openSocket));
+    const statuses = await Promise.all(sockets.map(requestHeartbeatStatus));
+    expect(statuses.toSorted()).toEqual(['error', 'ok']);
+  });
+
+  test('do not apply to another user', async () => {
+    const sockets = await Promise.all((await limitedServer.createUsers(2)).map(openSocket));
+    expect(await Promise.all(sockets.map(requestHeartbeatStatus))).toEqual(['ok', 'ok']);
+  });
 });
 
 test('a connection that stops reading is dropped', async () => {

@@ -116,6 +116,19 @@ describe('comments and reactions', () => {
     expect(await channel.push('live:comment', { text: 'Hi' })).toMatchObject({ text: 'Hi' });
   });
 
+  test("the comment rate limit covers all of a viewer's sockets", async () => {
+    const { viewer, live } = await openRoom();
+    const channels = await Promise.all(Array.from({ length: 4 }, () => viewer.join(live.topic)));
+
+    const results = await Promise.allSettled(
+      channels.flatMap(channel =>
+        Array.from({ length: 50 }, () => channel.push('live:comment', { text: 'Hello' })),
+      ),
+    );
+
+    expect(results.map(result => result.reason?.code)).toContain('rate_limited');
+  });
+
   test('reactions reach the room as counts', async () => {
     const { hostChannel, viewerChannel } = await openRoom();
 

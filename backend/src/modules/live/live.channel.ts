@@ -7,7 +7,7 @@ import {
 } from '@afterglow/contract/live';
 import type { ServerContext } from '../../context';
 import { AppError, parseInput } from '../../errors';
-import { TokenBucket, type JoinRequest } from '../../socket';
+import { UserRateLimiter, type JoinRequest } from '../../socket';
 import { accessChangedEvent } from '../accounts';
 import { listBlockedUserIds } from './access.queries';
 import { requireLiveAccess } from './access.service';
@@ -28,8 +28,6 @@ import { getStage, hideBlockedUsers } from './stage.service';
 const COMMENT_BURST_COUNT = 50;
 const COMMENTS_PER_SECOND = 2;
 const NO_USER_IDS: ReadonlySet<string> = new Set();
-
-const commentBuckets = new WeakMap<LiveSubscription, TokenBucket>();
 
 async function authorizeSubscriber(
   { db }: ServerContext,
@@ -58,16 +56,12 @@ async function buildJoinReply(
 
 function handleCommentPush(
   context: ServerContext,
-  subscription: LiveSubscription,
+  commentLimiter: UserRateLimiter,
+  { resourceId: sessionId, userId }: LiveSubscription,
   payload: unknown,
 ): Promise<LiveComment> {
   const { id = randomUUID(), text } = parseInput(liveCommentPushSchema, payload);
-  const bucket =
-    commentBuckets.get(subscription) ?? new TokenBucket(COMMENT_BURST_COUNT, COMMENTS_PER_SECOND);
-  commentBuckets.set(subscription, bucket);
-  if (!bucket.takeToken()) throw new AppError('rate_limited');
-
-  const { resourceId: sessionId, userId } = subscription;
+  if (!commentLimiter.takeToken(userId)) throw new AppError('rate_limited');
   return postComment(context, { id, sessionId, userId, text });
 }
 
@@ -98,6 +92,7 @@ function forwardBusEvents({ bus }: ServerContext, channel: LiveChannel, rooms: R
 }
 
 export function registerLiveChannel(context: ServerContext): RoomRegistry {
+  const commentLimiter = new UserRateLimiter(COMMENT_BURST_COUNT, COMMENTS_PER_SECOND);
   const channel: LiveChannel = context.sockets.registerChannel<SubscriberState>({
     prefix: 'live',
     authorize: request => authorizeSubscriber(context, request),
@@ -109,7 +104,8 @@ export function registerLiveChannel(context: ServerContext): RoomRegistry {
     },
     onLeave: subscription => rooms.removeSubscription(subscription),
     pushHandlers: {
-      'live:comment': (subscription, payload) => handleCommentPush(context, subscription, payload),
+      'live:comment': (subscription, payload) =>
+        handleCommentPush(context, commentLimiter, subscription, payload),
       'live:reaction': ({ resourceId: sessionId }, payload) =>
         context.bus.publish(context.db, roomReactionEvent, {
           sessionId,
