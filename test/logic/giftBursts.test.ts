@@ -1,18 +1,20 @@
 import {
   advanceQueue,
   enqueueGift,
-  MAX_QUEUED_BURSTS,
+  MAX_SEPARATE_BURST_COUNT,
   MIN_COUNT_DISPLAY_MS,
 } from '../../src/features/coins/services/burstQueue';
 import { sampleTrack, toKeyframes } from '../../src/features/coins/services/keyframes';
 
+function buildLiveGift(senderId: string, coinPrice: number) {
+  const sender = { id: senderId, handle: senderId, displayName: senderId, avatarUrl: null };
+  const gift = { id: `gift-${coinPrice}`, name: 'Gift', coinPrice, animationKey: 'spark' };
+  return { id: `${senderId}-${gift.id}`, sender, gift };
+}
+
 /** Enqueues each gift at time 0, as seen by the user "viewer". */
 function buildQueue(...gifts: [senderId: string, coinPrice: number][]) {
-  return gifts.reduce((queue, [senderId, coinPrice], index) => {
-    const sender = { id: senderId, handle: senderId, displayName: senderId, avatarUrl: null };
-    const gift = { id: `gift-${coinPrice}`, name: 'Gift', coinPrice, animationKey: 'spark' };
-    return enqueueGift(queue, { id: String(index), sender, gift }, 'viewer', 0);
-  }, []);
+  return gifts.reduce((queue, gift) => enqueueGift(queue, buildLiveGift(...gift), 'viewer', 0), []);
 }
 
 function listSenderIds(queue) {
@@ -41,13 +43,34 @@ test("the viewer's own gift plays next", () => {
   ]);
 });
 
-test('a full queue drops its least valuable burst', () => {
-  const gifts = Array.from({ length: MAX_QUEUED_BURSTS }, (_, index): [string, number] => [
-    `sender-${index}`,
-    5,
-  ]);
-  const queue = buildQueue(gifts[0], ['cheapest', 1], ...gifts.slice(1));
-  expect(listSenderIds(queue)).toEqual(gifts.map(([senderId]) => senderId));
+describe('with more senders than the queue has bursts', () => {
+  const crowdGifts = Array.from({ length: 64 }, (_, index) => [`sender-${index}`, 5]);
+
+  test('every gift is counted in a burst', () => {
+    const queue = buildQueue(...crowdGifts, ['cheapest', 1]);
+    expect(queue.reduce((total, burst) => total + burst.count, 0)).toBe(65);
+  });
+
+  test('further senders of one gift share a burst', () => {
+    const queue = buildQueue(...crowdGifts, ...crowdGifts);
+    expect(queue).toHaveLength(MAX_SEPARATE_BURST_COUNT);
+    expect(queue.flatMap(burst => burst.senderIds)).toHaveLength(64);
+  });
+
+  test("the viewer's own gift keeps a burst of its own", () => {
+    expect(buildQueue(...crowdGifts, ['viewer', 5])[1].senderIds).toEqual(['viewer']);
+  });
+});
+
+test('a cheap gift plays although more valuable ones keep arriving', () => {
+  let queue = buildQueue(['a', 500], ['cheapest', 1]);
+  const playedSenderIds = [];
+  for (let index = 1; index <= 10; index++) {
+    queue = enqueueGift(queue, buildLiveGift(`sender-${index}`, 500), 'viewer', index * 3000);
+    queue = advanceQueue(queue, index * 3000);
+    playedSenderIds.push(queue[0].sender.id);
+  }
+  expect(playedSenderIds).toContain('cheapest');
 });
 
 test('a finished burst leaves the queue', () => {

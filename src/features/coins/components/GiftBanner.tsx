@@ -18,7 +18,7 @@ const ENTRY_DISTANCE = 60;
 /** Names the sender and counts the burst. Reanimated skips these transitions under reduced motion. */
 export const GiftBanner = memo(function GiftBanner({ burst }: { burst: GiftBurst }): ReactElement {
   const { t } = useTranslation('coins');
-  const { sender, gift, count } = burst;
+  const { sender, senderIds, gift, count } = burst;
   const { Artwork } = getGiftDesign(gift);
   const entryProgress = useSharedValue(0);
   const countScale = useSharedValue(1);
@@ -52,7 +52,9 @@ export const GiftBanner = memo(function GiftBanner({ burst }: { burst: GiftBurst
               {sender.displayName}
             </Text>
             <Text variant="small" color="secondary" numberOfLines={1}>
-              {t('overlay.sent', { gift: getGiftName(gift) })}
+              {senderIds.length > 1
+                ? t('overlay.otherSenders', { count: senderIds.length - 1 })
+                : t('overlay.sent', { gift: getGiftName(gift) })}
             </Text>
           </View>
           <View>

@@ -1,23 +1,53 @@
 import type { LiveGift } from '@afterglow/contract/coins';
 
-export const MAX_QUEUED_BURSTS = 8;
+/** Beyond this, the senders of one gift share a burst, which bounds the queue and drops nothing. */
+export const MAX_SEPARATE_BURST_COUNT = 8;
 export const MIN_COUNT_DISPLAY_MS = 900;
+/** A burst that has waited this long is no longer overtaken by more valuable ones. */
+const MAX_OVERTAKE_AGE_MS = 10_000;
 
-/** One sender's repeats of one gift. The first burst in a queue is the one that is playing. */
+/** Repeats of one gift. The first burst in a queue is the one that is playing. */
 export interface GiftBurst extends LiveGift {
+  /** Starts with the id of `sender`. */
+  senderIds: string[];
   count: number;
   /** Increases each time the burst is queued again, which restarts its animation. */
   replayCount: number;
   isOwn: boolean;
+  queuedAtMs: number;
   updatedAtMs: number;
 }
 
-/** The viewer's own gifts come first, then the more valuable ones. Ties keep their order. */
-function comparePriority(first: GiftBurst, second: GiftBurst): number {
+function getCoinValue({ gift, count }: GiftBurst): number {
+  return gift.coinPrice * count;
+}
+
+/** The viewer's own gifts come first, then the more valuable ones. */
+function canOvertake(newBurst: GiftBurst, waitingBurst: GiftBurst): boolean {
+  if (newBurst.isOwn !== waitingBurst.isOwn) return newBurst.isOwn;
   return (
-    Number(second.isOwn) - Number(first.isOwn) ||
-    second.gift.coinPrice * second.count - first.gift.coinPrice * first.count
+    getCoinValue(newBurst) > getCoinValue(waitingBurst) &&
+    newBurst.queuedAtMs - waitingBurst.queuedAtMs < MAX_OVERTAKE_AGE_MS
   );
+}
+
+function insertBurst(queue: GiftBurst[], newBurst: GiftBurst): GiftBurst[] {
+  const staysAhead = queue.map((burst, index) => index === 0 || !canOvertake(newBurst, burst));
+  const insertionIndex = staysAhead.lastIndexOf(true) + 1;
+  return [...queue.slice(0, insertionIndex), newBurst, ...queue.slice(insertionIndex)];
+}
+
+function findBurstToExtend(
+  queue: GiftBurst[],
+  { sender, gift }: LiveGift,
+  isOwn: boolean,
+): GiftBurst | undefined {
+  const senderBurst = queue.find(
+    burst => burst.gift.id === gift.id && burst.senderIds.includes(sender.id),
+  );
+  if (senderBurst || isOwn || queue.length < MAX_SEPARATE_BURST_COUNT) return senderBurst;
+  const waitingBursts = queue.slice(1);
+  return waitingBursts.filter(burst => burst.gift.id === gift.id && !burst.isOwn).at(-1);
 }
 
 export function enqueueGift(
@@ -26,17 +56,24 @@ export function enqueueGift(
   viewerId: string,
   nowMs: number,
 ): GiftBurst[] {
-  const { sender, gift } = liveGift;
-  const match = queue.find(burst => burst.sender.id === sender.id && burst.gift.id === gift.id);
+  const senderId = liveGift.sender.id;
+  const isOwn = senderId === viewerId;
+  const match = findBurstToExtend(queue, liveGift, isOwn);
   if (match) {
-    const combinedBurst = { ...match, count: match.count + 1, updatedAtMs: nowMs };
+    const senderIds = [...new Set([...match.senderIds, senderId])];
+    const combinedBurst = { ...match, senderIds, count: match.count + 1, updatedAtMs: nowMs };
     return queue.map(burst => (burst === match ? combinedBurst : burst));
   }
 
-  const isOwn = sender.id === viewerId;
-  const newBurst = { ...liveGift, count: 1, replayCount: 0, isOwn, updatedAtMs: nowMs };
-  const waitingBursts = [...queue.slice(1), newBurst].sort(comparePriority);
-  return [...queue.slice(0, 1), ...waitingBursts].slice(0, MAX_QUEUED_BURSTS);
+  return insertBurst(queue, {
+    ...liveGift,
+    senderIds: [senderId],
+    count: 1,
+    replayCount: 0,
+    isOwn,
+    queuedAtMs: nowMs,
+    updatedAtMs: nowMs,
+  });
 }
 
 /** Ends the playing burst. One that is still growing goes to the back and keeps its count. */
@@ -45,5 +82,6 @@ export function advanceQueue(queue: GiftBurst[], nowMs: number): GiftBurst[] {
   if (!finishedBurst || nowMs - finishedBurst.updatedAtMs >= MIN_COUNT_DISPLAY_MS) {
     return waitingBursts;
   }
-  return [...waitingBursts, { ...finishedBurst, replayCount: finishedBurst.replayCount + 1 }];
+  const replayCount = finishedBurst.replayCount + 1;
+  return [...waitingBursts, { ...finishedBurst, replayCount, queuedAtMs: nowMs }];
 }
