@@ -70,6 +70,8 @@ const newMessageFields = {
   id: idSchema,
   replyToId: idSchema.nullish(),
   storyId: idSchema.nullish(),
+  /** Sending marks the messages up to this sequence as read, and by default all earlier ones. */
+  readSequence: z.int().min(0).optional(),
 };
 export const messageTextSchema = createTextSchema({ maxCharacters: MAX_MESSAGE_CHARACTERS });
 export const messageCaptionSchema = createTextSchema({

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { accountRoutes } from '@afterglow/contract/accounts';
 import { chatRoutes, getConversationTopic } from '@afterglow/contract/chat';
+import { hubRoutes } from '@afterglow/contract/hubs';
 import { setUpTestServer, startTestServer } from '../../../test/support';
 import {
   createHub,
   insertMessages,
   listMessageBodies,
   listMessages,
+  openDirectConversation,
   sendText,
   sendTexts,
   setHubRole,
@@ -78,6 +81,16 @@ describe('sending', () => {
   test('a repeated id returns the first body', async () => {
     const { id } = await sendText(member, hub.id, 'first');
     expect(await sendText(member, hub.id, 'second', { id })).toMatchObject({ body: 'first' });
+  });
+
+  test('a repeat after removal from the hub returns the first result without its quote', async () => {
+    const question = await sendText(owner, hub.id, 'Question');
+    const { id, sequence } = await sendText(member, hub.id, 'Answer', { replyToId: question.id });
+    await owner.call(hubRoutes.banHubMember, { params: { id: hub.id, userId: member.id } });
+
+    const repeat = await sendText(member, hub.id, 'Answer', { id, replyToId: question.id });
+
+    expect(repeat).toMatchObject({ id, sequence, body: 'Answer', replyTo: null });
   });
 
   test("another author's id is refused", async () => {
@@ -158,6 +171,20 @@ describe('sending', () => {
     expect(items.map(user => user.id)).toEqual([moderator.id, owner.id]);
   });
 
+  test('typing stops reaching a peer whose dmPolicy now refuses the sender', async () => {
+    const [sender, recipient] = await server.createUsers(2);
+    const directTopic = getConversationTopic((await openDirectConversation(sender, recipient)).id);
+    const senderChannel = await sender.join(directTopic);
+    await recipient.call(accountRoutes.updateMe, { body: { dmPolicy: 'none' } });
+    const recipientChannel = await recipient.join(directTopic);
+
+    await senderChannel.push('typing');
+    // The reply to this push follows every event that was sent to the recipient before it.
+    await recipientChannel.push('typing');
+
+    expect(recipientChannel.listPayloads('typing')).toEqual([]);
+  });
+
   test('typing reaches other members', async () => {
     const [typist, receiver] = await Promise.all([member.join(topic), owner.join(topic)]);
     await typist.push('typing');
@@ -165,6 +192,31 @@ describe('sending', () => {
       id: member.id,
       displayName: member.displayName,
     });
+  });
+});
+
+describe("the sender's unread count", () => {
+  beforeEach(() => sendTexts(owner, hub.id, ['First', 'Second', 'Third']));
+
+  async function getUnreadCount() {
+    const { items } = await member.call(hubRoutes.listJoinedHubs);
+    return items.find(({ id }) => id === hub.id).unreadCount;
+  }
+
+  test('is cleared by sending', async () => {
+    await sendText(member, hub.id, 'Reply');
+    expect(await getUnreadCount()).toBe(0);
+  });
+
+  test('keeps the messages that arrived while the reply was queued', async () => {
+    await sendText(member, hub.id, 'Reply', { readSequence: 1 });
+    expect(await getUnreadCount()).toBe(2);
+  });
+
+  test("is sent to the sender's other devices", async () => {
+    const channel = await member.join(`user:${member.id}`);
+    await sendText(member, hub.id, 'Reply');
+    expect(await channel.waitForEvent('conversation:read')).toMatchObject({ unreadCount: 0 });
   });
 });
 

@@ -175,7 +175,7 @@ describe('unread counts', () => {
   test('own and deleted messages are not counted', async () => {
     await sendText(owner, hub.id, 'unread');
     const { id } = await sendText(owner, hub.id, 'deleted');
-    await sendText(member, hub.id, 'own');
+    await sendText(member, hub.id, 'own', { readSequence: 0 });
     await owner.call(chatRoutes.deleteMessage, { params: { id } });
     expect(await getUnreadCount(member)).toBe(1);
   });

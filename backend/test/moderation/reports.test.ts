@@ -6,7 +6,7 @@ import {
   reportSchema,
 } from '@afterglow/contract/moderation';
 import { postRoutes } from '@afterglow/contract/posts';
-import { openDirectConversation, sendText } from '../../../test/support/chat';
+import { createHub, openDirectConversation, sendText } from '../../../test/support/chat';
 import { startLive } from '../../../test/support/live';
 import { listStoredFiles, uploadPhoto } from '../../../test/support/media';
 import { dismissCase, listCaseIds, submitReport } from '../../../test/support/moderation';
@@ -120,6 +120,14 @@ describe('what is reportable', () => {
   test('not a stranger who blocked the reporter', async () => {
     await blockUser(author, reporter);
     await expect(submitReport(reporter, 'user', author.id)).rejects.toMatchObject(NOT_FOUND);
+  });
+
+  test('not a hub message that an earlier block hid from the reporter', async () => {
+    const [hubOwner, hubMember] = await server.createUsers(2);
+    const hub = await createHub(hubOwner, [hubMember]);
+    await blockUser(hubOwner, hubMember);
+    const message = await sendText(hubOwner, hub.id, 'Never delivered');
+    await expect(submitReport(hubMember, 'message', message.id)).rejects.toMatchObject(NOT_FOUND);
   });
 
   test('a member whom the reporter blocked', async () => {

@@ -30,8 +30,11 @@ export function registerConversationChannel(context: ServerContext): void {
   async function publishTyping(subscription: ChatSubscription): Promise<void> {
     const nowMs = performance.now();
     const elapsedMs = nowMs - (lastTypingTimesMs.get(subscription) ?? -Infinity);
-    if (elapsedMs < MIN_TYPING_INTERVAL_MS || !subscription.state.canSend) return;
+    if (elapsedMs < MIN_TYPING_INTERVAL_MS) return;
     lastTypingTimesMs.set(subscription, nowMs);
+    // A change of the peer's dmPolicy does not refresh `subscription.state`.
+    const { canSend } = await getAccess(db, subscription.resourceId, subscription.userId);
+    if (!canSend) return;
 
     const { id, displayName } = await getUser(context, db, subscription.userId);
     await bus.publish(db, conversationSignalEvent, {

@@ -5,7 +5,7 @@ import type { ServerContext } from '../../context';
 import { buildPage, isUniqueViolation, mapPage, type Queryable } from '../../db';
 import { AppError } from '../../errors';
 import { publishUserEvent, toUserSummary } from '../accounts';
-import { getAccess, toConversationVersion } from './access';
+import { getAccess, toConversationVersion, type ConversationAccess } from './access';
 import { conversationSignalEvent } from './chat.events';
 import { findPeer, insertDirectConversation } from './conversations.queries';
 import { advanceReadSequence, listMentionCandidates, updateMemberMuted } from './members.queries';
@@ -96,13 +96,35 @@ export async function setConversationMuted(
   await publishUserEvent(context, db, { userIds: [userId], event: 'conversation:muted', payload });
 }
 
+export async function publishReadState(
+  context: ServerContext,
+  db: Queryable,
+  { conversationId, userId, peer }: ConversationAccess,
+  readState: ReadState,
+): Promise<void> {
+  await publishUserEvent(context, db, {
+    userIds: [userId],
+    event: 'conversation:read',
+    payload: { conversationId, ...readState },
+  });
+  if (peer) {
+    await publishConversationsChanged(context, db, [userId]);
+    await context.bus.publish(db, conversationSignalEvent, {
+      conversationId,
+      senderId: userId,
+      event: 'message:read',
+      payload: { userId, readSequence: readState.readSequence },
+    });
+  }
+}
+
 export async function markConversationRead(
   context: ServerContext,
   userId: string,
   conversationId: string,
   sequence: number,
 ): Promise<ReadState> {
-  const { db, bus } = context;
+  const { db } = context;
   const access = await getAccess(db, conversationId, userId);
   const hasAdvanced = await advanceReadSequence(
     db,
@@ -110,22 +132,7 @@ export async function markConversationRead(
     Math.min(sequence, access.lastSequence),
   );
   const readState = await getReadState(db, access);
-  if (!hasAdvanced) return readState;
-
-  await publishUserEvent(context, db, {
-    userIds: [userId],
-    event: 'conversation:read',
-    payload: { conversationId, ...readState },
-  });
-  if (access.peer) {
-    await publishConversationsChanged(context, db, [userId]);
-    await bus.publish(db, conversationSignalEvent, {
-      conversationId,
-      senderId: userId,
-      event: 'message:read',
-      payload: { userId, readSequence: readState.readSequence },
-    });
-  }
+  if (hasAdvanced) await publishReadState(context, db, access, readState);
   return readState;
 }
 

@@ -24,6 +24,7 @@ export {
 export { SubscriptionIndex } from './subscriptionIndex';
 export {
   selectSummaryColumns,
+  selectVisibleMessageIds,
   toConversationSummary,
   type ConversationSummaryRow,
 } from './summaries.queries';

@@ -130,15 +130,17 @@ export async function insertMessage(
   createdAt: Date,
 ): Promise<number | null> {
   const mediaId = message.kind === 'text' ? null : message.mediaId;
+  const seenSequence = sql`greatest(read_sequence, coalesce(${message.readSequence}, last_sequence))`;
   const row = await transaction.queryOptional<{ sequence: number }>(sql`
     WITH conversation AS (
       UPDATE conversations SET last_sequence = last_sequence + 1
       WHERE id = ${access.conversationId} AND NOT is_closed
       RETURNING id, last_sequence),
-    caught_up_author AS (
-      UPDATE conversation_members SET read_sequence = conversation.last_sequence FROM conversation
-      WHERE conversation_id = conversation.id AND user_id = ${access.userId}
-        AND read_sequence = conversation.last_sequence - 1)
+    author AS (
+      UPDATE conversation_members
+      SET read_sequence =
+        CASE WHEN ${seenSequence} >= last_sequence - 1 THEN last_sequence ELSE ${seenSequence} END
+      FROM conversation WHERE conversation_id = conversation.id AND user_id = ${access.userId})
     INSERT INTO messages (
       id, conversation_id, sequence, author_id, kind, body, media_id, reply_to_id, story_id, created_at)
     SELECT ${message.id}, id, last_sequence, ${access.userId}, ${message.kind}, ${message.body},

@@ -17,7 +17,7 @@ export interface ModeratedMessage {
   createdAt: string;
 }
 
-/** Ignores blocks, because what a member has received stays reportable. */
+/** What a member has received stays reportable, so only a block that predates the message counts. */
 export async function canReportMessage(
   db: Queryable,
   reporterId: string,
@@ -25,7 +25,11 @@ export async function canReportMessage(
 ): Promise<boolean> {
   const rowCount = await db.execute(sql`
     SELECT FROM messages JOIN conversation_members USING (conversation_id)
-    WHERE messages.id = ${messageId} AND status = 'visible' AND user_id = ${reporterId}`);
+    WHERE messages.id = ${messageId} AND status = 'visible' AND user_id = ${reporterId}
+      AND (role <> 'member' OR NOT EXISTS (
+        SELECT FROM blocks
+        WHERE (blocker_id, blocked_id) IN ((user_id, author_id), (author_id, user_id))
+          AND blocks.created_at < messages.created_at))`);
   return rowCount > 0;
 }
 

@@ -8,10 +8,12 @@ import { findVisibleStories } from '../posts';
 import { getAccess, type ConversationAccess } from './access';
 import { conversationChangedEvent, messageSentEvent } from './chat.events';
 import { recordDirectMessage } from './conversations.queries';
-import { publishConversationsChanged } from './conversations.service';
+import { publishConversationsChanged, publishReadState } from './conversations.service';
 import { getMessage } from './history.service';
 import { filterMemberIds } from './members.queries';
+import { toMessage } from './messageViews';
 import { findMessage, findSequence, insertMessage } from './messages.queries';
+import { getReadState } from './summaries.queries';
 
 async function attachMessageMedia(
   transaction: Transaction,
@@ -50,6 +52,23 @@ async function listMentionedMemberIds(
   return userIds.length > 0 ? filterMemberIds(transaction, access.conversationId, userIds) : [];
 }
 
+/** Publishes nothing unless the message at `sequence` marked an earlier one as read. */
+async function publishAuthorReadState(
+  context: ServerContext,
+  transaction: Transaction,
+  access: ConversationAccess,
+  { sequence, readSequence = sequence }: { sequence: number; readSequence?: number },
+): Promise<void> {
+  const previousSequence = sequence - 1;
+  if (Math.min(readSequence, previousSequence) <= access.readSequence) return;
+  // The conversation is locked, so the common case avoids a query.
+  const readState =
+    readSequence >= previousSequence
+      ? { readSequence: sequence, lastSequence: sequence, unreadCount: 0 }
+      : await getReadState(transaction, access);
+  await publishReadState(context, transaction, access, readState);
+}
+
 async function storeMessage(
   context: ServerContext,
   transaction: Transaction,
@@ -57,7 +76,7 @@ async function storeMessage(
   message: NewMessage,
 ): Promise<void> {
   const { conversationId, userId: authorId, peer } = access;
-  const { id: messageId, kind, body, replyToId } = message;
+  const { id: messageId, kind, body, replyToId, readSequence } = message;
   if (!access.canSend) throw new AppError('dm_not_allowed');
   if (replyToId && (await findSequence(transaction, conversationId, replyToId)) === null) {
     throw new AppError('message_not_found');
@@ -75,6 +94,7 @@ async function storeMessage(
     sequence,
     type: 'new',
   });
+  await publishAuthorReadState(context, transaction, access, { sequence, readSequence });
   if (peer) {
     await recordDirectMessage(transaction, access, sequence, createdAt);
     await publishConversationsChanged(context, transaction, [authorId, peer.id]);
@@ -98,6 +118,33 @@ async function storeMessage(
   });
 }
 
+function commitMessage(
+  context: ServerContext,
+  access: ConversationAccess,
+  message: NewMessage,
+): Promise<void> {
+  return context.db.runTransaction(transaction =>
+    storeMessage(context, transaction, access, message),
+  );
+}
+
+/** Returns null for an unused `id`. `access` is null when the author has lost it. */
+async function findRepeatedMessage(
+  context: ServerContext,
+  { id, authorId, conversationId }: Pick<Message, 'id' | 'authorId' | 'conversationId'>,
+  access: ConversationAccess | null,
+): Promise<Message | null> {
+  const row = await findMessage(context.db, id);
+  if (!row) return null;
+  if (row.author.id !== authorId || row.conversationId !== conversationId) {
+    throw new AppError('message_id_conflict');
+  }
+  if (access) return toMessage(context, access, row);
+
+  const author = { userId: authorId, hiddenUserIds: new Set<string>() };
+  return toMessage(context, author, { ...row, replyTo: null, reactions: null, pinned: false });
+}
+
 /** Resolves after the commit. A repeated id returns the stored message, to its author only. */
 export async function sendMessage(
   context: ServerContext,
@@ -105,19 +152,18 @@ export async function sendMessage(
   conversationId: string,
   message: NewMessage,
 ): Promise<Message> {
-  const access = await getAccess(context.db, conversationId, authorId);
+  const { id } = message;
+  let access: ConversationAccess | null = null;
   try {
-    await context.db.runTransaction(transaction =>
-      storeMessage(context, transaction, access, message),
-    );
+    access = await getAccess(context.db, conversationId, authorId);
+    await commitMessage(context, access, message);
   } catch (error) {
-    // A repeat can also fail a check that the first attempt passed, such as dmPolicy.
+    // A repeat can fail a check that the first attempt passed, such as membership or dmPolicy.
     const mayBeRepeat = error instanceof AppError || isUniqueViolation(error, 'messages_id_unique');
-    const storedMessage = mayBeRepeat ? await findMessage(context.db, message.id) : null;
-    if (!storedMessage) throw error;
-    if (storedMessage.author.id !== authorId || storedMessage.conversationId !== conversationId) {
-      throw new AppError('message_id_conflict');
-    }
+    const storedMessage =
+      mayBeRepeat && (await findRepeatedMessage(context, { id, authorId, conversationId }, access));
+    if (storedMessage) return storedMessage;
+    throw error;
   }
-  return getMessage(context, access, message.id);
+  return getMessage(context, access, id);
 }

@@ -26,6 +26,21 @@ function buildAuthorCondition(viewerId: string, authorId: Sql): Sql {
     member.role <> 'member' OR ${authorId} NOT IN (SELECT user_id FROM blocked_user_ids(${viewerId})))`;
 }
 
+/** A query for those of `messageIds` that the viewer may read. */
+export function selectVisibleMessageIds(viewerId: string, messageIds: string[]): Sql {
+  return sql`
+    SELECT message.id FROM messages AS message
+    JOIN ${selectActiveUser(sql`message.author_id`)} AS author ON true
+    JOIN conversations AS conversation ON conversation.id = message.conversation_id
+    JOIN conversation_members AS member
+      ON member.conversation_id = conversation.id AND member.user_id = ${viewerId}
+    WHERE message.id = ANY(${messageIds}) AND message.status = 'visible'
+      AND NOT conversation.is_closed
+      AND ${buildAuthorCondition(viewerId, sql`message.author_id`)}
+      AND (member.peer_id IS NULL
+        OR EXISTS (SELECT FROM visible_users(${viewerId}) WHERE id = member.peer_id OFFSET 0))`;
+}
+
 function selectUnreadMessages(viewerId: string, columns: Sql, limit: number): Sql {
   return sql`
     SELECT ${columns} FROM messages AS unread

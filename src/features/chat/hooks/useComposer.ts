@@ -11,6 +11,7 @@ import { showErrorToast } from '#shared/components';
 import { getDevice, type PickedMedia } from '#shared/device';
 import { outbox } from '#shared/outbox';
 import { useChannel } from '#shared/socket';
+import { readCachedSnapshot } from '../services/chatCache';
 import type { Attachment } from '../services/messageHandler';
 import { messageHandler } from '../services/outboxHandlers';
 import { updateDraft, useDraft, type Draft } from '../store/draftStore';
@@ -55,6 +56,7 @@ export function useComposer({ conversationId, storyId, onQueued }: ComposerOptio
       body,
       replyTo,
       storyId,
+      readSequence: readCachedSnapshot(conversationId)?.timeline.syncedSequence ?? 0,
       attachment,
     });
     updateDraft(conversationId, { text: '', replyTo: undefined });

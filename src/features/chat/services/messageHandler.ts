@@ -21,6 +21,8 @@ export interface OutgoingMessage {
   body: string;
   replyTo?: MessagePreview;
   storyId?: string;
+  /** The last sequence that the author had received when writing. Later messages stay unread. */
+  readSequence: number;
   attachment?: Attachment;
 }
 
@@ -40,8 +42,8 @@ export function createMessageHandler({
   return {
     kind: 'chat.message',
     getLane: ({ conversationId }) => getConversationTopic(conversationId),
-    async send({ id, conversationId, body, replyTo, storyId, attachment }, context) {
-      const fields = { id, body, replyToId: replyTo?.id, storyId };
+    async send({ id, conversationId, body, replyTo, storyId, readSequence, attachment }, context) {
+      const fields = { id, body, replyToId: replyTo?.id, storyId, readSequence };
       const message: NewMessage = attachment
         ? { ...fields, kind: attachment.kind, mediaId: await uploadFile(attachment.file, context) }
         : { ...fields, kind: 'text' };
