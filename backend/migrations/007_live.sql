@@ -59,10 +59,11 @@ CREATE INDEX live_participants_connected ON live_participants (session_id, joine
 CREATE INDEX live_participants_hands ON live_participants (session_id, hand_raised_at, user_id)
   WHERE hand_raised_at IS NOT NULL;
 
--- The anonymous identities under which staff play a session's media.
+-- The console sessions that may play a session's media.
 CREATE TABLE live_observers (
   session_id uuid NOT NULL REFERENCES live_sessions ON DELETE CASCADE,
-  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  -- No foreign key to staff_sessions: the row has to outlive that session until its media is cut.
+  id uuid NOT NULL,
   PRIMARY KEY (session_id, id)
 );
 

@@ -1,16 +1,18 @@
 import type { ErrorDefinitions } from '../core';
 import { consoleRoutes } from './consoleRoutes';
+import { contentCheckRoutes } from './contentCheck';
 import { MAX_FILTER_WORD_COUNT } from './records';
 import { reportRoutes } from './reports';
 
 export * from './cases';
 export * from './consoleRoutes';
+export * from './contentCheck';
 export * from './events';
 export * from './records';
 export * from './reports';
 export * from './targets';
 
-export const moderationRoutes = { ...reportRoutes, ...consoleRoutes };
+export const moderationRoutes = { ...reportRoutes, ...contentCheckRoutes, ...consoleRoutes };
 
 export const moderationErrors = {
   cannot_report_self: { status: 400, message: 'The target belongs to the reporter.' },

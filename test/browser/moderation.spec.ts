@@ -1,4 +1,6 @@
 import { createHub, sendText } from '../support/chat';
+import { createStaff, suspendMember } from '../support/moderation';
+import { blockUser } from '../support/people';
 import { createComment, createPost } from '../support/posts';
 import { getMessage, openHubChat, openMessageMenu } from './support/chat';
 import { confirmConsoleAction, test } from './support/console';
@@ -98,6 +100,47 @@ test('a member who is reported, blocked and suspended sees why and whom to conta
   await confirmConsoleAction(consolePage, 'Reinstate');
   await getButton(authorPage, 'Check again').click();
   await expect(authorPage.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test("a suspended member's posts leave an open feed", async ({
+  server,
+  author,
+  follower,
+  openPhone,
+}) => {
+  const post = await createPost(server, author, { caption: 'Never reported' });
+  const { page } = await openPhone({ user: follower });
+  await expect(page.getByText(post.caption)).toBeVisible();
+
+  await suspendMember(await createStaff(server), author.id);
+
+  await expect(page.getByText(post.caption)).toBeHidden();
+});
+
+test('a closed chat opens from its cache without a newly blocked author', async ({
+  author,
+  follower,
+  openPhone,
+}) => {
+  const hub = await createHub(author, [follower], { name: 'Jazz' });
+  const insult = await sendText(author, hub.id, 'An insult');
+  await sendText(follower, hub.id, 'Please stop', { replyToId: insult.id });
+  const { page } = await openPhone({ user: follower });
+  await openHubChat(page, 'Jazz');
+  await expect(page.getByText('An insult')).toHaveCount(2);
+  await getButton(page, 'Back').click();
+
+  const contentCheck = page.waitForResponse(
+    async response =>
+      response.url().endsWith('/content/check') && (await response.text()).includes(insult.id),
+  );
+  await blockUser(follower, author);
+  await contentCheck;
+  await page.route('**/conversations/**', route => route.abort());
+  await openHubChat(page, 'Jazz');
+
+  await expect(getMessage(page, 'Please stop')).toBeVisible();
+  await expect(page.getByText('An insult')).toHaveCount(0);
 });
 
 test('a reported comment leaves the open comment list', async ({

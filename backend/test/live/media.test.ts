@@ -1,14 +1,16 @@
 import { accountRoutes } from '@afterglow/contract/accounts';
 import { hubRoutes } from '@afterglow/contract/hubs';
 import { liveRoutes } from '@afterglow/contract/live';
+import { consoleRoutes } from '@afterglow/contract/moderation';
 import { peopleRoutes } from '@afterglow/contract/people';
 import { HOST_SEAT } from '@afterglow/contract/streaming';
 import { jest } from '@jest/globals';
 import { setUpTestServer, sql, waitUntil } from '../../../test/support';
 import { createHub } from '../../../test/support/chat';
 import { startLive } from '../../../test/support/live';
+import { createStaff } from '../../../test/support/moderation';
 import { setAccountSuspension } from '../../src/modules/accounts';
-import { connectObserver } from '../../src/modules/live';
+import { revokeStaffRole } from '../../src/modules/moderation';
 import { TestPeer, TestPublisher, TestViewer } from '../relay/support';
 
 const AUDIO = { mode: 'audio' };
@@ -110,6 +112,31 @@ describe('in a hub', () => {
     });
   });
 
+  test("a removed member's session leaves the hub", async () => {
+    const [owner, host] = await server.createUsers(2);
+    const hub = await createHub(owner, [host]);
+    await startLive(host, { hubId: hub.id });
+
+    await owner.call(hubRoutes.banHubMember, { params: { id: hub.id, userId: host.id } });
+
+    const { items } = await owner.call(liveRoutes.listLives, { query: { hubId: hub.id } });
+    expect(items).toEqual([]);
+  });
+
+  test('a scheduled session can start after its host left the hub', async () => {
+    const [owner, host] = await server.createUsers(2);
+    const hub = await createHub(owner, [host]);
+    const scheduledAt = new Date(server.context.clock.now().getTime() + 3_600_000).toISOString();
+    const { id } = await host.call(liveRoutes.scheduleLive, {
+      body: { ...AUDIO, title: 'Later', hubId: hub.id, scheduledAt },
+    });
+    await host.call(hubRoutes.leaveHub, { params: { id: hub.id } });
+
+    const { session } = await host.call(liveRoutes.startScheduledLive, { params: { id } });
+
+    expect(session).toMatchObject({ state: 'live', hubId: null });
+  });
+
   test("a member hears a private account's session until they leave the hub", async () => {
     const [host, member] = await server.createUsers(2);
     const hub = await createHub(host, [member]);
@@ -149,12 +176,40 @@ test("staff can play a private account's session without being counted", async (
   await goPrivate(host);
   const { live, publisher } = await startPublishedLive(host);
 
-  const { stream } = await connectObserver(server.context, live.id);
+  const staff = await createStaff(server);
+  const { stream } = await staff.call(consoleRoutes.watchLive, live.request);
   const observer = await TestViewer.connect(stream, AUDIO);
 
   expect((await observer.waitForAudio(HOST_SEAT)).publisherName).toBe(publisher.name);
   expect((await live.getSession()).viewerCount).toBe(0);
 });
+
+const STAFF_SESSION_ENDINGS = {
+  'revoking the staff role': ({ account }) => revokeStaffRole(server.context, account.email),
+  'signing out of the console': ({ staff }) => staff.call(consoleRoutes.signOutStaff),
+  'deleting the staff account': ({ account }) => account.http.delete('/me').expect(200),
+};
+
+test.each(Object.entries(STAFF_SESSION_ENDINGS))(
+  '%s cuts the watched media and voids its token',
+  async (_name, endStaffSession) => {
+    const [host, account] = await server.createUsers(2);
+    const staff = await createStaff(server, account.email);
+    const { live } = await startPublishedLive(host);
+    const follower = await connectFollower(live);
+    const { stream: grant } = await staff.call(consoleRoutes.watchLive, live.request);
+    const observer = await TestViewer.connect(grant, AUDIO);
+    await observer.waitForAudio(HOST_SEAT);
+
+    await endStaffSession({ account, staff });
+    await server.advanceClock(1);
+
+    await expect(TestViewer.connect(grant, AUDIO)).rejects.toMatchObject({
+      code: 'stream_access_denied',
+    });
+    await waitForSilence(observer.audioPacketsBySeat[HOST_SEAT], follower.peer);
+  },
+);
 
 describe('a host without a socket', () => {
   test('stays live while their media arrives', async () => {

@@ -11,6 +11,7 @@ export { ChatView } from './components/ChatView';
 export { ConversationCard, ConversationListSkeleton } from './components/ConversationCard';
 export { useUnreadConversationCount } from './hooks/useDirectConversations';
 export { useMute } from './hooks/useMute';
+export { listCachedMessages, removeCachedMessages } from './services/chatCache';
 
 export const chatFeature: AppFeature = {
   screens: {

@@ -8,6 +8,7 @@ import { LiveRoomScreen } from './screens/LiveRoomScreen';
 export { HubLiveBanner } from './components/lists/HubLiveBanner';
 export { HostLives, HubLives, ScheduledLives } from './components/lists/LiveSections';
 export { RunningLives } from './components/lists/RunningLives';
+export { listRoomCommenterIds, removeRoomCommentsOf } from './services/activeRoom';
 export { liveKeys } from './services/liveCache';
 
 export const liveFeature: AppFeature = {

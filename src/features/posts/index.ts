@@ -20,7 +20,13 @@ export { PostFeed, type PostFeedHandle } from './components/PostFeed';
 export { refreshFeed, useFeed } from './hooks/useFeed';
 export { chooseMediaFit } from './services/mediaLayout';
 export { confirmDeletePost, reportPost, sharePost } from './services/postActions';
-export { postKeys, removeCachedPost, type FeedName, type FeedPost } from './services/postCache';
+export {
+  listCachedPosts,
+  postKeys,
+  removeCachedPost,
+  type FeedName,
+  type FeedPost,
+} from './services/postCache';
 export { useIsMuted } from './store/soundStore';
 
 export const postsFeature: AppFeature = {

@@ -4,7 +4,7 @@ import { createHubRoutes } from './hubs.router';
 import { subscribeToAccountEvents } from './membership.service';
 
 export { searchHubs } from './discovery.queries';
-export { hubClosingEvent } from './hubs.events';
+export { hubClosingEvent, hubMemberRemovedEvent } from './hubs.events';
 export { findHub, type HubRecord } from './hubs.queries';
 export { setHubClosed } from './hubs.service';
 export { isHubMember } from './members.queries';

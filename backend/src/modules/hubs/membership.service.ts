@@ -17,7 +17,7 @@ import {
   updateMemberRole,
 } from '../chat';
 import { lockOpenHub } from './authorization';
-import { hubClosingEvent } from './hubs.events';
+import { hubClosingEvent, hubMemberRemovedEvent } from './hubs.events';
 import { deleteHubRow, lockOwnedHubs, updateOwner, type HubRecord } from './hubs.queries';
 import {
   adjustMemberCounts,
@@ -45,7 +45,7 @@ export async function addMember(
 }
 
 export async function removeMember(
-  { bus }: ServerContext,
+  { bus, events }: ServerContext,
   transaction: Transaction,
   hubId: string,
   userId: string,
@@ -53,6 +53,7 @@ export async function removeMember(
   const account = await lockAccount(transaction, userId);
   await deleteMember(transaction, hubId, userId);
   if (account?.isActive) await adjustMemberCounts(transaction, [hubId], -1);
+  await events.emit(transaction, hubMemberRemovedEvent, { hubId, userId });
   await bus.publish(transaction, accessChangedEvent, { userIds: [userId] });
 }
 

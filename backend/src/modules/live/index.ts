@@ -2,7 +2,7 @@ import type { ServerContext, ServerModule } from '../../context';
 import { busGapEvent } from '../../events';
 import { startPeriodicTask } from '../../jobs';
 import { accessChangedEvent, accountDeactivatedEvent, privacyChangedEvent } from '../accounts';
-import { hubClosingEvent } from '../hubs';
+import { hubClosingEvent, hubMemberRemovedEvent } from '../hubs';
 import { endLivesOfHost } from './lifecycle.service';
 import { registerLiveChannel } from './live.channel';
 import { createLiveJobs, createLiveSweeps } from './live.jobs';
@@ -17,7 +17,7 @@ export { requireLiveAccess } from './access.service';
 export { listRecentLiveComments } from './comments.service';
 export { endLive } from './lifecycle.service';
 export { liveEndedEvent, liveStartedEvent, roomItemEvent } from './live.events';
-export { connectObserver } from './media.service';
+export { connectObserver, disconnectObserversExcept } from './media.service';
 export { getLive, getVisibleLive, listLives } from './sessions.service';
 
 function subscribeToAccessChanges(context: ServerContext): void {
@@ -35,6 +35,10 @@ function subscribeToAccessChanges(context: ServerContext): void {
   });
   events.subscribe(hubClosingEvent, async (transaction, { hubId }) => {
     await restrictAudiences(context, transaction, await detachSessionsFromHub(transaction, hubId));
+  });
+  events.subscribe(hubMemberRemovedEvent, async (transaction, { hubId, userId }) => {
+    const sessions = await detachSessionsFromHub(transaction, hubId, userId);
+    await restrictAudiences(context, transaction, sessions);
   });
   bus.subscribe(accessChangedEvent, ({ userIds }) =>
     db.runTransaction(transaction => enforceAccess(context, transaction, { userIds })),

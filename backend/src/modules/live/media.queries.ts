@@ -1,4 +1,4 @@
-import { emptySql, sql, type Queryable } from '../../db';
+import { emptySql, sql, type Queryable, type Sql } from '../../db';
 import type { StreamAccess, StreamIdentity, StreamRoomStore } from '../../streaming';
 import { selectJoinableLive } from './access.queries';
 
@@ -19,13 +19,25 @@ export function findStreamAccess(
     ${role === 'viewer' ? sql`UNION ALL ${selectObserver}` : emptySql}`);
 }
 
-/** Returns null unless the session is running. */
-export async function insertObserver(db: Queryable, sessionId: string): Promise<string | null> {
-  const observer = await db.queryOptional<{ id: string }>(sql`
-    INSERT INTO live_observers (session_id)
-    SELECT id FROM live_sessions WHERE id = ${sessionId} AND state = 'live'
-    RETURNING id`);
-  return observer?.id ?? null;
+/** Returns false unless the session is running. */
+export async function upsertObserver(
+  db: Queryable,
+  sessionId: string,
+  observerId: string,
+): Promise<boolean> {
+  const rowCount = await db.execute(sql`
+    INSERT INTO live_observers (session_id, id)
+    SELECT id, ${observerId} FROM live_sessions WHERE id = ${sessionId} AND state = 'live'
+    ON CONFLICT (session_id, id) DO UPDATE SET id = excluded.id`);
+  return rowCount > 0;
+}
+
+export function deleteObserversExcept(
+  db: Queryable,
+  selectAllowedIds: Sql,
+): Promise<{ sessionId: string; id: string }[]> {
+  return db.queryRows(sql`
+    DELETE FROM live_observers WHERE id NOT IN (${selectAllowedIds}) RETURNING session_id, id`);
 }
 
 export function createStreamRoomStore(db: Queryable): StreamRoomStore {

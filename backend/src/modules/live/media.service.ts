@@ -1,12 +1,17 @@
 import type { LiveConnection } from '@afterglow/contract/live';
 import type { ServerContext } from '../../context';
-import type { Transaction } from '../../db';
+import type { Sql, Transaction } from '../../db';
 import { AppError } from '../../errors';
 import { defineJob, enqueueJob } from '../../jobs';
 import { createStreaming, type Streaming, type StreamRole } from '../../streaming';
 import type { ParticipantKey } from './access.queries';
 import { requireLiveAccess } from './access.service';
-import { createStreamRoomStore, findStreamAccess, insertObserver } from './media.queries';
+import {
+  createStreamRoomStore,
+  deleteObserversExcept,
+  findStreamAccess,
+  upsertObserver,
+} from './media.queries';
 import { admitParticipant } from './participants.queries';
 import { getLive } from './sessions.service';
 
@@ -90,8 +95,20 @@ export async function connectPublisher(
 export async function connectObserver(
   context: ServerContext,
   sessionId: string,
+  observerId: string,
 ): Promise<LiveConnection> {
-  const observerId = await insertObserver(context.db, sessionId);
-  if (!observerId) throw new AppError('live_ended');
+  if (!(await upsertObserver(context.db, sessionId, observerId))) throw new AppError('live_ended');
   return createConnection(context, { sessionId, userId: observerId }, 'viewer');
+}
+
+/** Cuts the media and voids the tokens of each observer whose id `selectAllowedIds` does not return. */
+export function disconnectObserversExcept(
+  context: ServerContext,
+  selectAllowedIds: Sql,
+): Promise<void> {
+  return context.db.runTransaction(async transaction => {
+    for (const { sessionId, id } of await deleteObserversExcept(transaction, selectAllowedIds)) {
+      await scheduleMediaSync(context, transaction, { sessionId, userId: id });
+    }
+  });
 }

@@ -91,13 +91,16 @@ export async function lockRunningSession(
   return rowCount > 0;
 }
 
+/** Without `hostId`, the open sessions of every host are detached. */
 export function detachSessionsFromHub(
   transaction: Transaction,
   hubId: string,
+  hostId?: string,
 ): Promise<{ id: string }[]> {
   return transaction.queryRows(sql`
     UPDATE live_sessions SET hub_id = NULL
-    WHERE hub_id = ${hubId} AND state IN ('scheduled', 'live') RETURNING id`);
+    WHERE hub_id = ${hubId} AND state IN ('scheduled', 'live')
+      ${hostId ? sql`AND host_id = ${hostId}` : emptySql} RETURNING id`);
 }
 
 /** `scheduledAt` is null for a session that starts in the same transaction. */

@@ -65,8 +65,8 @@ function createActionRoutes(context: ServerContext): RouteHandler[] {
     handleRoute(consoleRoutes.reinstateMember, ({ userId, params }) =>
       runStaffAction(context, userId, action => reinstateMember(action, params.id)),
     ),
-    handleRoute(consoleRoutes.watchLive, ({ userId, params }) =>
-      watchLive(context, userId, params.id),
+    handleRoute(consoleRoutes.watchLive, ({ userId, sessionId, params }) =>
+      watchLive(context, { userId, sessionId }, params.id),
     ),
     handleRoute(consoleRoutes.reviewRefund, ({ userId, params }) =>
       runStaffAction(context, userId, action => reviewRefund(action, params.id)),

@@ -1,8 +1,11 @@
+import { SECOND_MS } from '../../clock';
 import type { ServerContext, ServerModule } from '../../context';
 import { accountPurgingEvent } from '../accounts';
 import { purgeModerationRecords } from './cases.queries';
 import { createConsoleRoutes } from './console.router';
 import { createConsolePageRouter } from './consolePages.router';
+import { createContentCheckRoute } from './contentCheck.router';
+import { disconnectSignedOutStaff } from './lives.service';
 import { registerModerationChannel } from './moderation.channel';
 import { createReportRoutes } from './reports.router';
 import { createStaffRoutes } from './staff.router';
@@ -21,9 +24,17 @@ export function createModerationModule(context: ServerContext): ServerModule {
   return {
     routes: [
       ...createReportRoutes(context),
+      createContentCheckRoute(context),
       ...createStaffRoutes(context),
       ...createConsoleRoutes(context),
     ],
     routers: [createConsolePageRouter()],
+    sweeps: [
+      {
+        name: 'moderation.signedOutStaff',
+        intervalMs: SECOND_MS,
+        run: () => disconnectSignedOutStaff(context),
+      },
+    ],
   };
 }

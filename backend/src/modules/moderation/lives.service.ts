@@ -1,7 +1,14 @@
 import type { LiveComment, LiveConnection, LiveSession } from '@afterglow/contract/live';
 import type { ServerContext } from '../../context';
-import { connectObserver, getLive, listRecentLiveComments } from '../live';
+import type { Identity } from '../../http';
+import {
+  connectObserver,
+  disconnectObserversExcept,
+  getLive,
+  listRecentLiveComments,
+} from '../live';
 import { insertAuditEntry } from './audit.queries';
+import { selectValidStaffSessionIds } from './staff.queries';
 
 export async function getLiveActivity(
   context: ServerContext,
@@ -15,10 +22,10 @@ export async function getLiveActivity(
 
 export async function watchLive(
   context: ServerContext,
-  staffId: string,
+  { userId: staffId, sessionId: staffSessionId }: Identity,
   sessionId: string,
 ): Promise<LiveConnection> {
-  const connection = await connectObserver(context, sessionId);
+  const connection = await connectObserver(context, sessionId, staffSessionId);
   await insertAuditEntry(context.db, context.clock.now(), {
     action: 'watchLive',
     staffId,
@@ -27,4 +34,9 @@ export async function watchLive(
     targetId: sessionId,
   });
   return connection;
+}
+
+/** A sweep, because console sessions also end by expiry and by the operator's command. */
+export function disconnectSignedOutStaff(context: ServerContext): Promise<void> {
+  return disconnectObserversExcept(context, selectValidStaffSessionIds(context.clock.now()));
 }

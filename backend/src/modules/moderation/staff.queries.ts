@@ -68,15 +68,20 @@ export async function insertStaffSession(
     VALUES (${userId}, ${tokenHash}, ${expiresAt})`);
 }
 
+export function selectValidStaffSessionIds(now: Date): Sql {
+  return sql`
+    SELECT staff_sessions.id FROM staff_sessions JOIN users ON users.id = user_id
+    WHERE expires_at > ${now} AND users.status = 'active'`;
+}
+
 export function findStaffSession(
   db: Queryable,
   tokenHash: Buffer,
   now: Date,
 ): Promise<Identity | null> {
   return db.queryOptional(sql`
-    SELECT user_id, staff_sessions.id AS session_id
-    FROM staff_sessions JOIN users ON users.id = user_id
-    WHERE token_hash = ${tokenHash} AND expires_at > ${now} AND users.status = 'active'`);
+    SELECT user_id, id AS session_id FROM staff_sessions
+    WHERE token_hash = ${tokenHash} AND id IN (${selectValidStaffSessionIds(now)})`);
 }
 
 export async function deleteStaffSession(db: Queryable, sessionId: string): Promise<void> {

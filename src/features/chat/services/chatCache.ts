@@ -1,7 +1,11 @@
-import type { Message } from '@afterglow/contract/chat';
+import type { Message, MessagePreview } from '@afterglow/contract/chat';
 import { persistedQueryOptions, queryClient } from '#shared/query';
 import type { ConversationSession } from './conversationSession';
-import type { ConversationSnapshot } from './conversationState';
+import {
+  listSnapshotMessages,
+  omitSnapshotMessages,
+  type ConversationSnapshot,
+} from './conversationState';
 import { applyAcknowledgement, sliceTimeline } from './timeline';
 
 const CACHED_MESSAGE_COUNT = 30;
@@ -66,6 +70,24 @@ export function storeAcknowledgedMessage(message: Message): void {
     });
   }
   for (const session of listOpenSessions(message.conversationId)) session.applyReply(message);
+}
+
+function listCachedSnapshots(): ConversationSnapshot[] {
+  return queryClient
+    .getQueriesData<ConversationSnapshot>({ queryKey: chatKeys.snapshots })
+    .flatMap(([, snapshot]) => snapshot ?? []);
+}
+
+export function listCachedMessages(): MessagePreview[] {
+  return listCachedSnapshots().flatMap(listSnapshotMessages);
+}
+
+/** For closed chats. An open one learns of removals from its own channel. */
+export function removeCachedMessages(isMatch: (message: MessagePreview) => boolean): void {
+  for (const snapshot of listCachedSnapshots()) {
+    if (!listSnapshotMessages(snapshot).some(isMatch)) continue;
+    cacheSnapshot(snapshot.conversation.id, omitSnapshotMessages(snapshot, isMatch));
+  }
 }
 
 export function invalidateInbox(): void {

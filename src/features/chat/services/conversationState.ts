@@ -1,4 +1,4 @@
-import type { Conversation } from '@afterglow/contract/chat';
+import type { Conversation, MessagePreview } from '@afterglow/contract/chat';
 import type { MissedUpdates } from './conversationApi';
 import {
   appendPage,
@@ -67,4 +67,26 @@ export function applyLiveChange(
         ? { ...applyChange(timeline, change), syncedRevision: revision }
         : timeline,
   };
+}
+
+/** Includes the pinned and the quoted messages. */
+export function listSnapshotMessages({
+  conversation,
+  timeline,
+}: ConversationSnapshot): MessagePreview[] {
+  const quotes = timeline.messages.flatMap(message => message.replyTo ?? []);
+  return [...timeline.messages, ...quotes, ...conversation.pins];
+}
+
+export function omitSnapshotMessages(
+  { conversation, timeline }: ConversationSnapshot,
+  isMatch: (message: MessagePreview) => boolean,
+): ConversationSnapshot {
+  const pins = conversation.pins.filter(pin => !isMatch(pin));
+  const messages = timeline.messages
+    .filter(message => !isMatch(message))
+    .map(message =>
+      message.replyTo && isMatch(message.replyTo) ? { ...message, replyTo: null } : message,
+    );
+  return { conversation: { ...conversation, pins }, timeline: { ...timeline, messages } };
 }

@@ -18,6 +18,14 @@ export function getActiveRoom(): RoomConnection | null {
   return activeRoom;
 }
 
+export function listRoomCommenterIds(): string[] {
+  return useRoomStore.getState().comments.map(comment => comment.userId);
+}
+
+export function removeRoomCommentsOf(userId: string): void {
+  activeRoom?.comments.removeCommentsOf(userId);
+}
+
 export function closeRoom(exit: RoomState['exit'] = null): void {
   activeRoom?.close();
   activeRoom = null;
