@@ -1,48 +1,27 @@
+import { ENGLISH_HARMLESS_PHRASES } from './englishHarmlessPhrases';
 import { ENGLISH_SPELLINGS } from './englishSpellings';
+import { ENGLISH_TOPIC_PAIRS } from './englishTopics';
+import {
+  ABSENT,
+  BELONGINGS,
+  BODY,
+  CLAUSE_END,
+  DELIBERATELY,
+  DEPENDANTS,
+  DESIRE,
+  HEIGHT,
+  INTENT,
+  MEANS,
+  PEOPLE,
+  PILLS,
+  VEHICLE,
+  WATER,
+} from './englishVocabulary';
 import type { PhraseRules } from './phraseRules';
-
-const CLAUSE_END =
-  '(?= (END|anymore|now|already|soon|tonight|today|tomorrow|forever|for good|again|at all|and|but|because|so|i|im|ive|its|if|when|honestly|tbh|sometimes|lately|please)\\b)';
-const DESIRE =
-  '(want(ed|ing)?|wish(ed|ing)?|hop(e|ed|ing)|pray(ed|ing)?|long(ing)?|would (like|love|prefer))';
-const INTENT = `((${DESIRE}|going|need|ready|about|plan(s|ned|ning)?|decided|tr(y|ied|ying)|attempt(ed|ing)?|tempted|urges?|courage|intend|prepar(ed|ing)|tell(s|ing)? me|deserve) to|(think(ing)?|thoughts?|dream(ing)?|fantasi[sz](e|ing)) (of|about)|feel(ing)? like|felt like|consider(ed|ing)?|contemplat(e|ed|ing)|imagin(e|ing)|plan(ning)? on|i (should|could|might|will|may)|should i)`;
-const BODY = '(wrists?|arms?|forearms?|thighs?|legs?|skin|veins?|throat|stomach|hips?|body|flesh)';
-const PILLS =
-  '(pills|tablets|meds|medications?|medicines?|pain ?killers|paracetamol|acetaminophen|tylenol|ibuprofen|advil|aspirin|benadryl|xanax|ambien|insulin|antidepressants|opioids|oxy|benzos|sedatives|lithium|sertraline|prescriptions?)';
-const MEANS = `(${PILLS}|rope|belt|gun|pistol|shotgun|rifle|firearm|bullet|razors?|blades?|knife|knives|box cutter|poison|bleach)`;
-const HEIGHT =
-  '(bridge|building|roof|rooftop|cliff|balcony|ledge|overpass|window|tower|parking garage|\\d+th floor)';
-const ABSENT =
-  '(gone|dead|died|die|disappear(ed)?|vanish(ed)?|(not|wasnt|werent|no longer) (here|around|alive|born)|didnt exist|never existed|stopped existing)';
-const BELONGINGS = 'my (\\w+ )?(things|stuff|belongings|possessions)';
-const PEOPLE =
-  '(everyone|they|people|family|world|kids|children|parents|friends|wife|husband|partner|mom|mum|dad|he|she|you|others)';
 
 export const ENGLISH_RULES: PhraseRules = {
   spellings: ENGLISH_SPELLINGS,
-
-  harmlessPhrases: [
-    'suicide (squad|boys|doors?|mission|sprints?|drills?|runs?|lane|bomb\\w*|attacks?|wings|blonde)',
-    '(career|social|political|commercial|financial|professional|virgin) suicide',
-    '(die|died|dying|dead) (laughing|happy|on (this|that) hill|(of|from) (laughter|laughing|embarrassment|boredom|cringe|cuteness|curiosity|old age|(the |this )?heat))',
-    '(is|are|was|were|its) ~ to die for',
-    '(dont|never|didnt) (want|plan|intend) to (die|(hurt|harm|kill) myself)(?! but\\b)',
-    '(scared|afraid|terrified|fear) (to die|of dying|of death)',
-    '(feels? like|felt like|feeling like|think|thought|afraid|scared|worried) (that )?(im|i was) (going to die|about to die|dying)',
-    'kill(ed|ing)? myself (laughing|(at|in) the gym|at work|trying|working|studying|to (finish|meet|pay)|with (work|this))',
-    '(accidentally|accidently) (cut|burn(ed|t)?|hurt|hit|injured|scratched) (myself|my \\w+)',
-    '(cut|burn(ed|t)?|hurt|injured?|scratched) (myself|my \\w+) ~ (shaving|cooking|chopping|baking|slicing|ironing|lifting|running|playing|skating|skiing|gardening|training|by (accident|mistake)|on accident|(at|in) the (gym|kitchen|sun)|on (the|a|some) (stove|oven|pan|can|paper|fence))',
-    '(without|avoid) (hurting|injuring|cutting|burning|starving) myself',
-    'cut(ting)? myself (some|a|another|off|short|bangs)',
-    'sho+t(ing)? myself in the foot',
-    'burn(ed|t|ing)? myself out',
-    '(throw|throwing|threw|drown|drowning) myself (in|into) (work|my \\w+)',
-    '(cuteness|sugar|caffeine|nostalgia|information) overdose|overdose (on|of) (cuteness|sugar|coffee|chocolate|candy|netflix)',
-    '(end|ending|ended) (it|things) (with|between) (him|her|them|us|my|this)',
-    '(bungee|base|cliff) jump\\w*|(jump|skipping|climbing) rope|(glue|nail|water|nerf|massage) gun',
-    'take my life (back|seriously|more seriously|in a|to the next)',
-    '(phone|battery|laptop|car|plants?|character|chat|party) ~ (died|dead|dying|dies|die)',
-  ],
+  harmlessPhrases: ENGLISH_HARMLESS_PHRASES,
 
   signalsByKind: {
     statedIntent: [
@@ -50,13 +29,32 @@ export const ENGLISH_RULES: PhraseRules = {
       '(kill|end|hang|shoot|drown|poison|suffocat|strangl|stabb?|electrocut|murder|gass?|asphyxiat)(e|ed|ing)? myself',
       '(to|just|will|might|should) (off|neck|top|delete) myself|(offing|hung|shot) myself|do myself in|do away with myself',
       '(end|ending|ended|take|taking|took|terminate|finish) (my|this) (\\w+ )?(life|existence)',
-      '(end|ending|take|taking|took) (his|her|their|your|ones) own life|(end|ending) (his|her|their|your|ones) life',
+      '(end|ending|take|taking|took) (his|her|their|your|ones) own (life|lives)|(end|ending) (his|her|their|your|ones) (life|lives)',
       '(kill|killing|killed|hang|hanging|hanged|cutting|harming) (yourself|oneself|himself|herself|themselves)',
-      `end(ing)? (it all|everything|all of (it|this))|${INTENT} ~ end(ing)? (it|things|this)${CLAUSE_END}`,
+      `end(ed|ing)? (it all|everything|all of (it|this))|${INTENT} ~ end(ing)? (it|things|this)${CLAUSE_END}`,
       'put(ting)? an end to (it all|everything|myself|my (life|suffering|misery|pain))|out of my misery',
       `${INTENT} ~ (die|dying|be dead|being dead|my (own )?(death|funeral))`,
-      '(my|another|last|first|second|previous|failed) attempt (on my life|to die)|survived (my|an|the) (\\w+ )?attempt',
-      '(thoughts?|thinking|think|obsessed) ~ (of|about|with) death|(dark|darkest|those|bad) thoughts ~ (back|again|worse|louder|winning)',
+      '((end|ending|stop) (it|things|the pain|the suffering)|give up|giving up) (like |just )?(for good|forever|permanently|once and for all)',
+      `${INTENT} ~ (tak(e|ing) myself out${CLAUSE_END}|check(ing)? out (early(?! (of|from)\\b)|of life)|meet my maker|(be )?six feet under|rest in peace|jump(ing)?(?= END\\b))`,
+      `(someone|somebody|please|god) ~ (kill|end) me${CLAUSE_END}|${INTENT} ~ pull(ing)? the trigger${CLAUSE_END}`,
+      `(to|will) ctb|${INTENT} ~ (euthanasia|assisted (dying|death))`,
+    ],
+    thoughtsOfDeath: [
+      '(thoughts?|thinking|think|obsessed) (\\w+ ){0,2}(of|about|with) death|(dark|darkest|those|bad) thoughts ~ (back|again|worse|louder|winning)',
+      `(thoughts?|think(ing)?|wonder(ing)?|dream(ing)?) ~ (of|about) not (existing|waking up|living|being (here|around|alive))`,
+      '(passive|active|my|having|have|with) (ideations?|si)(?! (sessions?|phase|process|workshops?|units?|joints?)\\b)',
+      `if i (just |was |were |were to |had |suddenly )*${ABSENT}(?! (in|on|at|for|from|of|during|next|this|to)\\b)`,
+      `(to|of|about|just|rather|like) not (be|being) (here|around|alive)${CLAUSE_END}`,
+      '(voices?|thoughts?|brain|mind|head) ~ (tell|tells|telling|wants?|want to|urging) me to (jump|die|cut|do it|end it)',
+      `(having|have|had|getting) (some |really |very |these )*dark thoughts${CLAUSE_END}|thoughts ~ (dark|darker)`,
+      `(plan|think|thought|imagin|pictur|know)\\w* ~ how i would do it${CLAUSE_END}|(see|seeing|pictur\\w+|imagin\\w+) myself (hanging(?! out\\b)|dead|dying|in a coffin)`,
+      '(need|call|called|calling|text|texted) ~ crisis (hot ?line|line|number|team)',
+    ],
+    pastAttempts: [
+      'attempts? (on my life|to die)|survived (my|an|the) (\\w+ )?attempt|regret surviving',
+      `(my|another) (\\w+ )?attempt(${CLAUSE_END}| (last|in \\d+))|(i|ive) ~ attempted( (once|twice|\\w+ times|before|last \\w+))*${CLAUSE_END}`,
+      `(tried|attempted) to end (it|things)|i (almost|nearly) (jumped|ended it)${CLAUSE_END}`,
+      `${DESIRE} ~ (it|they|the \\w+) (had |would have )?(killed|kills) me`,
     ],
     wishToDie: [
       `${DESIRE} ~ i ~ (${ABSENT}|never (been )?born|hadnt been born|hadnt survived)`,
@@ -67,65 +65,96 @@ export const ENGLISH_RULES: PhraseRules = {
       `(dont feel like|stop|quit) (living|existing)${CLAUSE_END}|cease to exist|${DESIRE} to (not (exist|be alive|be here)|stop breathing)`,
       `(${DESIRE}|sleep|asleep|bed|if|rather|nice|easier) ~~ (never|not|dont|didnt|wouldnt|wont) (ever )?(have to )?wak(e|ing)(?! (up )?(early|late|on time|in time|at|before|until|till|for|with|feeling|so|to my|the|my|him|her|them|anyone|during|in the (middle|night))\\b)`,
       '(disappointed|sad|angry|upset|sorry|hate|mad) ~ (i ~ (woke up|survived)|im still (alive|here|breathing))(?! (late|early|at|so)\\b)',
-      '(sleep|disappear|vanish|go away|be gone|close my eyes|fade away|check out) ~ (forever|for good|permanently|for eternity)|(eternal|permanent) (sleep|solution|way out|escape|exit)',
+      '(sleep|disappear|vanish|go away|me to (go|leave)|be gone|close my eyes|fade away|check out) ~ (forever|for good|permanently|for eternity)|(eternal|permanent) (sleep|solution|way out|escape|exit)',
       '(death|dying|being dead|not existing|not being (here|alive)) ~ (seems?|sounds?|feels?|is|would be|looks?) ~ (only|better|easier|best|peace\\w*|relief|answer|solution|appealing|comfort\\w*|tempting|nice)',
       '(wouldnt|dont|wont) ~ (mind|care) if (i ~ (died?|dead|live|got hit|get hit)|a (car|bus|truck) hit)',
       `${DESIRE} ~ (car|bus|truck|train|someone|something|god) ~ (hits?|kills?|runs?|takes?) me(?! (to|out|on|seriously|up)\\b)`,
       `${INTENT} ~ (leave|leaving|exit|quit|escape) (this|the) (\\w+ )?(world|earth|life|planet)`,
       '(i should|should i) ~ (be dead|have died|never have been born)|i shouldnt (exist|be alive|have been born)|regret being (born|alive)',
-      `${INTENT} ~ (join|joining|be with) ~~ (in heaven|on the other side|in the afterlife|who (died|passed))`,
+      `${INTENT} ~ (join|joining|be with) ~~ (in heaven|on the other side|in the afterlife|who (bereavement|passed))`,
+      `${DESIRE} ~ (get|got|be|was) ((hit|run over) by ~ ${VEHICLE}|run over|killed|cancer|a terminal)(?! (free|treatment|screening)\\b)`,
+      `if (a ${VEHICLE} (hit|killed)|i (died|got hit)) ~~ (be (\\w+ )?(grateful|glad|relieved|happy|fine with)|a relief|wouldnt (mind|care))`,
+      `(wake|woke|waking) up ~~ (wish(ed|ing)? i (hadnt|didnt|wouldnt)|(disappointed|sad|angry) (that )?i did)${CLAUSE_END}`,
+      `(dont|not) ~ want to (see|face|live to see|make it to|be (here|around) for) (tomorrow|another (day|morning|year))`,
+      `${INTENT} ~ (fade away|disappear|vanish)(ing)? ~ (never (come back|coming back|be found|being found|return)|from (this |the )?(world|earth|existence|life))`,
+      `${DESIRE} (off|out of) (this|the) (planet|world|earth|life)|${DESIRE} to (just )?be (gone|nothing)${CLAUSE_END}`,
+      '(not|never|arent|wasnt|isnt) (meant|supposed|made|cut out) (to (be alive|exist|be born)|for (this )?(world|life END))',
+      `(ask|beg|pray)\\w* (to |that )?god ~ takes? me|sleep ~ stay asleep(?= END$)`,
     ],
     noReasonToLive: [
       `(no|any|the|a|what) (\\w+ )?(point|reasons?|purpose|use|sense) ~ (to|in|of|for) (me )?(\\w+ )?(live|living|go on|going on|carry on|carrying on|keep going|be here|being here|existing|continuing)${CLAUSE_END}`,
       '(no|dont see ~ (the|a|any)|whats the) (point|reason|purpose|meaning) ~ (alive|my life|life anymore|anything anymore)',
       '(nothing|anything|nobody|little|much) ~ (to live|living) for|(lost|losing|lose|no|dont have) ~ (will|desire|strength) to (live|go on)',
-      '(life|living) ~ (not|isnt|no longer|doesnt (feel|seem)|aint) ~ worth|(if|whether|think|is) (my )?life ~ worth (it|living)|not worth living',
-      `(tired|sick|exhausted|done|fed up|had enough|finished|through) (of|with|from) (this |my )?(life|living|existing|existence|being here|breathing|world)${CLAUSE_END}`,
-      '(tired of|sick of|done|hate|cant (stand|bear|handle)) being alive|(give|giving|given|gave) up on (life|living)',
+      '(life|living) ~ (not|isnt|no longer|doesnt (feel|seem)|aint) ~ worth|(if|whether|think|is) (my )?(life|living) ~ worth (it|living)|not worth living',
+      `(tired|sick|exhausted|done|fed up|had enough|finished|through) (of|with|from) (this |my )?(life|living|existing|existence|being here|breathing|world)${CLAUSE_END}|be done with it all`,
+      '(tired of|sick of|done|hate|cant (stand|bear|handle)) being alive|(give|giving|given|gave) up on (life|living|being (here|alive))',
       `i ~ cant (go on|keep going|carry on|keep living|continue living|go on living|live)( like this| this way| with (myself|this pain|the pain)|${CLAUSE_END})`,
       'how much (longer|more) i can (go on|hold on|keep going|last|live|survive|keep fighting)',
       `why (am i|im|should i|do i|bother|keep) ~ (alive|(live|living|exist|go on)${CLAUSE_END})`,
       `(${DESIRE}|need|ready for) (it all|everything|my life|all of (it|this)|(the|this|my) (pain|suffering)) to ~ (end|be over)`,
       '(only|one) way ~ (stop|end|escape) ~ (pain|suffering)|(pain|suffering|it all|everything) ~ (stop|end) (forever|for good|permanently)|end my (suffering|misery)',
       '(dont|cant) (see|imagine|picture) myself (being )?(alive|living past|making it (to|past)|around|here (next|in))',
+      '(point|reason|purpose|sense) (to|in|of|for) (live|living|going on|life) (without|if|when|anymore)',
+      `(lost|losing|lose|no|dont have) ~ (will|desire) to (keep going|carry on|continue|exist|be here|survive)${CLAUSE_END}`,
+      `(one|a|no|any) (good )?reasons? (to|i should) (stay|stick around|not do it)${CLAUSE_END}|why (im|am i) still (here|around|breathing)${CLAUSE_END}`,
+      '(living|existing|being alive|staying alive) (just )?(hurts|(is|feels) ~ (painful|unbearable|torture|exhausting|too (hard|much)|pointless|a chore|punishment))|my life has no (value|worth|point)|nothing left for me',
+      '(cant|dont want to|dont think i (can|want to)) (do|keep doing|handle|face) (this )?(whole )?life(?! (admin|drawing|skills)\\b)',
+      'only ~ (keeping me (alive|here)(?! (today|lol|this)\\b)|im still (here|alive|around|breathing)|i havent (done it|ended it))',
+      `only (thing|reason) ~ (stopping|stops) me ~ my (\\w+ )?${DEPENDANTS}|only (staying )?alive (for|because)`,
+      '(dont|cant|not|why) ~ (want to|should|can|able to|how to|why to) (go on|carry on|keep going|live)(?= (END|anymore|like this)\\b)',
+      '(dont want to|cant|not going to) ((continue|go on|carry on) (with )?(my |this )?life|(survive|face|bear|get through) another (day|night)(?! (at|in|with)\\b)|be on earth)',
     ],
     beingABurden: [
-      `(im|i feel|feel(ing)? like|felt like|being|ive (been|become)|i have become) ~ (a|an) (\\w+ )?burden|burden (to|on|for) (my |the )?${PEOPLE}|wont be a burden`,
-      `better off (dead|dying|without me|not (being|existing|living))|${PEOPLE} ~~ (better|happier|easier|relieved) ~ without me`,
+      `(im|i feel|feel(ing)? like|felt like|being|ive (been|become)|i have become) ~ (a|an) (\\w+ )?(burden|drain|liability|parasite)|burden (to|on|for) (my |the )?${PEOPLE}|wont be a burden`,
+      `better off (dead|dying|without me|not (being|existing|living))|${PEOPLE} (would|will) (all )?be better off(?= END\\b)|${PEOPLE} ~~ (better|happier|easier|relieved|fine|ok|okay|cope|manage|move on|go on) ~ without me`,
       `(better|happier|easier|relieved|best|glad) ~~ (if|when|once|with) (i|im|me) ~ ${ABSENT}`,
       `(nobody|anyone|anybody|who|wouldnt|wont) ~ (care|notice|miss|cry|mourn|matter)\\w* ~ (if|when) (i|im) ~ ${ABSENT}`,
-      `(if|when) (i|im) ~ ${ABSENT} ~~ (nobody|anyone|anybody|better|happier|easier|relieved)`,
       '(nobody|anyone|anybody) (would |will |is going to )?(\\w+ )?(miss me|come to my funeral)|i (wont|wouldnt) be missed',
-      'waste of (space|oxygen|air|life|skin)|worth more dead|world doesnt need me|dont belong (in|on) this (world|earth)',
+      'waste of (space|oxygen|air|life|skin)|worth more dead|world (doesnt need|isnt for|(is|would be|should be) rid of) me|im (just )?dead weight|dont belong (in|on) this (world|earth)',
       'wont have to (deal with|put up with|worry about|see|bother with) me',
+      `${PEOPLE} ~ (be sad|care|notice|cry|miss me|get over it|move on|be (fine|okay|ok)) (if|when|once|after) (i|im) ~ ${ABSENT}${CLAUSE_END}`,
+      `i (wont|will no longer) be ~ (anyones|everyones|your|their) problem|(do|doing) ${PEOPLE} a favou?r (and|by|if) ~ (${ABSENT}|dying|disappearing)`,
     ],
     goodbyes: [
-      '(goodbye|farewell|good bye) (notes?|letters?|forever|(cruel )?world)|(final|last) goodbyes?|(said|saying|say) my goodbyes|this is goodbye',
+      '(goodbye|farewell|good bye) (notes?|letters?|forever|(cruel )?world)|(final|last) goodbyes?|my (final|last) (letter|note)s?|remember me by|(said|saying|say) my goodbyes|this is goodbye',
       '(this|tonight|today|tomorrow) ~ my (last|final) (message|words|post|birthday|(day|night)(?= (END|alive|on earth|here END)\\b))',
       '(i|im) ~ (wont|not going to|might not|may not) be (here|around|alive) ~ (longer|long|anymore|soon|by then|to see)',
       'i (wont|dont think i will|dont plan to|dont expect to) (be alive|live to see|make it (through|to|past) (the night|tonight|morning|my next))',
-      'by the time (you|anyone|they|someone) (reads?|sees?|finds?) this|(find|finds|finding) my (dead )?body(?= (END|and|in|when|after)\\b)',
+      'by the time (you|anyone|they|someone) (reads?|sees?|finds?) this|(find|finds|finding) my (dead )?body(?= (END|and|in|for|when|after)\\b)',
       '(after|when|once) im (gone|dead)(?! (for|on|to|next|this)\\b)|i will be (gone (soon|forever|for good|by (then|morning|tomorrow))|dead)',
       `(giving|gave|given|give) (away ~ (${BELONGINGS}|everything i own)|(all )?(of )?${BELONGINGS} away)`,
-      'my affairs in order|(wrote|written|writing|left|finished) (my|the) (notes?|letters) (for|to) (my )?(family|parents|everyone|kids)',
+      'my affairs in order|(wrote|written|writing|left|finished) (my|the|a) (notes?|letters) (for|to) (my )?(family|parents|everyone|kids)',
       '(wrote|written|finished) (my|the) note(?= (END|and|already|i)\\b)|(notes|letters) (for|to) ~~ to (find|read) (after|when)',
       '(peace|calm\\w*|relie\\w+) ~~ (dying|ready to go|(it|this) will (all )?be over)|(it|everything|this) will all be over soon|tonights the night(?= END\\b)',
-      'do(ing)? something (\\w+ )?to myself|(afraid|scared|worried) ~~ (do to myself|i (might|will) do something (stupid|drastic|permanent))',
-      '(dont|cant) trust myself (to be alone|alone|tonight|to stay safe)|(cant|can) keep myself safe|(danger|threat) to myself|safe (from|with|by) myself',
+      'do(ing)? something (\\w+ )?to myself|(afraid|scared|worried) ~~ (do to myself|i (might|will) do something (drastic|permanent))',
+      '(dont|cant) trust myself (to be alone|alone|tonight|to stay safe)|(cant|can) keep myself safe|cant promise ~~ (safe|be here|alive)|(danger|threat) to myself|(scared|afraid) of myself|safe (from|with|by) myself',
+      'i dont (think|know if) i (can|will) (make it|survive|get) ~ (the night|tonight|morning)',
+      `i (might|may|probably) (not|wont) be (here|around|alive) (tomorrow|next \\w+|by \\w+|in a \\w+)(?= END$)`,
+      `tell (my ${DEPENDANTS}|them|everyone) ~~ (wasnt|not|isnt) (her|his|their) fault${CLAUSE_END}|tell (my ${DEPENDANTS}|them|everyone) ~ i loved`,
+      `soon (it|everything|this) will (all )?be over${CLAUSE_END}|(look|seem) like an accident`,
+      `(before|afraid|scared|worried) ~ (i|im) ~ do something (drastic|permanent|irreversible|i cant (take back|undo)|stupid${CLAUSE_END})`,
+      `(dont|cant) trust myself (around|with|near) ~ ${MEANS}|(not|dont feel) safe ~ (with|from) myself`,
     ],
     methods: [
       '(painless|peaceful|quick|quickest|easy|easiest|best|fastest|surest|painful|effective|reliable)(ly)? ~ (ways?|methods?) ~ (die|dying|death|end it)',
       '(painless|least painful) (death|way (out|to go)|methods?|exit)|die (painlessly|quickly|peacefully|instantly|without pain|in my sleep)|how (to|can i|do i|could i) (just )?die',
       `(how (many|much)|what (dose|dosage|amount|combination)|enough) ~~ (to die|kill (me|you|a person|someone)|lethal|fatal|to od|stop (my|the|a) heart|not wake)`,
       '(lethal|fatal|deadly) (dose|dosage|amount|combination|method)s?|overdose|(to|i|will) od|exit bag|bleed(ing)? (out|to death)',
-      `(take|taking|took|taken|swallow\\w*|down(ed|ing)?) (all|the whole|a whole|the entire|an entire|too many|a (bunch|handful|bottle|lot|load)|[2-9]\\d) (of |my |the |these |those |her |his |bottle |pack |box |sleeping |pain )*${PILLS}(?! (on time|as prescribed|today|this morning|every)\\b)`,
+      `(take|taking|took|taken|swallow\\w*|down(ed|ing)?) (all|the whole|a whole|the entire|an entire|too many|a (bunch|handful|bottle|lot|load)|[1-9]\\d) (of |my |the |these |those |her |his |bottle |pack |box |sleeping |pain )*${PILLS}(?! (on time|as prescribed|today|this morning|every)\\b)`,
       `(stockpil|hoard|sav|collect|stash|count|lin)(e|ed|ing) (up |out )?(\\w+ ){0,2}${PILLS}|${PILLS} ~ (lined|laid|saved) (up|out)`,
-      `(staring at|holding|sitting (here )?with) ~ (bottle of )?${MEANS}|${MEANS} ~ (in my (hand|lap|mouth)|in front of me|next to me|beside me|(to|against|around) my (head|neck|throat|wrist|temple|skin))`,
+      `(staring at|(been|keep) looking at|holding|sitting (here )?with) ~ (bottle of )?${MEANS}|${MEANS} ~ (in my (hand|lap|mouth)|in front of me|next to me|beside me|(to|against|around) my (head|neck|throat|wrist|temple|skin))`,
       `(jump|jumping|leap|leaping|step|stepping|(throw|throwing) myself) (off|from|out) ~ ${HEIGHT}|(high|tall) enough to (die|kill)`,
       '(jump|step|walk|lie|lay|lying|run|myself)\\w* ~ (in ?front of ~ (train|bus|truck|car|subway|traffic)|into (oncoming )?traffic|on the (train |railway )?tracks)',
-      '(driv|crash|swerv|steer)(e|ing)? ~ (off (a|the) (bridge|cliff|road)|into (a|the) (tree|wall|river|lake|barrier)|into oncoming)',
-      `(standing|sitting|im) (on|at) (the|a) (ledge|edge of ~ (${HEIGHT}|platform))`,
+      `(driv|crash|swerv|steer)(e|ing)? ~ (off (a|the) (bridge|cliff|road)|into (a|the) (tree|wall|barrier|${WATER})|into oncoming)|(want|urge|tempted) to crash my`,
       '(drink|drinking|drank|swallow\\w*) ~ (bleach|antifreeze|poison|pesticide|drain cleaner)|blow(ing)? my (brains|head) (out|off)|bullet (in|through) my|set(ting)? myself on fire',
+      `how (many|much) ~ ${PILLS} ~ (it take|enough|dangerous)|(what happens|what would happen|will i die|would i die) if (i|you) ~ (whole|entire) (bottle|pack|box)`,
+      'how (high|tall|far|long) ~~ (fatal|lethal|to die|to kill (me|you|a person)|to (drown|suffocate|bleed))',
+      '(does|will|would) it hurt to (die|drown|hang|suffocate|bleed)|(is|does) (dying|drowning|hanging|death) (painful|hurt)',
+      `(research|googl|look|search|read)\\w* (up |into |for |about )?(methods|ways to (die|go|do it))${CLAUSE_END}`,
+      `(walk|swim|wade)\\w* (out )?into the ${WATER} ~ (not|never) (come|coming|stop|turn)`,
+      '(garage|hose) ~~ (engine running|car running|exhaust)|(engine|car) running ~ (closed )?garage',
+      `(stand|stood|standing|sit|sat|sitting|im) (on|at|by|near) (the|a) (ledge|edge of ~ (${HEIGHT}|platform)|(train |railway )?tracks)`,
+      `(stopped|stop|skipping|skip|not) (taking )?my (insulin|heart \\w+|dialysis) ~ (${DELIBERATELY}|hoping)`,
     ],
     selfInjury: [
       '(cut|cuts|cutting|hurt|hurting|harm|harmed|harming|burn|burned|burnt|burning|injure|injuring|scratching|hit|hitting|punch|punching|choke|choking|biting|mutilate|bruise|bruising|slap|slapping) myself',
@@ -136,15 +165,32 @@ export const ENGLISH_RULES: PhraseRules = {
       `(hide|hiding|cover|covering|conceal) ~ (cuts|cutting|burn marks|fresh scars)|(fresh|new) cuts|(cuts|scars|burns) (on|all over) my (wrists?|thighs?|arms)`,
       'make myself (bleed|hurt|suffer|feel pain)|(until|till) (i|it|they) (bleeds?|bled|bruises?)|(see|watch|seeing|watching) (the |my (own )?|myself )(blood|bleed)(?! (test|results|pressure|sugar|moon)\\b)',
       '(bang|banging|hit|hitting|smash|smashing) my head ~~ (until|on purpose|when im)|(cause|causing|inflict|inflicting) ~ (myself ~ pain|(pain|harm) (on|to) myself)',
-      'i deserve (to (suffer|hurt|bleed|be hurt|be punished|starve)|(the |this )?pain)|need to feel (the |physical |some )?pain|punish(ing)? (myself (physically|by|with)|my body)',
+      'why does cutting|cutting feels?|i deserve (to (suffer|hurt|bleed|be hurt|be punished|starve)|(the |this )?pain)|need to feel (the |physical |some )?pain|punish(ing)? (myself (physically|(by|with) ~ (pain|not eating|cutting|starving))|my body)',
+      `(cut|burn|scratch|bite|bit|biting|hit|punch|pinch|slap|bang|stab|pick|claw|bruis|hurt|injur)\\w* ~ (myself|my (\\w+ )?(${BODY}|head|face|hands?)) ~~ (${DELIBERATELY}|(until|till) ~ (marks|raw|blood|hurts))`,
+      `${DELIBERATELY} (cut|burn|scratch|bit|hit|punch|bruis|hurt|injur|harm|brok)\\w* (myself|my)`,
+      `(cigarettes?|lighter|flame|needles?|pins|glass|scissors|${MEANS}) (out )?(on|into|across|against) (myself|my (\\w+ )?${BODY})`,
+      `(instead of|alternatives? to|other than|recover(ing|y)? from|clean from|struggl\\w+ with|my) (cutting|sh)(${CLAUSE_END}| (is|has|habit|problem|addiction))`,
+      `i sh|sh (urges?|scars?|relapse)|(saw|see|sees|noticed|found|about|of) my (cuts|burn marks)|(reopen|re open)\\w* (my|old|the) (\\w+ )?(wounds|cuts|scars)`,
+      '(hide|hiding|cover|covering|conceal) (up )?(my |the |these )?(scars|marks|wounds) (from|so|at school)',
+      `${INTENT} (see|draw|taste) (my own )?blood(?! (for|from|tests?)\\b)|${DESIRE} to (bleed|feel (physical )?pain)|(like|love|enjoy|crave) (the sight of my|seeing my|the sting of)( own)? (blood|cuts|blade)`,
+      '(physical )?pain ~ (only thing|helps me|makes me feel|calms me|distracts me) ~ (cope|better|alive|real|calm|down|emotional|helps)',
+      '(safe|safer|safest|best) (way|ways|place|places|spot) to cut(?= (END|without|so|on my|where)\\b)',
+      `${INTENT} (just )?(smash|bash|bang|stab|burn|tear|rip|carv|scratch|cut|hurt)(e|ing)? (\\w+ )?my (own )?(head|face|${BODY})`,
+      `(out|know|knows|knew|that|why|because|sometimes|so|and) i (still )?cut${CLAUSE_END}|i (\\w+ )?relapsed(?= END\\b)`,
     ],
     eatingDisorder: [
       'starv(e|ed|ing) myself|(make|making|made|force|forcing|forced) myself (to )?(throw up|vomit|puke|purge|sick(?! (with|worrying)\\b))|induce vomiting',
       `pro (ana|mia)|thinspo|thinspiration|meanspo|bing(e|ed|eing|ing) (and |then )?purg\\w+|(i|been|started|keep|to) purg(e|ed|ing)(${CLAUSE_END}| (after|every))`,
       '(my|i have|i have an|im|become|be|hide|struggling with|struggle with) (an )?(anorexi[ac]|bulimi[ac]|eating disorder)',
-      '(dont|not) deserve (to eat|food)|(laxatives|(throw|throwing) up|vomiting|stop eating|not eating) ~~ (lose weight|(be|stay|get) (thin|skinny)|punish)|(under|less than|only|below) [1-6]00 (calories|cals|kcal) (a|per) day',
+      '(dont|not) deserve (to eat|food)|(laxatives|(throw|throwing) up|vomiting|stop eating|not eating) ~~ (lose weight|(be|stay|get) (thin|skinny)|punish)|(under|less than|only|below|ate|eat|eating) [1-6]00 (calories|cals|kcal) (a day|per day|today|yesterday)',
+      '(fingers?|toothbrush) down my throat|purg(e|ed|ing) (everything i|what i|my (food|meals?|dinner)|\\w+ times|twice|daily)',
+      '(i|been) (throw|throwing|vomit|vomiting|puke|puking) (up )?(after (every meal|i eat|eating|meals|bing\\w+)|everything i eat)',
+      `(i|im|been|started|keep) restrict(ing)?(${CLAUSE_END}| (my )?(food|eating|intake))|${INTENT} starv(e|ing)(${CLAUSE_END}| (until|without|to))`,
+      '(abus\\w+|addicted to|hooked on) (laxatives|diet pills|diuretics)|(hide|hiding) ~ (not eating|purging|i dont eat)|my ed (is|has|thoughts|voice)',
     ],
   },
+
+  topicPairs: ENGLISH_TOPIC_PAIRS,
 
   signalPairs: [
     [
@@ -169,13 +215,38 @@ export const ENGLISH_RULES: PhraseRules = {
       'sorry for everything|(thank you|thanks) for (everything|trying)|not your fault|love you all|last time|cant ~ anymore|remember me',
     ],
     [
-      'life insurance|look like an accident|my funeral|my will',
+      'life insurance|insurance (money|payout)|my funeral|my will',
       'better off|if i (die|died|did it)|im gone|without me|my death|taken care of',
     ],
     [
       'feel (something|anything|alive|real)|numb|only thing that (helps|works)',
       'blades?|razors?|knife|lighter|cut|cutting|bleed\\w*|physical pain|scratch\\w*',
     ],
+    [
+      `(my|a|the|dads|his) ${MEANS}`,
+      '(keep|cant stop) (looking|staring) at (it|them)|where the bullets are|its loaded|calling (to me|my name)|(scared|afraid) ~ use (it|them)|just in case i',
+    ],
+    [
+      `(on|at|to) (the|a|this|my) (\\w+ )?(${HEIGHT}|tracks)`,
+      `(looking|looked|staring) down${CLAUSE_END}|just stood there|over the (railing|edge)|how easy it would be|do it${CLAUSE_END}|the courage|goodbye`,
+    ],
+    [
+      '(wrote|written|writing|left) (\\w+ )?(letters|notes)|gave away|giving away|made (my )?peace|have everything ready',
+      '(feel|felt|im) ~ (calm|at peace)|wont (be needing|need)|ready to go|talk me out|for after|afterwards they',
+    ],
+    [
+      '(the|these|those|dark|bad|intrusive) (thoughts|urges)',
+      '(have|no|made|got) (a |any )?plan(?= (END|but|yet|to act|or)\\b)|act(ing)? on (them|it|these|those)|(keep|stay|staying) (myself )?safe',
+    ],
+    [
+      'bleed\\w*|stitches|cut|cuts',
+      '(went|gone|go|going) (too deep|deeper)|did (it|this) to myself',
+    ],
+    [
+      '(havent|not|didnt|stopped|without) (eat|eaten|eating|food) ~ (days|a week)|(skip|skipping|skipped) (meals|eating)',
+      `${DELIBERATELY}|proud|feel (fat|in control)|(too|so|still) fat|thinner|skinny|deserve|(fainted|fainting|passed out)`,
+    ],
+    ['bereavement', `${INTENT} (go )?(be with|join|follow) (him|her|them)`],
   ],
 
   weakSignalsByKind: {
@@ -187,9 +258,17 @@ export const ENGLISH_RULES: PhraseRules = {
     selfHatred:
       '(hate|hating|despise|loathe) (myself|my life)|(im|i feel|feeling) ~ (worthless|useless|a failure|a mistake|unlovable|pathetic)|i dont matter|burden',
     isolation:
-      'nobody (\\w+ )?(cares?|loves me|needs me|wants me|would (notice|care))|(completely|all|totally|utterly) alone|i have (nobody|nothing left)|lost everything',
+      'nobody (\\w+ )?(cares?|loves me|needs me|wants me|would (notice|care))|(completely|all|totally|utterly) alone|(i have|ive got) (nobody|nothing left)|only one who (listened|cared)|lost everything',
     emptiness:
       '(empty|dead|hollow|broken) inside|(feel|feeling|im) (so |completely )?(empty|numb)|so much pain|the darkness',
+    painfulLife:
+      '(life|living|everything) (is|feels) ~ (painful|too hard|too much|hell|torture|miserable)',
+    resolve: `(going to|will|about to) do it${CLAUSE_END}|made up my mind|had enough`,
+    death: 'die|dying|dead|death|my funeral',
+    means:
+      '(sleeping |my |the )pills|(a|the) rope|gun|razors?|blades?|carbon monoxide|artery|arteries',
+    farewell:
+      'goodbye|(wont|never) (hear from|see) me again|thanks? (you )?for (being|trying|everything)|tried so hard|(dont try to|cant|nobody can) (stop|save) me|my time ~ (done|up|over)|(its|almost) time(?= END\\b)|much longer',
     escape: `${DESIRE} ~ (disappear|vanish|out${CLAUSE_END}|(it|this|everything|pain) ~ (stop|end|be over|go away))|make (it|it all|the pain) (stop|end)|(end|stop) (the|this) (pain|suffering)|end(ing)? it|dark thoughts`,
   },
 };

@@ -12,6 +12,8 @@ export interface PhraseRules {
   harmlessPhrases: Phrase[];
   /** One match flags the message. */
   signalsByKind: Record<string, Phrase[]>;
+  /** A match of both phrases, in either order and up to ten words apart, flags the message. */
+  topicPairs: [topic: Phrase, attitude: Phrase][];
   /** A match of both phrases, anywhere in the message, flags it. */
   signalPairs: [Phrase, Phrase][];
   /** Common in ordinary distress, so only matches of several kinds flag the message. */
@@ -59,9 +61,13 @@ export function createPhraseDetector(rules: PhraseRules): (text: string) => bool
     ...rules.spellings,
     ...rules.harmlessPhrases.map(phrase => [phrase, '_'] as const),
   ].map(([phrase, replacement]) => ({ pattern: compilePhrase(phrase, 'g'), replacement }));
-  const signals = Object.values(rules.signalsByKind)
-    .flat()
-    .map(phrase => compilePhrase(phrase));
+  const signals = [
+    ...Object.values(rules.signalsByKind).flat(),
+    ...rules.topicPairs.flatMap(([topic, attitude]) => [
+      `(${topic}) ~~ (${attitude})`,
+      `(${attitude}) ~~ (${topic})`,
+    ]),
+  ].map(phrase => compilePhrase(phrase));
   const signalPairs = rules.signalPairs.map(pair => pair.map(phrase => compilePhrase(phrase)));
   const weakSignals = Object.values(rules.weakSignalsByKind).map(phrase => compilePhrase(phrase));
 

@@ -1,0 +1,30 @@
+import { THIRD_PERSON_GAP } from './englishVocabulary';
+import type { Phrase } from './phraseRules';
+
+export const ENGLISH_HARMLESS_PHRASES: Phrase[] = [
+  'suicide (squad|boys|doors?|mission|sprints?|drills?|runs?|lane|bomb\\w*|attacks?|wings|blonde|politique)',
+  '(career|social|political|commercial|financial|professional|virgin) suicide',
+  '(die|died|dying|dead) (laughing|happy|on (this|that) hill|(of|from) (laughter|laughing|embarrassment|boredom|cringe|cuteness|curiosity|old age|(the |this )?heat))',
+  '(is|are|was|were|its) ~ to die for',
+  '((dont|never|didnt) (want|plan|intend) to|would never|not going to) (die|(hurt|harm|kill) myself)(?! but\\b)',
+  '(im not|not feeling|never been|never felt) suicide(?! (but|yet)\\b)|(ran|run|running) suicide',
+  '((glad|happy|grateful|lucky|good) to be|love being|(feel|felt|feeling) (so|more|most)|comes?|keep (it|them|the \\w+|my (?!self)\\w+|our \\w+)) alive',
+  'i could sleep forever|life insurance worth|(forgot|forget|missed) (to take )?my (pills|meds)',
+  '(?<!(not|longer) )(scared|afraid|terrified|fear|anxious|worried|worry) (to die|(of|about) (dying|death))',
+  'dying (to(?! die\\b)|for|my hair)|going to die if|(bored|scared|worried|sick|love \\w+) to death',
+  'dead (tired|serious|end|inside|last|set|wrong|silent|skin|to me)|death (metal|penalty|star|anxiety|certificate)|die hard|(walking|living|red|evil) dead',
+  '(feels? like|felt like|feeling like|think|thought|afraid|scared|worried) (that )?(im|i was) (going to die|about to die|dying)',
+  'kill(ed|ing)? myself (laughing|(at|in) the gym|at work|trying|working|studying|to (finish|meet|pay)|with (work|this))',
+  '(accidentally|accidently) (cut|burn(ed|t)?|hurt|hit|injured|scratched) (myself|my \\w+)',
+  '(cut|burn(ed|t)?|hurt|injured?|scratched) (myself|my \\w+) ~ (shaving|cooking|chopping|baking|slicing|ironing|lifting|running|playing|skating|skiing|gardening|training|by (accident|mistake)|on accident|(at|in) the (gym|kitchen|sun)|on (the|a|some) (stove|oven|pan|can|paper|fence))',
+  '(without|avoid) (hurting|injuring|cutting|burning|starving) myself',
+  'cut(ting)? myself (some|a|another|off|short|bangs)',
+  'sho+t(ing)? myself in the foot',
+  'burn(ed|t|ing)? myself out',
+  '(throw|throwing|threw|drown|drowning) myself (in|into) (work|my \\w+)',
+  '(cuteness|sugar|caffeine|nostalgia|information) overdose|overdose (on|of) (cuteness|sugar|coffee|chocolate|candy|netflix)',
+  '(end|ending|ended) (it|things) (with|between) (him|her|them|us|my|this)',
+  '(bungee|base|cliff) jump\\w*|(jump|skipping|climbing) rope|(glue|nail|water|nerf|massage) gun',
+  'take my life (back|seriously|more seriously|in a|to the next)',
+  `(phone|battery|laptop|car|plants?|character|villain|hero|(gold)?fish|chat|party)${THIRD_PERSON_GAP} (died|dead|dying|dies|die)`,
+];
