@@ -61,6 +61,8 @@ test.each([
   ['thanks @Ana.', [['ana.', 'ana']]],
   ['(@first_user, @second.user)', [['first_user'], ['second.user']]],
   [`@${'a'.repeat(24)}.`, [['a'.repeat(24)]]],
+  ['merci @josé, @jose\u0301 et @françois', []],
+  ['@anaさん、ありがとう@ben', [['ana'], ['ben']]],
   [`user@example.com @ab @${'a'.repeat(25)}`, []],
 ])('extractMentionCandidates(%j)', (text, expectedCandidates) => {
   expect(extractMentionCandidates(text)).toEqual(expectedCandidates);

@@ -11,7 +11,12 @@ const ENTITY_START = `(?:(?<![\\p{L}\\p{M}\\p{Nd}_&/])|(?<=\\ufe0e|\\ufe0f))`;
 const TAG_SOURCE =
   `${ENTITY_START}[#＃](?!\\ufe0f|\\u20e3)(?=${TAG_CHARACTER}{0,${MAX_TAG_CODE_POINTS}}\\p{L})` +
   `(${TAG_CHARACTER}{1,${MAX_TAG_CODE_POINTS}})(?!${TAG_CHARACTER}|://)`;
-const MENTION_SOURCE = `${ENTITY_START}[@＠]([A-Za-z0-9_.]{3,24})(?![A-Za-z0-9_@]|\\.+[A-Za-z0-9_])`;
+
+// Chinese, Japanese and Thai put no space before a mention.
+const MENTION_START = `(?:${ENTITY_START}|(?<=[\\u0e00-\\u0e7f\\u3040-\\u30ff\\u4e00-\\u9fff]))`;
+// Includes accented letters and combining accents, so that "@josé" does not mention "jos".
+const NAME_CONTINUATION = '[A-Za-z0-9_@À-ÖØ-öø-ɏḀ-ỿ]|[\\u0300-\\u036f]';
+const MENTION_SOURCE = `${MENTION_START}[@＠]([A-Za-z0-9_.]{3,24})(?!${NAME_CONTINUATION}|\\.+[A-Za-z0-9_])`;
 
 /** Group 1 is the tag without `#`. A new instance each call, since a global RegExp has state. */
 export function createTagPattern(): RegExp {
