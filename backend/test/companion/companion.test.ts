@@ -172,6 +172,15 @@ describe('daily limit', () => {
     expect((await sendMessage(user)).status.remainingCount).toBe(49);
   });
 
+  test.each([
+    ['CTT', 'T16:00:00.000Z'],
+    ['IST', 'T18:30:00.000Z'],
+    ['Asia/Calcutta', 'T18:30:00.000Z'],
+  ])('the day ends at midnight for the zone alias %s', async (timeZone, expectedTime) => {
+    const user = await server.createUser({ timeZone });
+    expect((await sendMessage(user)).status.resetsAt).toContain(expectedTime);
+  });
+
   test.each(['Asia/Shanghai', 'Australia/Brisbane'])(
     'changing the zone to %s never shortens a day',
     async timeZone => {

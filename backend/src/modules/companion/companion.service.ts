@@ -48,7 +48,7 @@ function storeExchange(
 ): Promise<void> {
   return db.runTransaction(async transaction => {
     // The lock keeps each reply next to its message in the history.
-    await lockQuotaDay(transaction, exchange.userId, clock.now());
+    await lockQuotaDay(transaction, exchange.userId);
     const isInserted = await insertExchange(transaction, exchange, clock.now());
     if (isInserted) await extendReservation(transaction, reservationId, resetsAt);
     else await deleteReservation(transaction, reservationId);

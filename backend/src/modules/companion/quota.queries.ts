@@ -1,42 +1,44 @@
-import { sql, type Queryable, type Sql } from '../../db';
+import { sql, type Queryable } from '../../db';
 
-export interface QuotaUsage {
-  usedCount: number;
+export interface QuotaDay {
+  timeZone: string;
   resetsAt: string;
 }
 
-// A day ends at midnight in the account's time zone. After a change of zone it also lasts at least
-// 24 hours from the previous reset, so that no sequence of changes shortens a day.
-function selectCurrentDay(userId: string, now: Date): Sql {
-  return sql`
-    SELECT account.id AS user_id,
-      CASE WHEN stored.resets_at > ${now} THEN stored.time_zone ELSE account.time_zone END AS time_zone,
-      CASE WHEN stored.resets_at > ${now} THEN stored.resets_at
-        ELSE (date_trunc('day', earliest_end AT TIME ZONE account.time_zone) + interval '1 day')
-          AT TIME ZONE account.time_zone END AS resets_at
-    FROM users AS account
-    LEFT JOIN ai_quota_days AS stored ON stored.user_id = account.id
-    CROSS JOIN LATERAL greatest(${now}::timestamptz, CASE WHEN stored.time_zone <> account.time_zone
-      THEN stored.resets_at + interval '24 hours' - interval '1 ms' END) AS earliest_end
-    WHERE account.id = ${userId}`;
+/** `timeZone` and `resetsAt` belong to the last stored day, and are null before the first. */
+export interface QuotaRow {
+  accountTimeZone: string;
+  timeZone: string | null;
+  resetsAt: string | null;
+  usedCount: number;
 }
 
-export function getQuotaUsage(db: Queryable, userId: string, now: Date): Promise<QuotaUsage> {
+export function getQuotaRow(db: Queryable, userId: string, now: Date): Promise<QuotaRow> {
   return db.queryOne(sql`
-    SELECT resets_at, (
+    SELECT account.time_zone AS account_time_zone, stored.time_zone, stored.resets_at, (
       SELECT count(*) FROM ai_quota_reservations
       WHERE user_id = ${userId} AND counts_until > ${now}) AS used_count
-    FROM (${selectCurrentDay(userId, now)}) AS current_day`);
+    FROM users AS account LEFT JOIN ai_quota_days AS stored ON stored.user_id = account.id
+    WHERE account.id = ${userId}`);
 }
 
-/** Stores the current day and locks its row, which serializes the member's parallel sends. */
-export function lockQuotaDay(db: Queryable, userId: string, now: Date): Promise<number> {
+/** Replaces the stored day if it has ended. Its row is locked in either case. */
+export function upsertQuotaDay(
+  db: Queryable,
+  userId: string,
+  { timeZone, resetsAt }: QuotaDay,
+  now: Date,
+): Promise<number> {
   return db.execute(sql`
     INSERT INTO ai_quota_days AS existing (user_id, time_zone, resets_at)
-    ${selectCurrentDay(userId, now)}
+    VALUES (${userId}, ${timeZone}, ${resetsAt})
     ON CONFLICT (user_id) DO UPDATE
     SET time_zone = excluded.time_zone, resets_at = excluded.resets_at, refused_count = 0
     WHERE existing.resets_at <= ${now}`);
+}
+
+export function lockQuotaDay(db: Queryable, userId: string): Promise<number> {
+  return db.execute(sql`SELECT FROM ai_quota_days WHERE user_id = ${userId} FOR NO KEY UPDATE`);
 }
 
 export function incrementRefusedCount(

@@ -6,7 +6,8 @@ import {
 import { addMilliseconds, SECOND_MS } from '../../clock';
 import type { ServerContext } from '../../context';
 import { isNoticeDue } from './messages.queries';
-import { getQuotaUsage, insertReservation, lockQuotaDay } from './quota.queries';
+import { getQuotaRow, insertReservation, upsertQuotaDay } from './quota.queries';
+import { getCurrentDay } from './quotaDay';
 
 const PENDING_RESERVATION_MS = 2 * AI_REPLY_TIMEOUT_SECONDS * SECOND_MS;
 
@@ -15,10 +16,10 @@ export async function getCompanionStatus(
   userId: string,
 ): Promise<CompanionStatus> {
   const now = clock.now();
-  const { usedCount, resetsAt } = await getQuotaUsage(db, userId, now);
+  const quota = await getQuotaRow(db, userId, now);
   return {
-    remainingCount: Math.max(0, DAILY_AI_MESSAGE_LIMIT - usedCount),
-    resetsAt,
+    remainingCount: Math.max(0, DAILY_AI_MESSAGE_LIMIT - quota.usedCount),
+    resetsAt: getCurrentDay(quota, now).resetsAt,
     isNoticeDue: await isNoticeDue(db, userId, now),
   };
 }
@@ -30,9 +31,13 @@ export function reserveMessage(
 ): Promise<{ reservationId: string | null; resetsAt: string }> {
   return db.runTransaction(async transaction => {
     const now = clock.now();
-    await lockQuotaDay(transaction, userId, now);
-    const { usedCount, resetsAt } = await getQuotaUsage(transaction, userId, now);
-    if (usedCount >= DAILY_AI_MESSAGE_LIMIT) return { reservationId: null, resetsAt };
+    const day = getCurrentDay(await getQuotaRow(transaction, userId, now), now);
+    await upsertQuotaDay(transaction, userId, day, now);
+
+    // Read again under the row lock, which serializes the member's parallel sends.
+    const quota = await getQuotaRow(transaction, userId, now);
+    const { resetsAt } = getCurrentDay(quota, now);
+    if (quota.usedCount >= DAILY_AI_MESSAGE_LIMIT) return { reservationId: null, resetsAt };
 
     const reservation = await insertReservation(
       transaction,
