@@ -109,6 +109,35 @@ CREATE INDEX feed_entries_public_reel_score ON feed_entries (base_score DESC, po
   INCLUDE (author_id, valid_from, valid_until, interest_mask, engagement_level)
   WHERE audience = 'public' AND is_reel;
 
+-- An author's published posts by audience, without stories. Maintained by update_author_post_counts().
+CREATE TABLE author_post_counts (
+  author_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  public_count integer NOT NULL DEFAULT 0,
+  followers_only_count integer NOT NULL DEFAULT 0
+);
+
+CREATE FUNCTION update_author_post_counts() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  -- A post has exactly one entry of level 0, which stands for it here.
+  IF coalesce(NEW.engagement_level, OLD.engagement_level) > 0 OR NEW.audience = OLD.audience THEN
+    RETURN NULL;
+  END IF;
+  IF TG_OP = 'INSERT' THEN
+    INSERT INTO author_post_counts (author_id) VALUES (NEW.author_id) ON CONFLICT DO NOTHING;
+  END IF;
+  UPDATE author_post_counts SET
+    public_count = public_count
+      + ((NEW.audience = 'public') IS TRUE)::integer - ((OLD.audience = 'public') IS TRUE)::integer,
+    followers_only_count = followers_only_count
+      + ((NEW.audience = 'followers') IS TRUE)::integer
+      - ((OLD.audience = 'followers') IS TRUE)::integer
+  WHERE author_id = coalesce(NEW.author_id, OLD.author_id);
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER update_author_post_counts AFTER INSERT OR UPDATE OF audience OR DELETE ON feed_entries
+  FOR EACH ROW EXECUTE FUNCTION update_author_post_counts();
+
 -- Rows exist only for posts that at least the author's followers may see, and never for stories.
 CREATE TABLE post_tags (
   post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,

@@ -13,16 +13,13 @@ export function buildDmPolicyCondition(recipient: Sql, senderId: string): Sql {
 }
 
 /** Subtracts blocked users from the stored counts, so the cost depends on the viewer's blocks. */
-function findProfile(
-  db: Queryable,
-  viewerId: string,
-  condition: Sql,
-  now: Date,
-): Promise<ProfileRow | null> {
+function findProfile(db: Queryable, viewerId: string, condition: Sql): Promise<ProfileRow | null> {
   return db.queryOptional(sql`
     SELECT ${selectPersonColumns(viewerId)}, person.bio, person.interests, person.created_at,
-      (SELECT count(*) FROM visible_posts(${viewerId}, ${now}) AS post
-       WHERE post.author_id = person.id AND post.kind <> 'story') AS post_count,
+      coalesce((
+        SELECT public_count
+          + followers_only_count * EXISTS (SELECT FROM follower_access(${viewerId}, person.id))::integer
+        FROM author_post_counts WHERE author_id = person.id), 0) AS post_count,
       coalesce(counts.follower_count, 0) - blocked_counts.follower_count AS follower_count,
       coalesce(counts.following_count, 0) - blocked_counts.following_count AS following_count,
       EXISTS (SELECT FROM open_profiles(${viewerId}) WHERE id = person.id) AS can_view_content,
@@ -49,9 +46,8 @@ export function findProfileById(
   db: Queryable,
   viewerId: string,
   userId: string,
-  now: Date,
 ): Promise<ProfileRow | null> {
-  return findProfile(db, viewerId, sql`person.id = ${userId}`, now);
+  return findProfile(db, viewerId, sql`person.id = ${userId}`);
 }
 
 /** Returns the profile with the longest of `handles`. */
@@ -59,9 +55,8 @@ export function findProfileByHandles(
   db: Queryable,
   viewerId: string,
   handles: string[],
-  now: Date,
 ): Promise<ProfileRow | null> {
-  return findProfile(db, viewerId, sql`person.handle = ANY(${handles})`, now);
+  return findProfile(db, viewerId, sql`person.handle = ANY(${handles})`);
 }
 
 export function findPerson(

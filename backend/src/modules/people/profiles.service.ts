@@ -14,7 +14,7 @@ export async function getProfile(
   viewerId: string,
   userId: string,
 ): Promise<Profile> {
-  const row = await findProfileById(context.db, viewerId, userId, context.clock.now());
+  const row = await findProfileById(context.db, viewerId, userId);
   if (!row) throw new AppError('not_found');
   return toProfile(context, row);
 }
@@ -25,7 +25,7 @@ export async function getProfileByHandle(
   handle: string,
 ): Promise<Profile> {
   const handles = listHandleCandidates(handle);
-  const row = await findProfileByHandles(context.db, viewerId, handles, context.clock.now());
+  const row = await findProfileByHandles(context.db, viewerId, handles);
   if (!row) throw new AppError('not_found');
   return toProfile(context, row);
 }
