@@ -10,6 +10,16 @@ CREATE TABLE follows (
 CREATE INDEX follows_followee ON follows (followee_id, state, created_at DESC, follower_id DESC);
 CREATE INDEX follows_follower ON follows (follower_id, state, created_at DESC, followee_id DESC);
 
+-- Kept for a day, so that later pages of For you rank with the follows of their first page.
+CREATE TABLE ended_follows (
+  follower_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  followee_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  created_at timestamptz(3) NOT NULL,
+  ended_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (follower_id, ended_at, followee_id)
+);
+CREATE INDEX ended_follows_followee ON ended_follows (followee_id);
+
 CREATE TABLE blocks (
   blocker_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   blocked_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

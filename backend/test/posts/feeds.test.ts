@@ -194,13 +194,33 @@ describe('For you', () => {
     );
   });
 
-  test('does not repeat the posts of an author who is unfollowed between pages', async () => {
-    await followUser(viewer, author);
-    const posts = await createPosts(server, author, 3);
-    const onPage = () => viewer.call(peopleRoutes.unfollowUser, { params: author });
-    expect(getIds(await listForYou({ query: { limit: 1 }, onPage })).sort()).toEqual(
+  test('does not repeat the posts of 32 authors who are unfollowed between pages', async () => {
+    const authors = await server.createUsers(32);
+    await Promise.all(authors.map(user => followUser(viewer, user)));
+    const posts = await Promise.all([...authors, author].map(user => createPost(server, user)));
+    const onPage = () =>
+      Promise.all(authors.map(user => viewer.call(peopleRoutes.unfollowUser, { params: user })));
+    expect(getIds(await listForYou({ query: { limit: 32 }, onPage })).sort()).toEqual(
       getIds(posts).sort(),
     );
+  });
+
+  test('continues past a followed author who blocks the viewer between pages', async () => {
+    await followUser(viewer, author);
+    await createPosts(server, author, 4);
+    const lastPost = await createPost(server, await createStranger());
+    const items = await listForYou({
+      query: { limit: 1 },
+      onPage: () => blockUser(author, viewer),
+    });
+    expect(getIds(items.slice(1))).toEqual([lastPost.id]);
+  });
+
+  test('deletes the record of an unfollow after a day', async () => {
+    await followUser(viewer, author);
+    await viewer.call(peopleRoutes.unfollowUser, { params: author });
+    await server.advanceClock(24 * HOUR_SEC);
+    expect(await server.db.queryRows(sql`SELECT * FROM ended_follows`)).toEqual([]);
   });
 
   test('refuses a malformed cursor', async () => {

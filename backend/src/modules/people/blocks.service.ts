@@ -31,7 +31,7 @@ export async function blockUser(context: ServerContext, block: BlockPair): Promi
       { followerId: blockedId, followeeId: blockerId },
     ];
     for (const pair of followPairs) {
-      if (await deleteFollow(transaction, pair, ['active', 'requested'])) {
+      if (await deleteFollow(transaction, pair, ['active', 'requested'], context.clock.now())) {
         await context.events.emit(transaction, followChangedEvent, { ...pair, change: 'removed' });
       }
     }

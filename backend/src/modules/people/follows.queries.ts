@@ -25,11 +25,23 @@ export async function deleteFollow(
   db: Queryable,
   { followerId, followeeId }: FollowPair,
   states: StoredFollowState[],
+  now: Date,
 ): Promise<boolean> {
   const rowCount = await db.execute(sql`
-    DELETE FROM follows
-    WHERE follower_id = ${followerId} AND followee_id = ${followeeId} AND state = ANY(${states})`);
+    WITH deleted AS (
+      DELETE FROM follows
+      WHERE follower_id = ${followerId} AND followee_id = ${followeeId} AND state = ANY(${states})
+      RETURNING *),
+    recorded AS (
+      INSERT INTO ended_follows (follower_id, followee_id, created_at, ended_at)
+      SELECT follower_id, followee_id, created_at, ${now} FROM deleted WHERE state = 'active'
+      ON CONFLICT DO NOTHING)
+    SELECT FROM deleted`);
   return rowCount > 0;
+}
+
+export function deleteFollowsEndedBefore(db: Queryable, cutoff: Date): Promise<number> {
+  return db.execute(sql`DELETE FROM ended_follows WHERE ended_at <= ${cutoff}`);
 }
 
 export async function listRequesterIds(db: Queryable, followeeId: string): Promise<string[]> {

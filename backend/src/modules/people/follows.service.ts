@@ -60,7 +60,7 @@ export function removeFollow(
   const userIds = [pair.followerId, pair.followeeId];
   return context.db.runTransaction(async transaction => {
     await lockUsers(transaction, userIds);
-    if (!(await deleteFollow(transaction, pair, states))) return;
+    if (!(await deleteFollow(transaction, pair, states, context.clock.now()))) return;
     await context.events.emit(transaction, followChangedEvent, { ...pair, change: 'removed' });
     await announceAccessChange(context, transaction, userIds);
   });

@@ -1,6 +1,7 @@
 import type { ServerContext, ServerModule } from '../../context';
 import { privacyChangedEvent } from '../accounts';
 import { acceptAllFollowRequests } from './follows.service';
+import { createEndedFollowsSweep } from './people.jobs';
 import { createPeopleRoutes } from './people.router';
 
 export { followChangedEvent, type FollowChange } from './people.events';
@@ -11,5 +12,5 @@ export function createPeopleModule(context: ServerContext): ServerModule {
   context.events.subscribe(privacyChangedEvent, async (transaction, { userId, isPrivate }) => {
     if (!isPrivate) await acceptAllFollowRequests(context, transaction, userId);
   });
-  return { routes: createPeopleRoutes(context) };
+  return { routes: createPeopleRoutes(context), sweeps: [createEndedFollowsSweep(context)] };
 }

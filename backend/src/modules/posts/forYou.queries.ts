@@ -18,8 +18,6 @@ export interface RankingCursor {
   rankedAt: string;
   /** Null on the first page, which reads the viewer's current interests. */
   viewerInterestMask: number | null;
-  /** Authors shown with the follow bonus. Losing it in an unfollow would show their posts again. */
-  shownFolloweeIds: string[];
 }
 
 export interface RankingQuery {
@@ -87,7 +85,7 @@ export function listRankedRows(
   query: RankingQuery,
 ): Promise<RankedPostRow[]> {
   const { viewerId } = viewer;
-  const { rankedAt, viewerInterestMask, shownFolloweeIds } = query.cursor;
+  const { rankedAt, viewerInterestMask } = query.cursor;
   const candidateQueries = [selectFollowedCandidates(query)];
   for (let sharedCount = 0; sharedCount <= MAX_SCORED_INTEREST_COUNT; sharedCount++) {
     candidateQueries.push(selectPublicCandidates(query, sharedCount));
@@ -101,10 +99,11 @@ export function listRankedRows(
     followees AS MATERIALIZED (
       SELECT followee_id AS author_id, true AS is_followed FROM follows
       WHERE follower_id = ${viewerId} AND state = 'active' AND created_at <= ${rankedAt}
-        AND followee_id <> ALL (${shownFolloweeIds})
       UNION ALL
-      SELECT author_id, EXISTS (SELECT FROM follower_access(${viewerId}, author_id))
-      FROM unnest(${shownFolloweeIds}::uuid[]) AS author_id),
+      SELECT followee_id, EXISTS (SELECT FROM follower_access(${viewerId}, ended.followee_id))
+      FROM ended_follows AS ended
+      WHERE follower_id = ${viewerId} AND ended_at > ${rankedAt} AND created_at <= ${rankedAt}
+        AND followee_id NOT IN (SELECT user_id FROM blocked_user_ids(${viewerId}))),
     excluded_authors AS MATERIALIZED (
       SELECT author_id FROM followees
       UNION ALL SELECT user_id FROM blocked_user_ids(${viewerId})
