@@ -86,6 +86,9 @@ export const USER_COLUMNS: Record<`${string}.${string}`, UserColumnClass> = {
     'followers',
     sql`${selectHandle(sql`follower_id`)} AS handle, state, created_at`,
   ),
+  // An index for feed paging. Exporting it would reveal the follows that a block ended.
+  'ended_follows.follower_id': withholdAs('derived'),
+  'ended_follows.followee_id': withholdAs('recordOfAnotherMember'),
   'follow_counts.user_id': withholdAs('derived'),
   'blocks.blocker_id': exportAs(
     'blocked',
@@ -110,6 +113,7 @@ export const USER_COLUMNS: Record<`${string}.${string}`, UserColumnClass> = {
     sortKey: sql`viewed_at`,
   }),
   'feed_entries.author_id': withholdAs('derived'),
+  'author_post_counts.author_id': withholdAs('derived'),
   'post_tags.author_id': withholdAs('derived'),
 
   'conversation_members.user_id': exportAs(
