@@ -15,10 +15,12 @@ export const commandSchemas = {
     mode: streamModeSchema,
     seat: z.int().min(0).lt(SEAT_COUNT),
     isMuted: z.boolean(),
+    blockedUserIds: z.array(z.string()),
     offer: z.string(),
   }),
   closeSession: roomSchema.extend({ sessionId: z.string() }),
   setMuted: memberSchema.extend({ isMuted: z.boolean() }),
+  setBlockedUsers: memberSchema.extend({ blockedUserIds: z.array(z.string()) }),
   removePublisher: memberSchema,
   removeUser: memberSchema,
   closeRoom: roomSchema,
@@ -47,6 +49,7 @@ export interface CommandResults {
   openSession: OpenSessionResult;
   closeSession: { wasReplaced: boolean };
   setMuted: void;
+  setBlockedUsers: void;
   removePublisher: void;
   removeUser: void;
   closeRoom: void;

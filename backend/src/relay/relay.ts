@@ -19,7 +19,7 @@ export class Relay implements CommandHandlers {
   }
 
   openSession(input: CommandInput<'openSession'>): OpenSessionResult {
-    const { roomId, userId, role, mode } = input;
+    const { roomId, userId, role } = input;
     const room = this.roomsById.get(roomId) ?? new Room(this.endpoint);
     this.roomsById.set(roomId, room);
 
@@ -31,12 +31,12 @@ export class Relay implements CommandHandlers {
           : room.addPublisher(input, offer);
       }
       // A speaker must hear the room even when it is full.
-      if (!this.isFull() || room.findPublisher(userId)) return room.addViewer(userId, mode, offer);
+      if (!this.isFull() || room.findPublisher(userId)) return room.addViewer(input, offer);
       // A viewer who reconnects after a network change takes over their previous session's slot.
       const [previous] = room.listViewersOf(userId);
       if (!previous) return undefined;
       previous.close();
-      return room.addViewer(userId, mode, offer);
+      return room.addViewer(input, offer);
     });
   }
 
@@ -59,6 +59,12 @@ export class Relay implements CommandHandlers {
   setMuted({ roomId, userId, isMuted }: CommandInput<'setMuted'>): void {
     const publisher = this.roomsById.get(roomId)?.findPublisher(userId);
     if (publisher) publisher.isMuted = isMuted;
+  }
+
+  setBlockedUsers({ roomId, userId, blockedUserIds }: CommandInput<'setBlockedUsers'>): void {
+    for (const viewer of this.roomsById.get(roomId)?.listViewersOf(userId) ?? []) {
+      viewer.blockedUserIds = new Set(blockedUserIds);
+    }
   }
 
   removePublisher({ roomId, userId }: CommandInput<'removePublisher'>): void {

@@ -12,6 +12,12 @@ import type { Session } from './session';
 const MAX_VIEWER_SESSIONS_PER_USER = 3;
 const MAX_REPLACED_SESSION_COUNT = 32;
 
+interface ViewerOptions {
+  userId: string;
+  mode: StreamMode;
+  blockedUserIds: string[];
+}
+
 export interface OpenedSession {
   sessionId: string;
   answer: string;
@@ -48,7 +54,7 @@ export class Room {
   addPublisher(options: PublisherOptions, offer: Offer): OpenedSession {
     const { userId, seat } = options;
     const publisher = new Publisher(options, offer, packet =>
-      this.fanOut.enqueuePacket(packet, packet.source.isVideo ? undefined : userId),
+      this.fanOut.enqueuePacket(packet, userId),
     );
     const answer = publisher.connect(this.endpoint, offer, () =>
       this.publishersBySeat.delete(seat),
@@ -66,8 +72,9 @@ export class Room {
     return { sessionId: publisher.id, answer };
   }
 
-  addViewer(userId: string, mode: StreamMode, offer: Offer): OpenedSession {
+  addViewer({ userId, mode, blockedUserIds }: ViewerOptions, offer: Offer): OpenedSession {
     const viewer = new Viewer(userId, mode, offer, layer => this.selectVideo(layer));
+    viewer.blockedUserIds = new Set(blockedUserIds);
     const session = this.connectViewer(viewer, offer);
     for (const excess of this.listViewersOf(userId).slice(0, -MAX_VIEWER_SESSIONS_PER_USER))
       excess.close();

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { HOST_SEAT } from '@afterglow/contract/streaming';
 import { AppError } from '../errors';
 import { type CommandInput, createEdgeToken, type OpenSessionResult } from '../relay/protocol';
@@ -5,7 +6,7 @@ import type { CommandDelivery } from './delivery';
 import { type EdgePool, isEdgeSessionId } from './edgePool';
 import { type RelayClient, RelayUnreachableError } from './relayClient';
 import type { RelayPool } from './relayPool';
-import type { StreamAccess, StreamIdentity, StreamRoomStore } from './types';
+import type { StreamIdentity, StreamRoomStore } from './types';
 
 interface BrokerDependencies {
   rooms: StreamRoomStore;
@@ -27,16 +28,18 @@ export class SessionBroker {
 
   async openSession(identity: StreamIdentity, offer: string): Promise<StreamSession> {
     const { client, delivery } = this.dependencies;
-    const { mode, seat, isMuted } = await this.requireAccess(identity);
-    const input = { ...identity, mode, seat: seat ?? HOST_SEAT, isMuted: Boolean(isMuted), offer };
+    const input = { ...identity, ...(await this.requireAccess(identity)), offer };
     const { relayUrl, result } = await this.openOnRelay(input);
     const session = await this.completeSession(input, relayUrl, result);
 
-    // A removal or mute that committed meanwhile found no session to act on.
+    // A removal, mute or block that committed meanwhile found no session to act on.
     try {
-      const isMutedNow = Boolean((await this.requireAccess(identity)).isMuted);
-      if (isMutedNow !== input.isMuted) {
-        await client.sendCommand(relayUrl, 'setMuted', { ...identity, isMuted: isMutedNow });
+      const { isMuted, blockedUserIds } = await this.requireAccess(identity);
+      if (isMuted !== input.isMuted) {
+        await client.sendCommand(relayUrl, 'setMuted', { ...identity, isMuted });
+      }
+      if (!isDeepStrictEqual(blockedUserIds, input.blockedUserIds)) {
+        await client.sendCommand(relayUrl, 'setBlockedUsers', { ...identity, blockedUserIds });
       }
     } catch (error) {
       await delivery.deliver(() =>
@@ -68,10 +71,15 @@ export class SessionBroker {
     return { wasReplaced: false };
   }
 
-  private async requireAccess(identity: StreamIdentity): Promise<StreamAccess> {
+  private async requireAccess(identity: StreamIdentity) {
     const access = await this.dependencies.rooms.findAccess(identity);
     if (!access) throw new AppError('stream_access_denied');
-    return access;
+    return {
+      mode: access.mode,
+      seat: access.seat ?? HOST_SEAT,
+      isMuted: access.isMuted ?? false,
+      blockedUserIds: access.blockedUserIds ?? [],
+    };
   }
 
   /** Places the room on a relay if it has none, or if its relay does not answer. */

@@ -24,6 +24,8 @@ export interface Streaming {
   router: Router;
   issueGrant(identity: StreamIdentity): Promise<StreamGrant>;
   setPublisherMuted(roomId: string, userId: string, isMuted: boolean): Promise<void>;
+  /** Applies the stored `blockedUserIds` to the user's open viewer sessions. */
+  syncBlockedUsers(roomId: string, userId: string): Promise<void>;
   /** The user keeps playing the room. */
   removePublisher(roomId: string, userId: string): Promise<void>;
   removeUser(roomId: string, userId: string): Promise<void>;
@@ -80,6 +82,14 @@ export function createStreaming({ settings, clock, logger, rooms }: StreamingOpt
         // The stored state wins, so that a retry never undoes a later change.
         const access = await rooms.findAccess({ roomId, userId, role: 'publisher' });
         await sendToRoomRelay('setMuted', { roomId, userId, isMuted: access?.isMuted ?? isMuted });
+      }),
+
+    syncBlockedUsers: (roomId, userId) =>
+      delivery.deliver(async () => {
+        const access = await rooms.findAccess({ roomId, userId, role: 'viewer' });
+        if (!access) return;
+        const blockedUserIds = access.blockedUserIds ?? [];
+        await sendToRoomRelay('setBlockedUsers', { roomId, userId, blockedUserIds });
       }),
 
     removePublisher: (roomId, userId) =>

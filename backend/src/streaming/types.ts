@@ -16,6 +16,8 @@ export interface StreamAccess {
   /** Only for publishers. */
   seat?: number | null;
   isMuted?: boolean | null;
+  /** Only for viewers: the users whose sound they must not receive. */
+  blockedUserIds?: string[] | null;
 }
 
 /** The state that all servers share. Relays and edges keep nothing that outlives a connection. */

@@ -40,6 +40,26 @@ test('a speaker does not receive their own sound', async () => {
   expect(await countSpeakerPackets(await room.play({ userId: speakerId }))).toBe(0);
 });
 
+test('a listener does not receive a speaker across a block', async () => {
+  const { room, speakerId } = await startRoomWithSpeaker();
+  expect(await countSpeakerPackets(await room.play({ blockedUserIds: [speakerId] }))).toBe(0);
+});
+
+test('a new block stops the sound of the speaker for a connected listener', async () => {
+  const { room, speakerId } = await startRoomWithSpeaker();
+  const userId = randomUUID();
+  const listener = await room.play({ userId });
+  await listener.waitForAudio(SPEAKER_SEAT);
+
+  server.rooms.setAccess(
+    { roomId: room.id, userId, role: 'viewer' },
+    { mode: 'audio', blockedUserIds: [speakerId] },
+  );
+  await server.streaming.syncBlockedUsers(room.id, userId);
+
+  expect(await countSpeakerPackets(listener)).toBe(0);
+});
+
 test('a muted speaker who keeps sending is not heard', async () => {
   const { room, listener, speakerId } = await startRoomWithSpeaker();
   await listener.waitForAudio(SPEAKER_SEAT);

@@ -9,7 +9,7 @@ const MAX_QUEUE_LENGTH = 400;
 
 interface QueuedPacket {
   packet: MediaPacket;
-  excludedUserId: string | undefined;
+  publisherId: string;
 }
 
 /**
@@ -23,8 +23,8 @@ export class FanOut {
 
   constructor(private readonly viewers: ReadonlySet<Viewer>) {}
 
-  enqueuePacket(packet: MediaPacket, excludedUserId: string | undefined): void {
-    if (this.queue.length < MAX_QUEUE_LENGTH) this.queue.push({ packet, excludedUserId });
+  enqueuePacket(packet: MediaPacket, publisherId: string): void {
+    if (this.queue.length < MAX_QUEUE_LENGTH) this.queue.push({ packet, publisherId });
     // A frame is useless before its last packet, and sending it in one batch keeps each viewer's
     // state in the CPU cache.
     if (packet.source.isVideo && packet.template.marker) this.flushQueue();
@@ -44,9 +44,7 @@ export class FanOut {
       const batch = this.queue;
       this.queue = [];
       for (const viewer of this.viewers) {
-        for (const { packet, excludedUserId } of batch) {
-          if (viewer.userId !== excludedUserId) viewer.forwardPacket(packet);
-        }
+        for (const { packet, publisherId } of batch) viewer.forwardPacket(packet, publisherId);
         sendCount += batch.length;
         if (sendCount >= SENDS_PER_SLICE) {
           sendCount = 0;

@@ -13,6 +13,7 @@ const KEEPALIVE_PACKET = writeReceiverReport([]);
 
 /** Sends a room to one peer. The nth audio section of the offer plays seat n. */
 export class Viewer extends Session {
+  blockedUserIds: ReadonlySet<string> = new Set();
   private readonly seats: AudioSender[];
   private readonly video: VideoSender | undefined;
   private reportedAtMs = 0;
@@ -42,11 +43,11 @@ export class Viewer extends Session {
     return this.video?.playoutDelay.audioDelayMs ?? 0;
   }
 
-  forwardPacket(packet: MediaPacket): void {
+  forwardPacket(packet: MediaPacket, publisherId: string): void {
     if (this.state !== 'open') return;
     if (packet.source.isVideo) {
       this.video?.forwardPacket(packet);
-    } else {
+    } else if (publisherId !== this.userId && !this.blockedUserIds.has(publisherId)) {
       this.seats[packet.source.seat]?.forwardPacket(packet, this.audioDelayMs);
       this.keepaliveAtMs = packet.receivedAtMs + KEEPALIVE_INTERVAL_MS;
     }

@@ -33,10 +33,10 @@ export class TestRoom {
   /** Also allows the user in the room store. */
   issueGrant(
     role: StreamRole,
-    { userId = randomUUID() as string, seat = 0, isMuted = false } = {},
+    { userId = randomUUID() as string, seat = 0, isMuted = false, blockedUserIds = [] } = {},
   ) {
     const identity = { roomId: this.id, userId, role };
-    this.server.rooms.setAccess(identity, { mode: this.mode, seat, isMuted });
+    this.server.rooms.setAccess(identity, { mode: this.mode, seat, isMuted, blockedUserIds });
     return this.server.streaming.issueGrant(identity);
   }
 
