@@ -1,3 +1,6 @@
+// In Jest, each read of a global is slow, and these run for every sample.
+const { exp, min, PI, round, sin } = Math;
+
 export const SAMPLE_RATE = 32_000;
 
 const NOTE_DURATION_SEC = 2.5;
@@ -73,10 +76,9 @@ function synthesizeNote(instrument: Tune['instrument'], midiNote: number): Float
     samples.forEach((sample, index) => {
       const timeSec = index / SAMPLE_RATE;
       const envelope =
-        Math.min(1, timeSec / ATTACK_SEC, NOTE_DURATION_SEC - timeSec) *
-        Math.exp(-timeSec * partialDecayRate);
-      samples[index] =
-        sample + gain * envelope * Math.sin(2 * Math.PI * frequency * ratio * timeSec);
+        min(1, timeSec / ATTACK_SEC, NOTE_DURATION_SEC - timeSec) *
+        exp(-timeSec * partialDecayRate);
+      samples[index] = sample + gain * envelope * sin(2 * PI * frequency * ratio * timeSec);
     });
   }
   return samples;
@@ -84,7 +86,7 @@ function synthesizeNote(instrument: Tune['instrument'], midiNote: number): Float
 
 /** Adds `source` to `target`. If they overlap in memory, the result feeds back as an echo. */
 function mixSamples(target: Float32Array, source: Float32Array, gain: number): void {
-  const sampleCount = Math.min(target.length, source.length);
+  const sampleCount = min(target.length, source.length);
   for (let index = 0; index < sampleCount; index++) {
     target[index] = (target[index] ?? 0) + (source[index] ?? 0) * gain;
   }
@@ -93,7 +95,7 @@ function mixSamples(target: Float32Array, source: Float32Array, gain: number): v
 /** Returns mono samples at SAMPLE_RATE: arpeggios in eighth notes, with an echo. */
 export function synthesizeTune(tune: Tune, durationSec: number): Float32Array {
   const samples = new Float32Array(durationSec * SAMPLE_RATE);
-  const samplesPerStep = Math.round((SAMPLE_RATE * 30) / tune.beatsPerMinute);
+  const samplesPerStep = round((SAMPLE_RATE * 30) / tune.beatsPerMinute);
   const melody = PROGRESSIONS[tune.progression].flatMap(chord =>
     ARPEGGIO_PATTERN.flatMap(noteIndex => chord[noteIndex] ?? []),
   );
@@ -102,12 +104,12 @@ export function synthesizeTune(tune: Tune, durationSec: number): Float32Array {
     const note = synthesizeNote(tune.instrument, midiNote);
     for (let step = 0; step * samplesPerStep < samples.length; step++) {
       if (melody[step % melody.length] !== midiNote) continue;
-      const gain = step % 4 === 0 ? 0.22 : 0.11 + 0.05 * Math.sin(step * 0.45);
+      const gain = step % 4 === 0 ? 0.22 : 0.11 + 0.05 * sin(step * 0.45);
       mixSamples(samples.subarray(step * samplesPerStep), note, gain);
     }
   }
-  mixSamples(samples.subarray(Math.round(samplesPerStep * 1.5)), samples, ECHO_GAIN);
+  mixSamples(samples.subarray(round(samplesPerStep * 1.5)), samples, ECHO_GAIN);
   return samples.map(
-    (sample, index) => sample * Math.min(1, (durationSec - index / SAMPLE_RATE) / FADE_OUT_SEC),
+    (sample, index) => sample * min(1, (durationSec - index / SAMPLE_RATE) / FADE_OUT_SEC),
   );
 }
