@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import { useCallback, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useRenewableUrl } from '#shared/components';
 import { createImageSource } from '#shared/device';
-import { useRenewableUrl } from '../hooks/useRenewableUrl';
 
 const PLACEHOLDER_BLUR_RADIUS = 12;
 

@@ -2,11 +2,10 @@ import type { Media } from '@afterglow/contract/media';
 import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Spinner, Text, useDebouncedValue } from '#shared/components';
+import { Button, Spinner, Text, useDebouncedValue, useRenewableUrl } from '#shared/components';
 import { useIsOnline } from '#shared/connectivity';
 import { getDevice, type PlayerHandle, type VideoViewProps } from '#shared/device';
 import { useExclusivePlayback } from '../hooks/useExclusivePlayback';
-import { useRenewableUrl } from '../hooks/useRenewableUrl';
 import { useVideoUrl } from '../hooks/useVideoUrl';
 import { MediaImage } from './MediaImage';
 

@@ -2,12 +2,11 @@ import { clsx } from 'clsx';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, Text } from '#shared/components';
+import { removeSignature } from '#shared/api';
+import { IconButton, Text, useRenewableUrl } from '#shared/components';
 import { getDevice, type PlayerHandle } from '#shared/device';
 import { formatDuration } from '#shared/format';
 import { useExclusivePlayback } from '../hooks/useExclusivePlayback';
-import { useRenewableUrl } from '../hooks/useRenewableUrl';
-import { removeSignature } from '../services/mediaUrls';
 import { SeekableWaveform } from './SeekableWaveform';
 
 const VARIANTS = {

@@ -31,7 +31,7 @@ export function VoiceRecorderBar({
         </View>
       </View>
       <IconButton
-        icon="send"
+        icon="arrow-up"
         label={t('recorder.send')}
         variant="gradient"
         onPress={recorder.stop}

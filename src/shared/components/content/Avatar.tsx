@@ -7,6 +7,7 @@ import { Gradient } from '../primitives/Gradient';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { getInitials } from './initials';
+import { useRenewableUrl } from './useRenewableUrl';
 
 const RING_CLASSES = { accent: 'bg-accent', muted: 'bg-surface-highest', live: 'bg-live' };
 const RING_INSET = 4;
@@ -16,6 +17,19 @@ export interface AvatarProps {
   /** The outer diameter, including the ring. */
   size?: number;
   ring?: keyof typeof RING_CLASSES;
+}
+
+function AvatarImage({ url }: { url: string }): ReactElement | null {
+  const { uri, handleError } = useRenewableUrl(url);
+  if (!uri) return null;
+  return (
+    <Image
+      accessibilityIgnoresInvertColors
+      source={createImageSource(uri)}
+      style={StyleSheet.absoluteFill}
+      onError={handleError}
+    />
+  );
 }
 
 /** Decorative. The initials show until the image has loaded, and remain if it fails. */
@@ -54,13 +68,7 @@ export function Avatar({ user, size = 44, ring }: AvatarProps): ReactElement {
       ) : (
         <Icon name="person" size={size * 0.45} color="onAccent" />
       )}
-      {user.avatarUrl ? (
-        <Image
-          accessibilityIgnoresInvertColors
-          source={createImageSource(user.avatarUrl)}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {user.avatarUrl ? <AvatarImage url={user.avatarUrl} /> : null}
     </View>
   );
 }

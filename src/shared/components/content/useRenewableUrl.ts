@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
+import { renewMediaUrl } from '#shared/api';
 import { subscribeToConnectivity } from '#shared/connectivity';
-import { renewMediaUrl } from '../services/mediaUrls';
 
 interface RenewableUrl {
   /** Null after a failure. Unmount the image or player, so that `retry` loads it again. */

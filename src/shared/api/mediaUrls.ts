@@ -1,5 +1,5 @@
 import { mediaRoutes, renditionParamsSchema } from '@afterglow/contract/media';
-import { callApi } from '#shared/api';
+import { callApi } from './appApi';
 
 const RENDITION_PATH_PATTERN = /\/media\/([^/]+)\/(\w+)\?/;
 
