@@ -4,6 +4,7 @@ import {
   formatDay,
   formatDuration,
   formatRelativeTime,
+  formatShortName,
 } from '../../src/shared/format';
 import { i18n } from '../../src/shared/i18n/instance';
 
@@ -54,4 +55,13 @@ test.each([
   [3723, '1:02:03'],
 ])('a duration of %d seconds is %s', (seconds, expected) => {
   expect(formatDuration(seconds)).toBe(expected);
+});
+
+test.each([
+  ['Margaux Lenoir', 'Margaux'],
+  ['Jean-Luc', 'Jean-Luc'],
+  ['🌙 نور الهدى', 'نور'],
+  ['🌙 ✨', '🌙 ✨'],
+])('the short name of "%s" is "%s"', (displayName, expected) => {
+  expect(formatShortName(displayName)).toBe(expected);
 });

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, Icon, Skeleton, SkeletonGroup, Text } from '#shared/components';
-import { formatDay, formatTime } from '#shared/format';
+import { formatDay, formatShortName, formatTime } from '#shared/format';
 import { useOutboxItems } from '#shared/outbox';
 import { useCurrentUser } from '#shared/session';
 import type { ColorName } from '#shared/theme';
@@ -14,7 +14,7 @@ import { messageHandler } from '../services/outboxHandlers';
 import { getPreviewText } from '../services/previewText';
 import { useDraft } from '../store/draftStore';
 
-const MAX_AUTHOR_NAME_CHARACTERS = 12;
+const MAX_AUTHOR_NAME_CHARACTERS = 16;
 
 interface ConversationCardProps {
   conversation: ConversationSummary;
@@ -61,7 +61,7 @@ function usePreviewLine(
   }
   if (!lastMessage) return { text: t('empty.title') };
   const authorName = showsAuthor
-    ? truncateText(lastMessage.author.displayName, MAX_AUTHOR_NAME_CHARACTERS)
+    ? truncateText(formatShortName(lastMessage.author.displayName), MAX_AUTHOR_NAME_CHARACTERS)
     : undefined;
   return {
     label: lastMessage.author.id === currentUser.id ? t('list.you') : authorName,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { confirmDeletePost, reportPost, sharePost } from '#features/posts';
 import { Button, Icon, IconButton, Text, Touchable, useSheet } from '#shared/components';
-import { formatCount } from '#shared/format';
+import { formatCount, formatShortName } from '#shared/format';
 import { useAppNavigation } from '#shared/navigation';
 import { removeCachedStory } from '../services/storyCache';
 import { ViewersSheet } from './ViewersSheet';
@@ -26,7 +26,7 @@ function ReplyButton({ story }: { story: Story }): ReactElement {
     >
       <Icon name="chatbubble-outline" size={18} color="white" />
       <Text color="white" numberOfLines={1} className="shrink">
-        {t('viewer.reply', { name: story.author.displayName })}
+        {t('viewer.reply', { name: formatShortName(story.author.displayName) })}
       </Text>
     </Touchable>
   );

@@ -14,11 +14,12 @@ import {
   Touchable,
   type IconName,
 } from '#shared/components';
+import { formatShortName } from '#shared/format';
 import { navigate } from '#shared/navigation';
 import { useCurrentUser } from '#shared/session';
 import { useStoryRail } from '../hooks/useStories';
 
-const AVATAR_SIZE = 68;
+const AVATAR_SIZE = 60;
 const styles = StyleSheet.create({ content: { paddingHorizontal: 18 } });
 
 interface RailItemProps {
@@ -37,7 +38,7 @@ function RailItem({
   children,
 }: RailItemProps): ReactElement {
   return (
-    <Touchable aria-label={label} className="w-20 items-center gap-1" onPress={onPress}>
+    <Touchable aria-label={label} className="w-[72px] items-center gap-1" onPress={onPress}>
       <View style={{ width: AVATAR_SIZE, height: AVATAR_SIZE }}>{children}</View>
       <Text
         variant="small"
@@ -78,7 +79,7 @@ function RailSkeleton(): ReactElement {
   return (
     <SkeletonGroup className="flex-row gap-4 px-2 pt-0.5">
       {[0, 1, 2, 3].map(index => (
-        <Skeleton key={index} shape="circle" className="size-16" />
+        <Skeleton key={index} shape="circle" className="size-14" />
       ))}
     </SkeletonGroup>
   );
@@ -98,7 +99,7 @@ export function StoryRail(): ReactElement {
     const authorLabel = t(hasUnseen ? 'rail.unseen' : 'rail.seen', { name: author.displayName });
     return (
       <RailItem
-        caption={isOwnStory ? t('rail.own') : author.displayName}
+        caption={isOwnStory ? t('rail.own') : formatShortName(author.displayName)}
         label={isOwnStory ? t('rail.watchOwn') : authorLabel}
         isDimmed={!hasUnseen}
         onPress={() => navigate('StoryViewer', { authorId: author.id, authorIds })}
