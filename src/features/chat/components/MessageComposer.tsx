@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode, type RefObject } from 'rea
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput as NativeTextInput } from 'react-native';
 import { choosePhoto, VoiceRecorderBar } from '#features/media';
-import { FieldError, IconButton, TextInput } from '#shared/components';
+import { FieldError, GrowingTextInput, IconButton } from '#shared/components';
 import { useComposer, type ComposerOptions } from '../hooks/useComposer';
 import { useTypingNotifier } from '../hooks/useTyping';
 import { completeMention, findMentionPrefix } from '../services/mentions';
@@ -97,28 +97,25 @@ export function MessageComposer({
         <VoiceRecorderBar recorder={recorder} />
       ) : (
         <View className="flex-row items-end gap-2">
-          <View className="flex-1 flex-row items-end rounded-[22px] bg-glass">
-            <TextInput
-              ref={inputRef}
-              multiline
-              autoFocus={storyId !== undefined}
-              aria-label={t('composer.label')}
-              placeholder={t('composer.label')}
-              value={draft.text}
-              className="max-h-32 flex-1 py-[11px] pl-4 leading-[22px] web:[field-sizing:content]"
-              onChangeText={changeText}
-              onSelectionChange={({ nativeEvent }) => setSelectionEnd(nativeEvent.selection.end)}
-            />
-            <IconButton
-              icon="image-outline"
-              label={t('composer.addPhoto')}
-              color="secondary"
-              onPress={() => choosePhoto(setPhoto)}
-            />
-          </View>
+          <GrowingTextInput
+            ref={inputRef}
+            autoFocus={storyId !== undefined}
+            label={t('composer.label')}
+            value={draft.text}
+            onChangeText={changeText}
+            onSelectionChange={({ nativeEvent }) => setSelectionEnd(nativeEvent.selection.end)}
+            trailing={
+              <IconButton
+                icon="image-outline"
+                label={t('composer.addPhoto')}
+                color="secondary"
+                onPress={() => choosePhoto(setPhoto)}
+              />
+            }
+          />
           {draft.text.trim() || photo ? (
             <IconButton
-              icon="send"
+              icon="arrow-up"
               label={t('common:actions.send')}
               variant="gradient"
               disabled={!canSubmit}

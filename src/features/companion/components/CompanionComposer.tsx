@@ -1,15 +1,12 @@
-import {
-  aiMessageRequestSchema,
-  DAILY_AI_MESSAGE_LIMIT,
-  MAX_AI_MESSAGE_CHARACTERS,
-} from '@afterglow/contract/companion';
+import { aiMessageRequestSchema, MAX_AI_MESSAGE_CHARACTERS } from '@afterglow/contract/companion';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CharacterCounter, Icon, IconButton, Text, TextInput } from '#shared/components';
-import { formatDateTime } from '#shared/format';
+import { CharacterCounter, FieldError, GrowingTextInput, IconButton } from '#shared/components';
+import { translateError } from '#shared/i18n';
 import { useCompanionStatus } from '../hooks/useCompanion';
 import { useDraftStore } from '../store/draftStore';
+import { LimitNotice } from './LimitNotice';
 import { PromptChips } from './PromptChips';
 
 interface CompanionComposerProps {
@@ -21,35 +18,25 @@ interface CompanionComposerProps {
 export function CompanionComposer({ isSending, onSend }: CompanionComposerProps): ReactElement {
   const { t } = useTranslation(['companion', 'common']);
   const text = useDraftStore(state => state.text);
+  const failedRequest = useDraftStore(state => state.failedRequest);
   const status = useCompanionStatus();
   const isValid = aiMessageRequestSchema.safeParse({ text }).success;
 
   return (
     <>
       {status?.remainingCount === 0 ? (
-        <View
-          role="status"
-          className="flex-row items-center gap-3 rounded-card bg-surface-high px-4 py-3"
-        >
-          <Icon name="moon" size={20} color="accent" />
-          <View className="flex-1">
-            <Text variant="label">{t('limit.title', { limit: DAILY_AI_MESSAGE_LIMIT })}</Text>
-            <Text variant="caption" color="secondary">
-              {t('limit.resets', { time: formatDateTime(status.resetsAt) })}
-            </Text>
-          </View>
-        </View>
+        <LimitNotice resetsAt={status.resetsAt} />
       ) : (
         <PromptChips onSuggestionPress={text || isSending ? undefined : onSend} />
       )}
+      {failedRequest && text !== '' && (
+        <FieldError message={t('notSent', { reason: translateError(failedRequest.error) })} />
+      )}
       <View className="flex-row items-end gap-2">
-        <TextInput
-          multiline
-          aria-label={t('inputLabel')}
-          placeholder={t('inputLabel')}
+        <GrowingTextInput
+          label={t('inputLabel')}
           value={text}
           onChangeText={nextText => useDraftStore.setState({ text: nextText })}
-          className="max-h-32 flex-1 rounded-sheet bg-glass px-4 py-3"
         />
         <IconButton
           icon="arrow-up"

@@ -8,7 +8,6 @@ import { hasSelfHarmSignal } from '@afterglow/contract/selfHarm';
 import { useMutation, useMutationState } from '@tanstack/react-query';
 import { v4 as generateUuid } from 'uuid';
 import { ApiError, callApi } from '#shared/api';
-import { showErrorToast } from '#shared/components';
 import { prependPagedItem, queryClient } from '#shared/query';
 import { useDraftStore } from '../store/draftStore';
 import { companionKeys } from './useCompanion';
@@ -32,9 +31,8 @@ function restoreDraft(error: Error, { id, text, needsCrisisCard }: OutgoingMessa
   const isFlaggedByServer = error instanceof ApiError && error.details.crisisCard === true;
   useDraftStore.setState(draft => ({
     text: [text, draft.text].filter(Boolean).join('\n'),
-    failedRequest: { id, text, needsCrisisCard: needsCrisisCard || isFlaggedByServer },
+    failedRequest: { id, text, error, needsCrisisCard: needsCrisisCard || isFlaggedByServer },
   }));
-  showErrorToast(error);
   void queryClient.invalidateQueries({ queryKey: companionKeys.status });
 }
 

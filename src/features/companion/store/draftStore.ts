@@ -6,7 +6,7 @@ interface DraftState {
   text: string;
   mood: Mood | null;
   /** Kept after a failure, so that resending the same text cannot be counted twice. */
-  failedRequest: { id: string; text: string; needsCrisisCard: boolean } | null;
+  failedRequest: { id: string; text: string; error: Error; needsCrisisCard: boolean } | null;
 }
 
 /** Outlives the screen, so that leaving it loses no typed text. */

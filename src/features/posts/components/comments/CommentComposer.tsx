@@ -4,7 +4,13 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput as NativeTextInput } from 'react-native';
 import { v4 as createUuid } from 'uuid';
-import { CharacterCounter, IconButton, Text, TextInput, Touchable } from '#shared/components';
+import {
+  CharacterCounter,
+  GrowingTextInput,
+  IconButton,
+  Text,
+  Touchable,
+} from '#shared/components';
 import { outbox } from '#shared/outbox';
 import { commentHandler } from '../../services/comments';
 import { setCommentDraft, useCommentDraft } from '../../store/commentDraftStore';
@@ -51,22 +57,12 @@ export function CommentComposer({
         ))}
       </View>
       <View className="flex-row items-end gap-2">
-        <View className="flex-1 rounded-3xl bg-glass px-4">
-          <TextInput
-            ref={inputRef}
-            aria-label={t('comments.placeholder')}
-            placeholder={t('comments.placeholder')}
-            value={draft}
-            multiline
-            className="max-h-28 py-3"
-            onChangeText={text => setCommentDraft(postId, text)}
-          />
-          {countCharacters(draft) >= COUNTER_THRESHOLD && (
-            <View className="items-end pb-2">
-              <CharacterCounter text={draft} maxCharacters={MAX_COMMENT_CHARACTERS} />
-            </View>
-          )}
-        </View>
+        <GrowingTextInput
+          ref={inputRef}
+          label={t('comments.placeholder')}
+          value={draft}
+          onChangeText={text => setCommentDraft(postId, text)}
+        />
         <IconButton
           icon="arrow-up"
           variant="gradient"
@@ -75,6 +71,9 @@ export function CommentComposer({
           onPress={submitComment}
         />
       </View>
+      {countCharacters(draft) >= COUNTER_THRESHOLD && (
+        <CharacterCounter text={draft} maxCharacters={MAX_COMMENT_CHARACTERS} />
+      )}
     </View>
   );
 }
