@@ -5,11 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '#shared/components';
 import { colors, gradients } from '#shared/theme';
 
-// Eased steps up to the opacity of `colors.scrim`. A linear fade shows a line at each end.
-const FADE_COLORS = ['00', '0c', '2a', '52', '79', '95', 'a3'].map(
+// The least opacity at which links over a white picture meet WCAG AA contrast.
+const CONTENT_ALPHA = 'b8';
+// Eased steps, because a linear fade shows a line at each end.
+const FADE_COLORS = ['00', '0e', '30', '5c', '88', 'aa', CONTENT_ALPHA].map(
   alpha => colors.backgroundDeep + alpha,
 );
-const EDGE_COLORS = [colors.scrim, gradients.scrim[1]];
+const EDGE_COLORS = [colors.backgroundDeep + CONTENT_ALPHA, gradients.scrim[1]];
 
 interface EdgeOverlayProps {
   edge: 'top' | 'bottom';
@@ -29,7 +31,7 @@ export function EdgeOverlay({ edge, className, children }: EdgeOverlayProps): Re
       style={isTop ? { paddingTop: insets.top } : { paddingBottom: insets.bottom }}
     >
       <View pointerEvents="none" className={clsx('absolute inset-0', isTop && 'flex-col-reverse')}>
-        <View className="h-32">
+        <View className="h-24">
           <Gradient colors={FADE_COLORS} direction={direction} />
         </View>
         <View className="flex-1">
