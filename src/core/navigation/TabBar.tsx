@@ -2,14 +2,20 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { EdgeInsets } from 'react-native-safe-area-context';
 import { Gradient, Icon, Touchable } from '#shared/components';
 import { navigate, type TabName } from '#shared/navigation';
 import { gradients, layout } from '#shared/theme';
 import { TabButton } from './TabButton';
 
+/** The distance from the bottom edge of the screen to the tab bar. */
+export function getTabBarBottom(insets: EdgeInsets): number {
+  return Math.max(insets.bottom, layout.tabBarMargin);
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation('shell');
-  const bottom = insets.bottom + layout.tabBarMargin;
+  const bottom = getTabBarBottom(insets);
   const middleIndex = state.routes.length / 2;
 
   const tabButtons = state.routes.map(({ key, name }, index) => (

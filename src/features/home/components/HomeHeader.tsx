@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUnreadConversationCount } from '#features/chat';
 import { useUnreadNotificationCount } from '#features/notifications';
-import { IconButton, ScreenHeader, Wordmark } from '#shared/components';
+import { IconButton, ScreenHeader } from '#shared/components';
 import { navigate } from '#shared/navigation';
+import { FeedPicker, type FeedPickerProps } from './FeedPicker';
 
-export function HomeHeader(): ReactElement {
+export function HomeHeader(feedPickerProps: FeedPickerProps): ReactElement {
   const { t } = useTranslation('home');
   const unreadConversationCount = useUnreadConversationCount();
   const unreadNotificationCount = useUnreadNotificationCount();
@@ -36,9 +37,7 @@ export function HomeHeader(): ReactElement {
         </View>
       }
     >
-      <View accessible role="heading">
-        <Wordmark />
-      </View>
+      <FeedPicker {...feedPickerProps} />
     </ScreenHeader>
   );
 }

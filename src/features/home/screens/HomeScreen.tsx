@@ -1,20 +1,16 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { UploadProgressList } from '#features/composer';
 import { PostFeed, refreshFeed, type FeedName, type PostFeedHandle } from '#features/posts';
 import { invalidateStories, StoryRail } from '#features/stories';
-import { Screen, SegmentedControl, showErrorToast } from '#shared/components';
+import { Screen, showErrorToast } from '#shared/components';
 import { isOnline } from '#shared/connectivity';
 import { EmptyFeed } from '../components/EmptyFeed';
 import { HomeHeader } from '../components/HomeHeader';
 import { useSelectedFeed } from '../hooks/useSelectedFeed';
 
-const FEED_NAMES: FeedName[] = ['following', 'forYou'];
-
 export function HomeScreen(): ReactElement {
-  const { t } = useTranslation('home');
   const feedRef = useRef<PostFeedHandle>(null);
   const isScrolledToTop = (): boolean => feedRef.current?.isScrolledToTop() ?? true;
   const { feedName, selectFeed, feedQuery } = useSelectedFeed(isScrolledToTop);
@@ -27,24 +23,23 @@ export function HomeScreen(): ReactElement {
   useImperativeHandle(tabPressTargetRef, () => ({
     scrollToTop() {
       if (isScrolledToTop() && isOnline()) refreshHome().catch(showErrorToast);
-      else feedRef.current?.scrollToTop();
+      else feedRef.current?.scrollToTop({ animated: true });
     },
   }));
 
+  function switchFeed(selectedFeedName: FeedName): void {
+    feedRef.current?.scrollToTop({ animated: false });
+    selectFeed(selectedFeedName);
+  }
+
   return (
-    <Screen header={<HomeHeader />}>
+    <Screen header={<HomeHeader feedName={feedName} onSelect={switchFeed} />}>
       <PostFeed
         ref={feedRef}
         query={feedQuery}
         header={
-          <View className="gap-3 pb-3 pt-1">
+          <View className="gap-3 pb-2">
             <StoryRail />
-            <SegmentedControl
-              options={FEED_NAMES.map(value => ({ value, label: t(`${value}.title`) }))}
-              value={feedName}
-              onChange={selectFeed}
-              className="mx-3"
-            />
             <UploadProgressList />
           </View>
         }

@@ -15,7 +15,7 @@ const getCardType = (post: FeedPost): string => (post.media.length > 1 ? 'carous
 
 export interface PostFeedHandle {
   isScrolledToTop(): boolean;
-  scrollToTop(): void;
+  scrollToTop(options: { animated: boolean }): void;
 }
 
 interface PostFeedProps {
@@ -32,7 +32,7 @@ export function PostFeed({ ref, query, header, empty, onRefresh }: PostFeedProps
   const scrollOffsetRef = useRef(0);
   useImperativeHandle(ref, () => ({
     isScrolledToTop: () => scrollOffsetRef.current < 1,
-    scrollToTop: () => listRef.current?.scrollToTop({ animated: true }),
+    scrollToTop: options => listRef.current?.scrollToTop(options),
   }));
 
   const { activePostIds, updateActivePostIds } = useActivePostIds(listRef, scrollOffsetRef);

@@ -16,7 +16,7 @@ export function PostActionBar({ post, like }: { post: Post; like: LikeState }): 
   const commentCount = useCommentCount(post);
   const { likeCount } = like;
   return (
-    <View className="flex-row items-center p-1">
+    <View className="flex-row items-center px-1 py-0.5">
       <LikeButton like={like} />
       <Touchable
         aria-label={t('commentCount', { count: commentCount })}

@@ -43,7 +43,7 @@ export const PostCard = memo(function PostCard({
       style={{ marginHorizontal: CARD_MARGIN }}
     >
       <ReasonLabel post={post} />
-      <View className="flex-row items-center justify-between py-2 pl-3 pr-1">
+      <View className="flex-row items-center justify-between py-1 pl-3 pr-1">
         <AuthorLink post={post} />
         <IconButton
           icon="ellipsis-horizontal"
@@ -70,16 +70,16 @@ export const PostCard = memo(function PostCard({
           onDoubleTap={() => like.setLiked(true)}
         />
       )}
-      {post.caption ? (
-        <View className="px-3 pt-3">
-          <PostCaption caption={post.caption} />
-        </View>
-      ) : null}
       {post.status === 'ready' ? (
         <PostActionBar post={post} like={like} />
       ) : (
         <View className="h-3" />
       )}
+      {post.caption ? (
+        <View className="px-3 pb-3">
+          <PostCaption caption={post.caption} />
+        </View>
+      ) : null}
     </View>
   );
 });
