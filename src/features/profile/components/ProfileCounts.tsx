@@ -6,7 +6,7 @@ import { Text, Touchable } from '#shared/components';
 import { formatCount } from '#shared/format';
 import { useAppNavigation } from '#shared/navigation';
 
-const COUNT_CLASS_NAME = 'min-w-20 items-center justify-center';
+const COUNT_CLASS_NAME = 'flex-1 items-center justify-center';
 
 interface CountProps {
   name: 'posts' | 'followers' | 'following';
@@ -19,7 +19,7 @@ function Count({ name, count, onPress }: CountProps): ReactElement {
   const content = (
     <>
       <Text variant="heading">{formatCount(count)}</Text>
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit>
         {t(`counts.${name}`, { count })}
       </Text>
     </>
@@ -46,7 +46,7 @@ export function ProfileCounts({ profile }: { profile: Profile }): ReactElement {
   }
 
   return (
-    <View className="flex-row flex-wrap justify-evenly">
+    <View className="flex-row">
       <Count name="posts" count={profile.postCount} />
       <Count
         name="followers"
