@@ -32,13 +32,13 @@ const LABELS: Record<Language, typeof ENGLISH_LABELS> = {
     voice: 'Note vocale',
     profile: 'Profil',
     hub: 'Hub',
-    scheduled: 'Direct à venir',
+    scheduled: 'Live à venir',
     live: 'En direct',
     open: 'Ouvrir dans Afterglow',
-    install: 'Vous n’avez pas l’application ?',
+    install: 'Vous n’avez pas l’appli ?',
     unavailableTitle: 'Rien à afficher ici',
     unavailableMessage:
-      'Ce contenu est peut-être privé ou n’existe plus. S’il vous a été partagé, ouvrez-le dans l’application.',
+      'Ce contenu est peut-être privé ou n’existe plus. S’il vous a été partagé, ouvrez-le dans l’appli.',
   },
 };
 
