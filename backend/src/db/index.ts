@@ -4,6 +4,7 @@ export { isConnectionError, isUniqueViolation } from './databaseErrors';
 export { escapeLikePattern } from './likePattern';
 export { migrateDatabase, type DatabaseEnvironment } from './migrate';
 export {
+  buildAfterCursorCondition,
   buildBeforeCursorCondition,
   buildPage,
   decodeCursor,

@@ -22,11 +22,19 @@ export function decodeCursor<Schema extends z.ZodType>(
 
 const timeKeySchema = z.tuple([timestampSchema.transform(text => new Date(text)), idSchema]);
 
+function decodeTimeKey(cursor: string): Sql {
+  const [timestamp, id] = decodeCursor(cursor, timeKeySchema);
+  return sql`(${timestamp}::timestamptz, ${id}::uuid)`;
+}
+
 /** The condition for a newest-first list. `keyColumns` is for example sql`created_at, id`. */
 export function buildBeforeCursorCondition(keyColumns: Sql, cursor: string | undefined): Sql {
-  if (!cursor) return sql`TRUE`;
-  const [timestamp, id] = decodeCursor(cursor, timeKeySchema);
-  return sql`(${keyColumns}) < (${timestamp}::timestamptz, ${id}::uuid)`;
+  return cursor ? sql`(${keyColumns}) < ${decodeTimeKey(cursor)}` : sql`TRUE`;
+}
+
+/** The condition for an oldest-first list. */
+export function buildAfterCursorCondition(keyColumns: Sql, cursor: string | undefined): Sql {
+  return cursor ? sql`(${keyColumns}) > ${decodeTimeKey(cursor)}` : sql`TRUE`;
 }
 
 /** `rows` is the result of a query with `LIMIT limit + 1`; the extra row shows a next page exists. */

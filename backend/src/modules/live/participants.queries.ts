@@ -1,9 +1,15 @@
 import type { PageQuery } from '@afterglow/contract/core';
 import type { Participation } from '@afterglow/contract/live';
 import { HOST_SEAT } from '@afterglow/contract/streaming';
-import { buildBeforeCursorCondition, emptySql, sql, type Queryable, type Sql } from '../../db';
+import {
+  buildAfterCursorCondition,
+  buildBeforeCursorCondition,
+  emptySql,
+  sql,
+  type Queryable,
+  type Sql,
+} from '../../db';
 import { selectUserSummary, type UserSummaryRow } from '../accounts';
-import { buildAfterCursorCondition } from './afterCursor';
 import { selectJoinableLive, type ParticipantKey } from './access.queries';
 
 export interface ViewerRow {

@@ -5,6 +5,7 @@ import type {
   LiveSetup,
 } from '@afterglow/contract/live';
 import {
+  buildAfterCursorCondition,
   buildBeforeCursorCondition,
   emptySql,
   sql,
@@ -13,7 +14,6 @@ import {
   type Transaction,
 } from '../../db';
 import { selectUserSummary, type UserSummaryRow } from '../accounts';
-import { buildAfterCursorCondition } from './afterCursor';
 
 export type LiveSessionRow = Omit<LiveSession, 'host' | 'roomName'> & { host: UserSummaryRow };
 
