@@ -54,7 +54,8 @@ function createContext({
     metrics: new Registry(),
     sockets: new SocketServer({
       authenticate: token => authenticateMember(context, token),
-      framesPerSecond: rateLimits.framesPerSecondPerSocket,
+      framesPerSecondPerUser: rateLimits.framesPerSecondPerUser,
+      socketsPerUser: rateLimits.socketsPerUser,
       logger,
     }),
   };

@@ -32,7 +32,8 @@ const DEV_RATE_LIMITS: RateLimits = {
   requestsPerMinutePerIp: 10_000_000,
   signInRequestsPerTenMinutesPerIp: 1_000_000,
   writesPerMinutePerUser: 1_000_000,
-  framesPerSecondPerSocket: 300,
+  framesPerSecondPerUser: 3000,
+  socketsPerUser: 10_000,
 };
 
 export interface DevServerOptions {

@@ -9,7 +9,8 @@ export interface RateLimits {
   requestsPerMinutePerIp: number;
   signInRequestsPerTenMinutesPerIp: number;
   writesPerMinutePerUser: number;
-  framesPerSecondPerSocket: number;
+  framesPerSecondPerUser: number;
+  socketsPerUser: number;
 }
 
 // Mobile carriers put many subscribers behind one address, so the general limit is generous.
@@ -17,7 +18,8 @@ export const PRODUCTION_RATE_LIMITS: RateLimits = {
   requestsPerMinutePerIp: 6000,
   signInRequestsPerTenMinutesPerIp: 40,
   writesPerMinutePerUser: 300,
-  framesPerSecondPerSocket: 30,
+  framesPerSecondPerUser: 30,
+  socketsPerUser: 20,
 };
 
 export type RateLimiters = Record<'requests' | 'signIn' | 'writes', RequestHandler>;

@@ -12,14 +12,13 @@ import { UserRateLimiter } from './userRateLimiter';
 export const SOCKET_PATH = '/socket/websocket';
 const TOKEN_PROTOCOL_PATTERN = /base64url\.bearer\.phx\.([^\s,]+)/;
 const BURST_SECONDS = 10;
-const MAX_SOCKETS_PER_USER = 20;
 const LIVENESS_CHECK_INTERVAL_MS = 20_000;
 
 interface SocketServerOptions {
   /** Throws an AppError to refuse the handshake. */
   authenticate(token: string | undefined): Promise<Identity>;
-  /** Shared by all sockets of one user. */
-  framesPerSecond: number;
+  framesPerSecondPerUser: number;
+  socketsPerUser: number;
   logger: Logger;
 }
 
@@ -53,8 +52,11 @@ export class SocketServer {
   ).unref();
 
   constructor(private readonly options: SocketServerOptions) {
-    const { framesPerSecond, logger } = options;
-    const frameLimiter = new UserRateLimiter(framesPerSecond * BURST_SECONDS, framesPerSecond);
+    const { framesPerSecondPerUser, logger } = options;
+    const frameLimiter = new UserRateLimiter(
+      framesPerSecondPerUser * BURST_SECONDS,
+      framesPerSecondPerUser,
+    );
     this.connectionOptions = { channelsByPrefix: new Map(), frameLimiter, logger };
   }
 
@@ -122,7 +124,7 @@ export class SocketServer {
 
   private enforceSocketLimit(userId: string): void {
     const socketCount = this.connectionsByUserId.get(userId)?.length ?? 0;
-    if (socketCount >= MAX_SOCKETS_PER_USER) throw new AppError('rate_limited');
+    if (socketCount >= this.options.socketsPerUser) throw new AppError('rate_limited');
   }
 
   private addConnection(socket: WebSocket, stream: Duplex, identity: Identity): void {

@@ -6,7 +6,7 @@ import { setUpTestServer, sql, startTestServer, waitUntil } from '../../../test/
 import { AppError } from '../../src/errors';
 import { publishUserEvent } from '../../src/modules/accounts';
 
-const server = setUpTestServer(() => ({ rateLimits: { framesPerSecondPerSocket: 30 } }));
+const server = setUpTestServer(() => ({ rateLimits: { framesPerSecondPerUser: 30 } }));
 
 async function openRawSocket(token, serverUrl = server.url) {
   const encodedToken = btoa(token).replaceAll('=', '');
@@ -105,7 +105,7 @@ test('a flooding connection is closed', async () => {
 
 describe('the limits of one user', () => {
   const limitedServer = setUpTestServer(() => ({
-    rateLimits: { framesPerSecondPerSocket: 0.1 },
+    rateLimits: { framesPerSecondPerUser: 0.1, socketsPerUser: 2 },
   }));
   const openSocket = user => openRawSocket(user.token, limitedServer.url);
 
@@ -115,9 +115,9 @@ describe('the limits of one user', () => {
     return JSON.parse(reply)[4].status;
   }
 
-  test('refuse a 21st socket', async () => {
+  test('refuse a socket beyond socketsPerUser', async () => {
     const user = await limitedServer.createUser();
-    await Promise.all(Array.from({ length: 20 }, () => openSocket(user)));
+    await Promise.all([user, user].map(openSocket));
     await expect(openSocket(user)).rejects.toThrow('429');
   });
 
