@@ -40,8 +40,6 @@ export interface Speaker {
 
 export interface Stage {
   speakers: Speaker[];
-  /** The seats of speakers who are omitted from `speakers` because of a block. */
-  hiddenSeats: number[];
   /** The first few of `raisedHandCount`, oldest first. */
   raisedHands: UserSummary[];
   raisedHandCount: number;

@@ -171,6 +171,39 @@ test.each(['muteSpeaker', 'removeSpeaker'])(
   },
 );
 
+describe('a block between a speaker and a listener', () => {
+  let speaker, listener, live, seat;
+  beforeEach(async () => {
+    [speaker, listener] = await server.createUsers(2);
+    ({ live } = await startPublishedLive(await server.createUser()));
+    ({ seat } = await live.addSpeaker(speaker));
+    const { stream } = await speaker.call(liveRoutes.publishLive, live.request);
+    await TestPublisher.connect(stream, AUDIO);
+  });
+
+  const blockListener = () => speaker.call(peopleRoutes.blockUser, { params: { id: listener.id } });
+
+  test('stops the sound that the listener is playing', async () => {
+    const { peer } = await connectListener(listener, live);
+    await peer.waitForAudio(seat);
+    await blockListener();
+    await expect(waitForSilence(peer.audioPacketsBySeat[seat], peer)).resolves.toBe(true);
+  });
+
+  test('withholds the sound from a later connection', async () => {
+    await blockListener();
+    const { peer } = await connectListener(listener, live);
+    expect(await countNewPackets(peer.audioPacketsBySeat[seat], peer)).toBe(0);
+  });
+
+  test('returns the sound when it is removed', async () => {
+    await blockListener();
+    const { peer } = await connectListener(listener, live);
+    await speaker.call(peopleRoutes.unblockUser, { params: { id: listener.id } });
+    await expect(peer.waitForAudio(seat)).resolves.toBeDefined();
+  });
+});
+
 test("staff can play a private account's session without being counted", async () => {
   const host = await server.createUser();
   await goPrivate(host);

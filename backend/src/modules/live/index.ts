@@ -7,7 +7,7 @@ import { endLivesOfHost } from './lifecycle.service';
 import { registerLiveChannel } from './live.channel';
 import { createLiveJobs, createLiveSweeps } from './live.jobs';
 import { createLiveRoutes } from './live.router';
-import { getStreaming } from './media.service';
+import { getStreaming, syncBlockedSpeakers } from './media.service';
 import { enforceAccess, restrictAudiences } from './participants.service';
 import { HEARTBEAT_INTERVAL_MS } from './presence.service';
 import { detachSessionsFromHub, listOpenSessionsOfHost } from './sessions.queries';
@@ -46,6 +46,8 @@ function subscribeToAccessChanges(context: ServerContext): void {
   bus.subscribe(busGapEvent, () =>
     db.runTransaction(transaction => enforceAccess(context, transaction, {})),
   );
+  bus.subscribe(accessChangedEvent, ({ userIds }) => syncBlockedSpeakers(context, userIds));
+  bus.subscribe(busGapEvent, () => syncBlockedSpeakers(context));
 }
 
 export function createLiveModule(context: ServerContext): ServerModule {

@@ -1,5 +1,6 @@
 import { emptySql, sql, type Queryable, type Sql } from '../../db';
 import type { StreamAccess, StreamIdentity, StreamRoomStore } from '../../streaming';
+import type { ParticipantKey } from './access.queries';
 import { selectJoinableLive } from './access.queries';
 
 export function findStreamAccess(
@@ -7,16 +8,31 @@ export function findStreamAccess(
   { roomId, userId, role }: StreamIdentity,
 ): Promise<StreamAccess | null> {
   const selectObserver = sql`
-    SELECT live.mode, NULL, false FROM live_observers AS observer
+    SELECT live.mode, NULL, false, NULL FROM live_observers AS observer
     JOIN live_sessions AS live ON live.id = observer.session_id AND live.state = 'live'
     WHERE observer.session_id = ${roomId} AND observer.id = ${userId}`;
   return db.queryOptional(sql`
-    SELECT joinable.mode, participant.seat, participant.is_muted_by_host AS is_muted
+    SELECT joinable.mode, participant.seat, participant.is_muted_by_host AS is_muted,
+      ARRAY(SELECT user_id FROM blocked_user_ids(${userId}) ORDER BY user_id) AS blocked_user_ids
     FROM (${selectJoinableLive(roomId, userId)}) AS joinable
     JOIN live_participants AS participant ON participant.session_id = joinable.id
     WHERE participant.user_id = ${userId} AND participant.is_admitted
       ${role === 'publisher' ? sql`AND participant.seat IS NOT NULL` : emptySql}
     ${role === 'viewer' ? sql`UNION ALL ${selectObserver}` : emptySql}`);
+}
+
+/** The audio sessions that `userIds` have entered, or without it, that anyone with a block has. */
+export function listAudioParticipants(
+  db: Queryable,
+  userIds?: string[],
+): Promise<ParticipantKey[]> {
+  const userCondition = userIds
+    ? sql`participant.user_id = ANY(${userIds})`
+    : sql`EXISTS (SELECT FROM blocked_user_ids(participant.user_id))`;
+  return db.queryRows(sql`
+    SELECT participant.session_id, participant.user_id FROM live_participants AS participant
+    JOIN live_sessions AS live ON live.id = participant.session_id
+    WHERE live.mode = 'audio' AND participant.is_admitted AND ${userCondition}`);
 }
 
 /** Returns false unless the session is running. */

@@ -10,6 +10,7 @@ import {
   createStreamRoomStore,
   deleteObserversExcept,
   findStreamAccess,
+  listAudioParticipants,
   upsertObserver,
 } from './media.queries';
 import { admitParticipant } from './participants.queries';
@@ -57,6 +58,16 @@ export async function scheduleMediaSync(
 ): Promise<void> {
   await enqueueJob(transaction, syncMediaJob, target);
   await transaction.runAfterCommit(() => syncMedia(context, target));
+}
+
+/** Makes the relay withhold the sound of speakers across a block. */
+export async function syncBlockedSpeakers(
+  context: ServerContext,
+  userIds?: string[],
+): Promise<void> {
+  for (const { sessionId, userId } of await listAudioParticipants(context.db, userIds)) {
+    await getStreaming(context).syncBlockedUsers(sessionId, userId);
+  }
 }
 
 async function createConnection(

@@ -24,7 +24,6 @@ export async function getStage(context: ServerContext, sessionId: string): Promi
   ]);
   return {
     speakers: speakerRows.map(row => ({ ...row, user: toUserSummary(context, row.user) })),
-    hiddenSeats: [],
     raisedHands: handRows.map(row => toUserSummary(context, row.user)),
     raisedHandCount: handRows[0]?.totalCount ?? 0,
   };
@@ -37,7 +36,6 @@ export function hideBlockedUsers(stage: Stage, blockedUserIds: ReadonlySet<strin
   if (hiddenSpeakers.length === 0 && hiddenHands.length === 0) return stage;
   return {
     speakers: stage.speakers.filter(speaker => !hiddenSpeakers.includes(speaker)),
-    hiddenSeats: hiddenSpeakers.map(({ seat }) => seat),
     raisedHands: stage.raisedHands.filter(user => !hiddenHands.includes(user)),
     raisedHandCount: stage.raisedHandCount - hiddenHands.length,
   };

@@ -30,7 +30,7 @@ export const useRoomStore = create<RoomState>(() => ({
   session: null,
   isHost: false,
   viewerCount: 0,
-  stage: { speakers: [], hiddenSeats: [], raisedHands: [], raisedHandCount: 0 },
+  stage: { speakers: [], raisedHands: [], raisedHandCount: 0 },
   participation: {
     seat: null,
     isHandRaised: false,
