@@ -112,6 +112,38 @@ const IMPORT_ZONES = [
   ...createLayerZones('backend/src/modules', MODULE_ORDER),
 ];
 
+// Node and browsers have these, so no test would notice their use.
+const MISSING_ON_PHONES_MESSAGE = 'Hermes and React Native do not provide it.';
+const GLOBALS_MISSING_ON_PHONES = [
+  'Buffer',
+  'document',
+  'localStorage',
+  'location',
+  'ReadableStream',
+  'structuredClone',
+  'TextDecoder',
+];
+const PROPERTIES_MISSING_ON_PHONES = [
+  { property: 'throwIfAborted' },
+  { property: 'toSorted' },
+  ...Object.entries({
+    AbortSignal: ['abort', 'any', 'timeout'],
+    Array: ['fromAsync'],
+    crypto: ['randomUUID', 'subtle'],
+    Intl: [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+    Map: ['groupBy'],
+    Object: ['groupBy'],
+  }).flatMap(([object, properties]) => properties.map(property => ({ object, property }))),
+];
+
 export default defineConfig(
   globalIgnores(['android', 'ios', 'build', '**/dist', '.data', 'test-results']),
   js.configs.recommended,
@@ -168,16 +200,40 @@ export default defineConfig(
   {
     files: ['src/**/*.{ts,tsx}'],
     rules: {
-      'no-restricted-globals': [
-        'error',
-        { name: '__DEV__', message: 'An entry point injects stand-ins.' },
-      ],
       'no-restricted-syntax': [
         'error',
         {
           selector: 'JSXAttribute[name.name="style"] > JSXExpressionContainer > :function',
           message: 'NativeWind drops a function style on phones. Use active: classes.',
         },
+        {
+          selector:
+            'JSXOpeningElement:matches([name.object.name="Animated"], [name.name=/^(FlashList|Svg)$/]) > JSXAttribute[name.name="className"]',
+          message: 'NativeWind ignores className on this component on phones. Use style.',
+        },
+        {
+          selector:
+            ':matches(JSXAttribute[name.name="role"], Property[key.name="role"]) > Literal[value="slider"]',
+          message: 'VoiceOver cannot adjust role="slider". Use accessibilityRole="adjustable".',
+        },
+      ],
+    },
+  },
+  {
+    files: ['{src,contract}/**/*.{ts,tsx}'],
+    ignores: ['contract/test/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        { name: '__DEV__', message: 'An entry point injects stand-ins.' },
+        ...GLOBALS_MISSING_ON_PHONES.map(name => ({ name, message: MISSING_ON_PHONES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...PROPERTIES_MISSING_ON_PHONES.map(entry => ({
+          ...entry,
+          message: MISSING_ON_PHONES_MESSAGE,
+        })),
       ],
     },
   },

@@ -6,14 +6,26 @@ import {
   RTCRtpSender,
   type MediaStreamTrack,
 } from 'react-native-webrtc';
-import type { Rtc } from '#shared/device';
+import type { Rtc, Unsubscribe } from '#shared/device';
+import { subscribeToBackground } from './backgroundState';
+
+const unsubscribersByStream = new WeakMap<MediaStream, Unsubscribe>();
 
 export const rtc: Rtc = {
   createPeerConnection: configuration => new RTCPeerConnection(configuration),
   createStream: (tracks: MediaStreamTrack[]) => new MediaStream(tracks),
   getSenderCodecs: kind => RTCRtpSender.getCapabilities(kind).codecs,
   getReceiverCodecs: kind => RTCRtpReceiver.getCapabilities(kind).codecs,
-  getUserMedia: constraints => mediaDevices.getUserMedia(constraints),
+
+  async getUserMedia(constraints) {
+    const stream = await mediaDevices.getUserMedia(constraints);
+    // Android disconnects a background app's camera, and only enabling the track reopens it.
+    const unsubscribe = subscribeToBackground(isInBackground => {
+      for (const track of stream.getVideoTracks()) track.enabled = !isInBackground;
+    });
+    unsubscribersByStream.set(stream, unsubscribe);
+    return stream;
+  },
 
   async switchCamera(stream: MediaStream, facingMode) {
     const [track] = stream.getVideoTracks();
@@ -22,5 +34,8 @@ export const rtc: Rtc = {
     return track;
   },
 
-  releaseStream: (stream: MediaStream) => stream.release(),
+  releaseStream(stream: MediaStream) {
+    unsubscribersByStream.get(stream)?.();
+    stream.release();
+  },
 };

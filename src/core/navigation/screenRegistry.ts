@@ -9,7 +9,8 @@ import { FEATURES } from '../features';
 export const PRESENTATION_OPTIONS: Record<Presentation, NativeStackNavigationOptions> = {
   card: {},
   modal: { animation: 'slide_from_bottom', gestureEnabled: false },
-  fullScreen: { animation: 'fade' },
+  // iOS 26 starts the back swipe anywhere, which would capture story swipes and seek bars.
+  fullScreen: { animation: 'fade', fullScreenGestureEnabled: false },
   sheet: {
     presentation: 'transparentModal',
     animation: 'none',

@@ -20,8 +20,15 @@ export interface ActiveRecording {
   cancel(): Promise<void>;
 }
 
+export class CallActiveError extends Error {
+  override readonly name = 'CallActiveError';
+}
+
 export interface VoiceRecorder {
-  /** Needs the microphone permission. Only one recording can run at a time. */
+  /**
+   * Needs the microphone permission. Only one recording can run at a time. On phones it rejects
+   * with CallActiveError during a call session, and pauses while the app is in the background.
+   */
   startRecording(onSample: (sample: RecordingSample) => void): Promise<ActiveRecording>;
 }
 

@@ -7,6 +7,9 @@ import { Text, TextInput } from '#shared/components';
 import { colors } from '#shared/theme';
 import { extractCodeDigits } from '../services/codeDigits';
 
+// Android draws transparent text in its default color, and iOS ignores touches below opacity 0.01.
+const HIDDEN_INPUT_STYLE = { color: colors.transparent, opacity: 0.02 };
+
 interface CodeInputProps {
   value: string;
   hasError: boolean;
@@ -43,7 +46,7 @@ export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactE
         caretHidden
         selectionColor={colors.transparent}
         className="absolute inset-0"
-        style={{ color: colors.transparent }}
+        style={HIDDEN_INPUT_STYLE}
       />
     </View>
   );

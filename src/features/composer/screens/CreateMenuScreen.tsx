@@ -9,11 +9,11 @@ import {
   Sheet,
   Text,
   Touchable,
-  useSheet,
+  useSheetRoute,
   type IconName,
 } from '#shared/components';
 import { useIsOnline } from '#shared/connectivity';
-import { navigate, type ScreenProps } from '#shared/navigation';
+import { navigate } from '#shared/navigation';
 import { identityGradients } from '#shared/theme';
 
 const KIND_ROWS: PostKind[][] = [
@@ -30,10 +30,10 @@ const KIND_ARTWORK: Record<PostKind, { icon: IconName; colors: readonly string[]
 
 const ICON_FRAME_CLASS_NAME = 'h-11 w-11 items-center justify-center overflow-hidden rounded-field';
 
-export function CreateMenuScreen({ navigation }: ScreenProps<'CreateMenu'>): ReactElement {
+export function CreateMenuScreen(): ReactElement {
   const { t } = useTranslation('composer');
   const isOnline = useIsOnline();
-  const sheet = useSheet({ isInitiallyVisible: true, onClosed: navigation.goBack });
+  const sheet = useSheetRoute();
 
   function renderKind(kind: PostKind): ReactElement {
     return (

@@ -20,7 +20,7 @@ export function buildTimeSliderProps({
 }: TimeSliderOptions): ViewProps {
   return {
     accessible: true,
-    role: 'slider',
+    accessibilityRole: 'adjustable',
     'aria-label': label,
     'aria-valuemin': 0,
     'aria-valuemax': Math.round(durationSec),

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast, triggerHaptic } from '#shared/components';
 import {
+  CallActiveError,
   getDevice,
   type ActiveRecording,
   type Recording,
@@ -47,8 +48,9 @@ export function useVoiceRecorder(
     return recording;
   }
 
-  function showFailure(): void {
-    showToast(t('recorder.failed'), { kind: 'error' });
+  function showFailure(error: unknown): void {
+    const messageKey = error instanceof CallActiveError ? 'recorder.inLive' : 'recorder.failed';
+    showToast(t(messageKey), { kind: 'error' });
   }
 
   async function start(): Promise<void> {
@@ -58,8 +60,8 @@ export function useVoiceRecorder(
     recordingRef.current = getDevice().voiceRecorder.startRecording(sample =>
       setSamples(current => current && [...current, sample]),
     );
-    await recordingRef.current.catch(() => {
-      if (takeRecording()) showFailure();
+    await recordingRef.current.catch((error: unknown) => {
+      if (takeRecording()) showFailure(error);
     });
   }
 

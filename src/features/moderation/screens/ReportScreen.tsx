@@ -6,7 +6,7 @@ import {
   confirmDiscard,
   FieldError,
   Sheet,
-  useSheet,
+  useSheetRoute,
   useZodForm,
 } from '#shared/components';
 import { translateError } from '#shared/i18n';
@@ -16,10 +16,10 @@ import { ReportConfirmation } from '../components/ReportConfirmation';
 import { ReportDetails } from '../components/ReportDetails';
 import { useSubmitReport } from '../hooks/useReports';
 
-export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): ReactElement {
+export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
   const { targetType, targetId, authorId } = route.params;
   const { t } = useTranslation(['moderation', 'common']);
-  const sheet = useSheet({ isInitiallyVisible: true, onClosed: navigation.goBack });
+  const sheet = useSheetRoute();
   const form = useZodForm(newReportSchema, { defaultValues: { targetType, targetId, note: '' } });
   const [hasReason, setHasReason] = useState(false);
   const submission = useSubmitReport();

@@ -144,7 +144,8 @@ export function StoryMedia(props: StoryMediaProps): ReactElement {
       aria-hidden={!isActive}
       pointerEvents={isActive ? 'auto' : 'none'}
       className="absolute inset-0 items-center justify-center"
-      style={{ opacity: isActive ? 1 : 0 }}
+      // Android's video surface ignores opacity, and a preloaded one would cover the active one.
+      style={{ opacity: isActive ? 1 : 0, transform: [{ translateX: isActive ? 0 : 2 * width }] }}
     >
       {fit === 'contain' && <MediaBackdrop media={media} />}
       <Playback {...props} fit={fit} />

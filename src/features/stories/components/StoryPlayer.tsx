@@ -79,7 +79,7 @@ export function StoryPlayer({
         <GestureDetector gesture={panGesture}>
           <Pressable
             {...pressableProps}
-            role="slider"
+            accessibilityRole="adjustable"
             aria-label={t('viewer.position', {
               name: story.author.displayName,
               position: index + 1,

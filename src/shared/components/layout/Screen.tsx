@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '#shared/theme';
 import { useRefreshControl } from '../states/useRefreshControl';
 import { useBottomInset } from './BottomOverlayProvider';
+import { FormScrollView } from './FormScrollView';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -50,14 +51,13 @@ export function Screen({
       >
         {header}
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={{ flexGrow: 1, paddingHorizontal, paddingBottom }}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View className="flex-1" style={{ paddingHorizontal }}>
             {children}

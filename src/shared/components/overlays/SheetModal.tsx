@@ -1,14 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -16,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, durations, layout } from '#shared/theme';
 import { IconButton } from '../controls/IconButton';
 import { BottomOverlayProvider } from '../layout/BottomOverlayProvider';
+import { FormScrollView } from '../layout/FormScrollView';
 import { Text } from '../primitives/Text';
 import { useDragToClose } from './useDragToClose';
 
@@ -25,6 +19,8 @@ export interface SheetProps {
   onClose: () => void;
   /** The sheet has left the screen, so another modal or a system picker can open. */
   onClosed?: () => void;
+  /** Set by `useSheetRoute`. */
+  isRoute?: boolean;
   title?: string;
   /** `content` fits and scrolls padded content. `tall` is a fixed, unpadded frame for a list. */
   size?: 'content' | 'tall';
@@ -45,6 +41,7 @@ export function SheetModal({
   isVisible,
   onClose,
   onClosed,
+  isRoute = false,
   title,
   size = 'content',
   footer,
@@ -55,13 +52,18 @@ export function SheetModal({
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const drag = useDragToClose(isVisible, onClose);
+  const isIos = Platform.OS === 'ios';
+  // A sheet route is already a native modal on iOS, which cannot present another while it appears.
+  const hasNativeModal = !(isIos && isRoute);
   // On iOS, onModalHide fires before the native view controller has been dismissed.
-  const closedHandler = Platform.OS === 'ios' ? { onDismiss: onClosed } : { onModalHide: onClosed };
+  const closedHandler =
+    isIos && hasNativeModal ? { onDismiss: onClosed } : { onModalHide: onClosed };
 
   return (
     <Modal
       accessibilityLabel={title ?? t('actions.more')}
       isVisible={isVisible}
+      coverScreen={hasNativeModal}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={durations.normal}
@@ -117,13 +119,12 @@ export function SheetModal({
                 {size === 'tall' ? (
                   <View className="flex-1">{children}</View>
                 ) : (
-                  <ScrollView
+                  <FormScrollView
                     alwaysBounceVertical={false}
-                    keyboardShouldPersistTaps="handled"
                     contentContainerStyle={styles.scrollContent}
                   >
                     {children}
-                  </ScrollView>
+                  </FormScrollView>
                 )}
               </BottomOverlayProvider>
               {footer ? (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
 export interface SheetController {
@@ -5,7 +6,7 @@ export interface SheetController {
   close: () => void;
   /** Runs `action` once the sheet has closed. iOS ignores a modal or picker opened earlier. */
   closeAndRun: (action: () => void) => void;
-  props: { isVisible: boolean; onClose: () => void; onClosed: () => void };
+  props: { isVisible: boolean; onClose: () => void; onClosed: () => void; isRoute?: boolean };
 }
 
 interface SheetOptions {
@@ -36,4 +37,11 @@ export function useSheet({
   }
 
   return { open, close, closeAndRun, props: { isVisible, onClose: close, onClosed: handleClosed } };
+}
+
+/** For a screen with the `sheet` presentation. Closing the sheet removes the screen. */
+export function useSheetRoute(): SheetController {
+  const { goBack } = useNavigation();
+  const sheet = useSheet({ isInitiallyVisible: true, onClosed: goBack });
+  return { ...sheet, props: { ...sheet.props, isRoute: true } };
 }
