@@ -50,6 +50,13 @@ export function checkBundleSources(platform: Platform): string {
     sources.filter(source => FORBIDDEN_SOURCE_PATTERN.test(source)),
     [],
   );
+  assert.deepEqual(
+    sources
+      .filter(source => /\/zod\/.*\/locales\//.test(source))
+      .map(source => path.basename(source)),
+    ['en.js'],
+  );
+  assert.ok(!sources.includes('node_modules/date-fns/index.js'), 'All of date-fns is bundled.');
   return `${sources.length} modules`;
 }
 
