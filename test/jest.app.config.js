@@ -24,10 +24,17 @@ function createProject(platform) {
     moduleNameMapper: { '\\.css$': '<rootDir>/test/app/support/emptyStylesheet.ts' },
     transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
     clearMocks: true,
   };
 }
 
-export default { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+export default {
+  projects: ['ios', 'android'].map(createProject),
+  globalSetup: './app/support/globalSetup.cjs',
+  globalTeardown: './app/support/globalTeardown.cjs',
+  // Jest's default on two cores is one worker. More than two would only repeat Babel's work.
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

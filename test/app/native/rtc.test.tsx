@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { rtc } from '../../../src/native/rtc';
 import { StreamAudio, StreamView } from '../../../src/native/streamViews';
+import { changeAppState } from '../support/fakeAppState';
 import { fakeWebRtc } from '../support/fakeWebRtc';
 
 const VIDEO = { facingMode: 'user', width: 960, height: 540, frameRate: 24 };
@@ -28,6 +29,16 @@ test('releaseStream frees the camera and the microphone', async () => {
   const trackIds = stream.getTracks().map(track => track.id);
   rtc.releaseStream(stream);
   expect(fakeWebRtc.mediaStreamTrackRelease.mock.calls.flat()).toEqual(trackIds);
+});
+
+test('only the camera stops in the background, and it restarts on return', async () => {
+  const [cameraTrack] = (await openCamera()).getVideoTracks();
+  changeAppState('background');
+  changeAppState('active');
+  expect(fakeWebRtc.mediaStreamTrackSetEnabled.mock.calls.map(call => call.slice(1))).toEqual([
+    [cameraTrack.id, false],
+    [cameraTrack.id, true],
+  ]);
 });
 
 test('getSenderCodecs lists the native codecs', () => {

@@ -1,9 +1,10 @@
 import { useAudioSessionStore } from '../../../src/native/audioSessionStore';
 import { voiceRecorder } from '../../../src/native/voiceRecorder';
+import { changeAppState } from '../support/fakeAppState';
 import { fakeDisk } from '../support/fakeBlobUtil';
 import { nativeModules } from '../support/nativeModules';
 
-const { Sound } = nativeModules;
+const { InCallManager, Sound } = nativeModules;
 
 function emitSample(sample) {
   Sound.addRecordBackListener.mock.lastCall[0](sample);
@@ -43,4 +44,24 @@ test('a failed start releases the audio session', async () => {
   Sound.startRecorder.mockRejectedValueOnce(new Error('Recording permission denied'));
   await expect(voiceRecorder.startRecording(jest.fn())).rejects.toThrow('permission denied');
   expect(useAudioSessionStore.getState().isRecording).toBe(false);
+});
+
+test('the screen stays on only while recording', async () => {
+  const recording = await voiceRecorder.startRecording(jest.fn());
+  await recording.stop();
+  expect(InCallManager.setKeepScreenOn.mock.calls).toEqual([[true], [false]]);
+});
+
+test('recording pauses in the background and resumes on return', async () => {
+  await voiceRecorder.startRecording(jest.fn());
+  ['inactive', 'background', 'active'].forEach(changeAppState);
+  expect(Sound.pauseRecorder).toHaveBeenCalledTimes(1);
+  expect(Sound.resumeRecorder).toHaveBeenCalledTimes(1);
+});
+
+test('a stopped recording ignores the background', async () => {
+  const recording = await voiceRecorder.startRecording(jest.fn());
+  await recording.stop();
+  changeAppState('background');
+  expect(Sound.pauseRecorder).not.toHaveBeenCalled();
 });

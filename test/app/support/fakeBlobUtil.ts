@@ -1,4 +1,4 @@
-/** File contents by absolute path. */
+/** File contents by absolute path, one character a byte. */
 export const fakeDisk = new Map<string, string>();
 
 export const fakeBlobUtil = {
@@ -26,3 +26,19 @@ export const fakeBlobUtil = {
   enableProgressReport: jest.fn(),
   enableUploadProgressReport: jest.fn(),
 };
+
+/** An implementation of `fetchBlob` that really sends the wrapped file. */
+export async function forwardUpload(
+  _options,
+  _taskId,
+  method,
+  url,
+  headers,
+  wrappedPath,
+  callback,
+) {
+  const contents = fakeDisk.get(wrappedPath.replace('ReactNativeBlobUtil-file://', ''));
+  const response = await fetch(url, { method, headers, body: Buffer.from(contents, 'latin1') });
+  const info = { status: response.status, headers: Object.fromEntries(response.headers) };
+  callback(null, 'utf8', await response.text(), info);
+}

@@ -22,7 +22,7 @@ export const nativeModules = {
 
   CreateThumbnail: { create: jest.fn() },
   ImagePicker: { launchCamera: jest.fn(), launchImageLibrary: jest.fn() },
-  InCallManager: { start: jest.fn(), stop: jest.fn() },
+  InCallManager: { start: jest.fn(), stop: jest.fn(), setKeepScreenOn: jest.fn() },
   NotifeeApiModule: {
     ...EVENT_EMITTER,
     ANDROID_API_LEVEL: 36,
@@ -67,6 +67,8 @@ export const nativeModules = {
     addRecordBackListener: jest.fn(),
     removeRecordBackListener: jest.fn(),
     startRecorder: jest.fn(async path => `file://${path}`),
+    pauseRecorder: jest.fn(async () => ''),
+    resumeRecorder: jest.fn(async () => ''),
     stopRecorder: jest.fn(async () => ''),
   },
   VideoManager: { seekCmd: jest.fn() },

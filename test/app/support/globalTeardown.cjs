@@ -1,0 +1,7 @@
+const { once } = require('node:events');
+
+module.exports = async function stopServer() {
+  const { serverProcess } = globalThis;
+  serverProcess.disconnect();
+  await once(serverProcess, 'exit');
+};
