@@ -1,6 +1,6 @@
 import { MAX_JSON_BODY_BYTES, type AccessLevel } from '@afterglow/contract/core';
 import express, { Router, type Request, type RequestHandler } from 'express';
-import { parseInput } from '../errors';
+import { AppError, parseInput } from '../errors';
 import type { RateLimiters } from '../middlewares/rateLimits';
 import type { Identity, RouteHandler } from './routeHandler';
 
@@ -22,6 +22,14 @@ function createAuthenticationMiddleware(
 // Express sends HEAD to GET routes, but HEAD /media/:id belongs to the tus router.
 const skipHeadRequest: RequestHandler = (request, _response, next) => {
   next(request.method === 'HEAD' ? 'route' : undefined);
+};
+
+// express.json skips such a body, so an update whose fields are all optional would succeed unapplied.
+const rejectNonJsonBody: RequestHandler = (request, _response, next) => {
+  if (request.is('json') === false && request.headers['content-length'] !== '0') {
+    throw new AppError('invalid_request', { message: 'Content-Type must be application/json.' });
+  }
+  next();
 };
 
 function createResponder({ route, handle }: RouteHandler): RequestHandler {
@@ -56,7 +64,7 @@ export function createContractRouter(
     if (access !== 'public')
       middlewares.push(createAuthenticationMiddleware(authenticators[access]));
     if (access !== 'public' && method !== 'get') middlewares.push(rateLimiters.writes);
-    if (body) middlewares.push(parseJsonBody);
+    if (body) middlewares.push(rejectNonJsonBody, parseJsonBody);
     router[method](path, ...middlewares, createResponder(handler));
   }
   return router;

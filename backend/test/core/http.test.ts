@@ -24,6 +24,12 @@ test('malformed JSON returns invalid_request', async () => {
   expect(body.error.code).toBe('invalid_request');
 });
 
+test('a body of another content type is refused, naming the header', async () => {
+  const user = await server.createUser();
+  const { body } = await user.http.patch('/me').type('text').send('{"isPrivate":true}').expect(400);
+  expect(body.error.message).toContain('Content-Type');
+});
+
 test('a body over the limit returns an error that names the limit', async () => {
   const user = await server.createUser();
   const { body } = await user.http
