@@ -83,6 +83,8 @@ export async function startJobRunner(
       await Promise.all(restartStopFunctions.map(stopRestarts => stopRestarts()));
       await stopPools();
       clearTimeout(abortTimer);
+      // `end` waits for running queries but drops queued ones, which may record a job's result.
+      if (pgPool.waitingCount > 0) (await pgPool.connect()).release();
       await pgPool.end();
       process.off('unhandledRejection', handleUnhandledRejection);
     },

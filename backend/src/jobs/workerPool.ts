@@ -24,7 +24,7 @@ export class WorkerPool {
     this.runner = runner;
 
     // The failed query may have locked a job. Crash recovery unlocks the jobs of a stopped pool.
-    events.once('worker:getJob:error', () => setImmediate(() => void this.stop()));
+    events.once('worker:getJob:error', () => void this.stop());
     void Promise.allSettled([runner.promise]).then(() => {
       this.runningPoolIds.delete(poolId);
       this.runner = null;
