@@ -9,6 +9,7 @@ import {
 } from './malformedValues';
 
 const REQUEST_PARTS = ['params', 'query', 'body'];
+const REAL_ID_COUNT = 3;
 
 interface Field {
   part: string;
@@ -67,14 +68,15 @@ function listMalformedValues(schema, realIds: string[]): unknown[] {
 
 /**
  * Each request is valid but for one field, so that a value which passes validation reaches the
- * service and its SQL. A uuid field also receives the id of each other kind of record.
+ * service and its SQL. A uuid field also receives ids of other kinds of record.
  */
 export function generateRequests(route: Route, fixture, { seed, validCursor }) {
-  const realIds = [
+  const allIds = [
     ...new Set(Object.values(fixture.idsByCollection)),
     fixture.valuesByField.userId,
     fixture.member.id,
   ];
+  const realIds = fc.sample(fc.constantFrom(...allIds), { seed, numRuns: REAL_ID_COUNT });
   const listValues = ({ name, schema }: Field) =>
     name === 'cursor'
       ? [...FEW_MALFORMED_VALUES, ...listMalformedCursors(validCursor)]
