@@ -314,6 +314,8 @@ describe('duration limits', () => {
 });
 
 describe('refused files', () => {
+  const zeroFileTail = mp4 => mp4.fill(0, mp4.indexOf('mdat') + Math.floor(mp4.length / 10));
+
   /** Rewrites the size in the IHDR chunk, and the chunk's checksum. */
   async function createOversizedPng() {
     const png = await createTwoColorImage();
@@ -355,6 +357,18 @@ describe('refused files', () => {
       'reel',
       'media_damaged',
       () => createVideo({ outputOptions: '-f matroska' }).then(truncateFile),
+    ],
+    [
+      'a video that ends in zeros',
+      'reel',
+      'media_damaged',
+      () => createVideo({ durationSec: 3 }).then(zeroFileTail),
+    ],
+    [
+      'a recording that ends in zeros',
+      'voice',
+      'media_damaged',
+      () => createAudio({ outputOptions: '-movflags +faststart' }).then(zeroFileTail),
     ],
     ['400 megapixels', 'post', 'media_too_many_pixels', createOversizedPng],
     [

@@ -5,6 +5,9 @@ import { MediaRejection, type InputFile, type UploadConversion } from './types';
 
 const MIN_TRIMMED_DURATION_SEC = 0.1;
 const TRUNCATION_PATTERN = /partial file|File ended prematurely/;
+// An interrupted download can leave a file of full size that ends in zeros. A few such frames are a glitch.
+const ZEROED_FRAME_PATTERN = /Invalid NAL unit size \(0 /g;
+const MAX_ZEROED_FRAME_ERROR_COUNT = 10;
 
 /** The part of a probed file that is kept. */
 export interface Clip extends TimeRange {
@@ -42,7 +45,10 @@ export async function writeClip(
     outputPath,
   ]);
   // ffmpeg exits with 0 on a truncated file, after converting the part that exists.
-  if (clip.source.hasDeclaredDuration && TRUNCATION_PATTERN.test(stderr.toString())) {
+  const errorLog = stderr.toString();
+  const isTruncated = clip.source.hasDeclaredDuration && TRUNCATION_PATTERN.test(errorLog);
+  const zeroedFrameErrorCount = errorLog.match(ZEROED_FRAME_PATTERN)?.length ?? 0;
+  if (isTruncated || zeroedFrameErrorCount > MAX_ZEROED_FRAME_ERROR_COUNT) {
     throw new MediaRejection('media_damaged');
   }
 }

@@ -8,6 +8,8 @@ const ALLOWED_FORMATS = 'mov,matroska,avi,mpegts,ogg,mp3,aac,wav,flac,caf,amr';
 const BASE_TIMEOUT_MS = 2 * MINUTE_MS;
 const TIMEOUT_MS_PER_OUTPUT_SECOND = 6 * SECOND_MS;
 const MAX_OUTPUT_BYTES = 32 * 1024 * 1024;
+// ffmpeg could not load, or was interrupted. Its codes for bad input differ between versions.
+const HOST_FAILURE_EXIT_CODES = [123, 126, 127, 255];
 const HOST_FAILURE_PATTERN =
   /No space left|Cannot allocate memory|Resource temporarily unavailable/;
 
@@ -35,7 +37,10 @@ async function runProgram(
     });
   } catch (error) {
     const { code: exitCode, message } = error as ExecFileException;
-    const isInputError = exitCode === 1 && !HOST_FAILURE_PATTERN.test(message);
+    const isInputError =
+      typeof exitCode === 'number' &&
+      !HOST_FAILURE_EXIT_CODES.includes(exitCode) &&
+      !HOST_FAILURE_PATTERN.test(message);
     throw isInputError ? new MediaRejection('media_damaged', { cause: error }) : error;
   }
 }
