@@ -3,6 +3,7 @@ import { postRoutes } from '@afterglow/contract/posts';
 import { CHUNK_BYTES } from '../../src/features/media/services/resumableUpload';
 import { waitUntil } from '../support';
 import { createPhoto, createVideo, uploadPhoto } from '../support/media';
+import { updateAccount } from '../support/people';
 import { expect, test } from './support';
 import {
   chooseFromLibrary,
@@ -166,6 +167,22 @@ test('an upload queued offline resumes across app and server restarts', async ({
   await phone.launchApp();
   await waitForPublishedPost(user);
   expect(chunkOffsets).toEqual([0, CHUNK_BYTES, CHUNK_BYTES]);
+});
+
+test('a queued public post is for followers if the account goes private first', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await server.createUser();
+  const phone = await openPhone({ user });
+  await composePost(phone.page);
+  await phone.setOffline(true);
+  await getButton(phone.page, 'Share').click();
+  await expect(getUploadList(phone.page)).toContainText('Waiting for a connection');
+
+  await updateAccount(user, { isPrivate: true });
+  await phone.setOffline(false);
+  expect((await waitForPublishedPost(user)).visibility).toBe('followers');
 });
 
 test('Retry publishes an upload that used up its retries', async ({ server, openPhone }) => {

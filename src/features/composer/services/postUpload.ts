@@ -1,5 +1,10 @@
 import { mediaFailures } from '@afterglow/contract/media';
-import { postRoutes, type PostKind, type PostVisibility } from '@afterglow/contract/posts';
+import {
+  postRoutes,
+  type NewPost,
+  type PostKind,
+  type PostVisibility,
+} from '@afterglow/contract/posts';
 import { v4 as createUuid } from 'uuid';
 import {
   discardUploads,
@@ -25,6 +30,8 @@ export interface PostFields {
 }
 
 interface PostUpload extends PostFields {
+  /** As it was when `visibility` was chosen. */
+  wasAccountPrivate: boolean;
   items: StoredItem[];
 }
 
@@ -68,7 +75,15 @@ async function transferItems(
   return post;
 }
 
-async function createPost(body: PostIds & PostFields, context: PostSendContext): Promise<void> {
+/** Undefined selects the server's default, which is `followers` if the account has since gone private. */
+function getRequestedVisibility({
+  visibility,
+  wasAccountPrivate,
+}: PostUpload): PostVisibility | undefined {
+  return visibility === 'public' && !wasAccountPrivate ? undefined : visibility;
+}
+
+async function createPost(body: NewPost, context: PostSendContext): Promise<void> {
   try {
     await callApi(postRoutes.createPost, { body }, { signal: context.signal });
   } catch (error) {
@@ -101,7 +116,8 @@ export const postUploadHandler = defineOutboxHandler<PostUpload, void, PostUploa
   getLane: () => 'postUploads',
 
   async send(upload, context) {
-    const { kind, caption, visibility } = upload;
+    const { kind, caption } = upload;
+    const visibility = getRequestedVisibility(upload);
     const post = context.checkpoint?.post ?? (await transferItems(upload, context));
     await createPost({ ...post, kind, caption, visibility }, context);
     await waitForProcessing(post, context);

@@ -1,6 +1,7 @@
 import { discardUploads } from '#features/media';
 import { getDevice } from '#shared/device';
 import { outbox } from '#shared/outbox';
+import { getCurrentUser } from '#shared/session';
 import type { DraftItem } from './draft';
 import {
   postUploadHandler,
@@ -11,6 +12,7 @@ import {
 
 /** Copies the temporary files, so that the upload survives a restart, and queues the post. */
 export async function enqueuePost(fields: PostFields, draftItems: DraftItem[]): Promise<void> {
+  const wasAccountPrivate = getCurrentUser().isPrivate;
   const items: StoredItem[] = [];
   try {
     for (const { uri, mimeType, kind, durationSec, trim, isMuted, waveform } of draftItems) {
@@ -27,7 +29,7 @@ export async function enqueuePost(fields: PostFields, draftItems: DraftItem[]): 
     await discardUploads(items.map(item => item.file));
     throw error;
   }
-  await outbox.enqueue(postUploadHandler, { ...fields, items });
+  await outbox.enqueue(postUploadHandler, { ...fields, wasAccountPrivate, items });
 }
 
 /** Returns the items of a failed upload, without the one that failed or whose file is gone. */
