@@ -1,3 +1,4 @@
+import { accountRoutes } from '@afterglow/contract/accounts';
 import { companionRoutes } from '@afterglow/contract/companion';
 import { expect, test } from './support';
 
@@ -77,4 +78,31 @@ test('clearing the history returns to the greeting', async ({ server, openPhone 
     .getByRole('button', { name: 'Clear history' })
     .click();
   await expect(page.getByText('Hi, I’m Wisp')).toBeVisible();
+});
+
+test("a message that fails after its session ends is not in the next account's draft", async ({
+  server,
+  openPhone,
+}) => {
+  const [user, nextUser] = await server.createUsers(2);
+  const { page } = await openCompanion(openPhone, user);
+  const pendingRoute = new Promise(
+    resolve =>
+      void page.route('**/ai/messages', route =>
+        route.request().method() === 'POST' ? resolve(route) : route.continue(),
+      ),
+  );
+  await sendMessage(page, 'Something private');
+  const route = await pendingRoute;
+  await user.call(accountRoutes.signOut);
+  await page.getByRole('button', { name: 'Continue with e-mail' }).click();
+  await Promise.all([page.waitForResponse('**/ai/messages'), route.continue()]);
+
+  await page.getByLabel('E-mail address').fill(nextUser.email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  const codeField = page.getByLabel('Six-digit code');
+  await codeField.waitFor();
+  await codeField.fill(await server.anonymous.readLatestEmailCode(nextUser.email));
+  await page.getByRole('button', { name: /Wisp/ }).click();
+  await expect(page.getByLabel('Message Wisp')).toHaveValue('');
 });
