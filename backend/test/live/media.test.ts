@@ -253,6 +253,19 @@ describe('a host without a socket', () => {
     expect((await live.getSession()).state).toBe('live');
   });
 
+  test('is recorded as present by every sweep, so the timeout never starts early', async () => {
+    const { live } = await startPublishedLive(await server.createUser());
+    await server.advanceClock(10);
+    const sweepRequestedAt = server.context.clock.now();
+
+    await server.advanceClock(0);
+
+    const { hostSeenAt } = await server.db.queryOne(
+      sql`SELECT host_seen_at FROM live_sessions WHERE id = ${live.id}`,
+    );
+    expect(Date.parse(hostSeenAt)).toBeGreaterThanOrEqual(sweepRequestedAt.getTime());
+  });
+
   test('is timed out from the moment their media stops', async () => {
     const host = await server.createUser();
     const { live, publisher } = await startPublishedLive(host);

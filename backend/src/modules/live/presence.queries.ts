@@ -99,13 +99,15 @@ export async function hasOverdueHeartbeat(
   return rowCount > 0;
 }
 
-export function listSessionsUnseenSince(
+/** The running sessions whose host has no socket, or has not been seen since `cutoff`. */
+export function listSessionsWithoutHostHeartbeat(
   db: Queryable,
   cutoff: Date,
 ): Promise<{ id: string; hostId: string }[]> {
-  return db.queryRows(
-    sql`SELECT id, host_id FROM live_sessions WHERE state = 'live' AND host_seen_at < ${cutoff}`,
-  );
+  return db.queryRows(sql`
+    SELECT live.id, live.host_id FROM live_sessions AS live
+    JOIN live_participants AS host ON host.session_id = live.id AND host.user_id = live.host_id
+    WHERE live.state = 'live' AND (NOT host.is_connected OR live.host_seen_at < ${cutoff})`);
 }
 
 export function lockSessionsUnseenSince(

@@ -10,7 +10,7 @@ import { announceRevocation } from './participants.service';
 import {
   deleteLeasesBefore,
   hasOverdueHeartbeat,
-  listSessionsUnseenSince,
+  listSessionsWithoutHostHeartbeat,
   lockSessionsUnseenSince,
   recordHostSeen,
   recountViewers,
@@ -44,7 +44,10 @@ async function waitForOverdueHeartbeats(
 /** A host without a socket is still connected while their media reaches the relay. */
 async function recordPublishingHosts(context: ServerContext, now: Date): Promise<void> {
   const { db, logger } = context;
-  const sessions = await listSessionsUnseenSince(db, addMilliseconds(now, -MEDIA_CHECK_DELAY_MS));
+  const sessions = await listSessionsWithoutHostHeartbeat(
+    db,
+    addMilliseconds(now, -MEDIA_CHECK_DELAY_MS),
+  );
   await Promise.all(
     sessions.map(async ({ id, hostId }) => {
       const publisherIds = await getStreaming(context)
