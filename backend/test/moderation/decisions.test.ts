@@ -6,7 +6,7 @@ import { notificationRoutes } from '@afterglow/contract/notifications';
 import { postRoutes } from '@afterglow/contract/posts';
 import { waitUntil } from '../../../test/support';
 import { createHub, listMessageBodies, sendText } from '../../../test/support/chat';
-import { buyCoins, refundReceipt, sendGift } from '../../../test/support/coins';
+import { buyCoins, refundReceipt, sendGift, verifyReceipt } from '../../../test/support/coins';
 import { startLive } from '../../../test/support/live';
 import { uploadPhoto } from '../../../test/support/media';
 import {
@@ -276,4 +276,17 @@ test('a refund of spent coins is listed until it is reviewed', async () => {
   await staff.call(consoleRoutes.reviewRefund, { params: { id: refunds[0].id } });
   expect(await listAllItems(staff, consoleRoutes.listFlaggedRefunds)).toEqual([]);
   expect(await listAuditActions(buyer)).toEqual(['reviewRefund']);
+});
+
+test('a moderator cannot review their own refund', async () => {
+  const [host, buyer] = await server.createUsers(2);
+  const receipt = await buyCoins(buyer);
+  await sendGift(buyer, await startLive(host), 'comet');
+  await refundReceipt(buyer, receipt);
+  const { id } = await verifyReceipt(buyer, receipt);
+  const buyerAsStaff = await createStaff(server, buyer.email);
+
+  const review = buyerAsStaff.call(consoleRoutes.reviewRefund, { params: { id } });
+
+  await expect(review).rejects.toMatchObject({ code: 'forbidden' });
 });
