@@ -42,7 +42,7 @@ test('acceptance 9: the 51st message is refused until the next day', async ({
 
   await advanceToNextDay(server, user);
   await page.getByRole('button', { name: 'Send' }).click();
-  await expect(page.getByText('49 messages left today')).toBeVisible();
+  await expect(page.getByText('49 left today')).toBeVisible();
   await expect(page.getByText(LIMIT_NOTICE)).toBeHidden();
 });
 

@@ -9,6 +9,7 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 import { v4 as generateUuid } from 'uuid';
 import { ApiError, callApi } from '#shared/api';
 import { prependPagedItem, queryClient } from '#shared/query';
+import { getCurrentUser, sessionStore } from '#shared/session';
 import { useDraftStore } from '../store/draftStore';
 import { companionKeys } from './useCompanion';
 
@@ -49,7 +50,11 @@ export function useSendCompanionMessage(): {
         { timeoutMs: REQUEST_TIMEOUT_MS },
       ),
     onSuccess: storeReply,
-    onError: restoreDraft,
+    onMutate: () => getCurrentUser().id,
+    onError(error, message, authorId) {
+      // A request can fail after sign-out, when the draft belongs to another account.
+      if (sessionStore.getState().user?.id === authorId) restoreDraft(error, message);
+    },
   });
   // Read from the mutation cache, so that it is still shown after leaving and reopening the screen.
   const [pendingMessage] = useMutationState({

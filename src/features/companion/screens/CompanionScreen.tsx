@@ -70,7 +70,7 @@ export function CompanionScreen(): ReactElement {
           <Text role="heading" variant="heading">
             {t('name')}
           </Text>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" numberOfLines={1}>
             {status ? t('remaining', { count: status.remainingCount }) : t('role')}
           </Text>
         </View>
