@@ -60,6 +60,14 @@ test.each([
   expect(i18n.t('badgeLabel', { label: 'Messages', count })).toBe(expected);
 });
 
+test('an interpolated right-to-left name is isolated from its sentence', () => {
+  expect(i18n.t('profile:viewStory', { name: 'نور' })).toBe('View \u200e\u2068نور\u2069’s story');
+});
+
+test('an interpolated name is not HTML-escaped', () => {
+  expect(i18n.t('profile:viewStory', { name: '<A & B>' })).toBe('View <A & B>’s story');
+});
+
 test('an error code is translated into the current language', async () => {
   await i18n.changeLanguage('fr');
   expect(translateErrorCode('rate_limited')).toBe(fr.common.errors.rate_limited);

@@ -5,6 +5,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './locales/en';
 import { fr } from './locales/fr';
+import { isolateTextDirection } from './textDirection';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -44,7 +45,8 @@ void i18n.use(initReactI18next).init({
   fallbackLng: DEFAULT_LANGUAGE,
   defaultNS: 'common',
   initAsync: false,
-  interpolation: { escapeValue: false },
+  // Replaces i18next's HTML escaping, which native text does not need.
+  interpolation: { escape: isolateTextDirection },
 });
 
 export function getLanguage(): Language {
