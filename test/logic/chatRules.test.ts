@@ -1,3 +1,4 @@
+import { isShortEmojiText } from '../../src/features/chat/services/emoji';
 import { completeMention, findMentionPrefix } from '../../src/features/chat/services/mentions';
 import { buildMessageRows } from '../../src/features/chat/services/messageRows';
 import {
@@ -99,4 +100,14 @@ describe('joined hubs', () => {
   test('a removal requires a fetch only if the message was unread', () => {
     expect([8, 9].map(sequence => applyVisibilityChange(hub, sequence))).toEqual([hub, null]);
   });
+});
+
+test.each([
+  ['❤️', true],
+  ['👩🏽‍🎨🇫🇷🎉', true],
+  ['🎉🎉🎉🎉', false],
+  ['ok🎉', false],
+  ['12', false],
+])('isShortEmojiText("%s") is %s', (text, expected) => {
+  expect(isShortEmojiText(text)).toBe(expected);
 });

@@ -62,7 +62,11 @@ export function DirectChatHeader({
       title={peer.displayName}
       subtitle={`@${peer.handle}`}
       actions={
-        <IconButton icon="ellipsis-vertical" label={t('common:actions.more')} onPress={openMenu} />
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('common:actions.more')}
+          onPress={openMenu}
+        />
       }
       onPress={openProfile}
     />

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Icon, ProgressBar, RichText, Text, Touchable } from '#shared/components';
 import { formatTime } from '#shared/format';
 import { getIdentityGradient } from '#shared/theme';
+import { isShortEmojiText } from '../services/emoji';
 import type { MessageRowData } from '../services/messageRows';
 import { getPreviewText } from '../services/previewText';
 import { MessageAttachment } from './MessageAttachment';
@@ -112,7 +113,11 @@ export function MessageBubble(props: MessageBubbleProps): ReactElement {
       )}
       <View className="flex-row flex-wrap items-end justify-end gap-x-2">
         {message.body ? (
-          <RichText testID="message-body" className="max-w-full shrink grow">
+          <RichText
+            testID="message-body"
+            variant={isShortEmojiText(message.body) ? 'display' : 'body'}
+            className="max-w-full shrink grow"
+          >
             {message.body}
           </RichText>
         ) : null}

@@ -26,7 +26,7 @@ export function HubMemberRow({ hub, member }: { hub: Hub; member: HubMember }): 
             <PersonFollowButton person={member} />
             {hasHigherRole(viewerRole, member.role) && (
               <IconButton
-                icon="ellipsis-vertical"
+                icon="ellipsis-horizontal"
                 label={t('members.manage', { name: member.displayName })}
                 size="small"
                 className="-mr-3"
