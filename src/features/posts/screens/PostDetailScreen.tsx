@@ -2,10 +2,13 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback, Screen, ScreenHeader } from '#shared/components';
 import type { ScreenProps } from '#shared/navigation';
+import { queryClient } from '#shared/query';
 import { PostCard } from '../components/card/PostCard';
 import { PostCardSkeleton } from '../components/card/PostCardSkeleton';
+import { LatestComments } from '../components/comments/LatestComments';
 import { PostSheetProvider } from '../components/PostSheetProvider';
 import { usePost } from '../hooks/usePost';
+import { postKeys } from '../services/postCache';
 
 export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'>): ReactElement {
   const { t } = useTranslation('posts');
@@ -18,12 +21,19 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
     if (story) navigation.replace('StoryViewer', { authorId: story.authorId, storyId: story.id });
   }, [story, navigation]);
 
+  function refreshPost(): Promise<unknown> {
+    return Promise.all([
+      query.refetch(),
+      queryClient.invalidateQueries({ queryKey: postKeys.comments(postId) }),
+    ]);
+  }
+
   return (
     <Screen
       header={<ScreenHeader title={t(`kinds.${post?.kind ?? 'post'}`)} />}
       isScrollable
       hasGutter={false}
-      onRefresh={query.refetch}
+      onRefresh={refreshPost}
     >
       {post && !story ? (
         <PostSheetProvider
@@ -31,6 +41,7 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
           initialRequest={showComments ? { name: 'comments', post } : undefined}
         >
           <PostCard post={{ ...post, reason: undefined }} isActive onDeleted={navigation.goBack} />
+          {post.status === 'ready' && <LatestComments post={post} />}
         </PostSheetProvider>
       ) : (
         <QueryFallback query={query} skeleton={<PostCardSkeleton />} />

@@ -54,7 +54,7 @@ export const PostCard = memo(function PostCard({
       </View>
       <StatusNotice post={post} />
       {firstMedia?.kind === 'audio' ? (
-        <View className="px-3">
+        <View className="px-3 pt-1">
           <VoiceNotePlayer
             url={firstMedia.url}
             durationSec={firstMedia.durationSec}

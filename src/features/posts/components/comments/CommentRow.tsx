@@ -22,8 +22,8 @@ import { formatHiddenNotice } from '../../services/postText';
 interface CommentRowProps {
   comment: Comment;
   postAuthorId: string;
-  /** The enclosing sheet, which closes when another screen opens. */
-  sheet: SheetController;
+  /** The enclosing sheet, if any, which closes when another screen opens. */
+  sheet?: SheetController;
   onReply: (comment: Comment) => void;
 }
 
@@ -41,7 +41,7 @@ export function CommentRow({
   const canDelete = isOwnComment || postAuthorId === currentUserId;
 
   function openProfile(): void {
-    sheet.close();
+    sheet?.close();
     navigation.push('UserProfile', { userId: author.id });
   }
 
@@ -50,10 +50,8 @@ export function CommentRow({
     showToast(t('common:states.copied'), { kind: 'success' });
   }
 
-  function reportComment(): void {
-    sheet.closeAndRun(() =>
-      navigate('Report', { targetType: 'comment', targetId: id, authorId: author.id }),
-    );
+  function openReport(): void {
+    navigate('Report', { targetType: 'comment', targetId: id, authorId: author.id });
   }
 
   function openMenu(): void {
@@ -75,7 +73,7 @@ export function CommentRow({
           label: t('common:actions.report'),
           icon: 'flag-outline',
           isDestructive: true,
-          onPress: reportComment,
+          onPress: () => (sheet ? sheet.closeAndRun(openReport) : openReport()),
         },
       ],
     });
@@ -105,7 +103,7 @@ export function CommentRow({
             {formatRelativeTime(comment.createdAt)}
           </Text>
         </View>
-        <RichText onNavigate={sheet.close}>{text}</RichText>
+        <RichText onNavigate={sheet?.close}>{text}</RichText>
         {hiddenReason !== null && (
           <Text variant="caption" color="danger">
             {t('status.hidden.title')}. {formatHiddenNotice(hiddenReason)}
