@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
 import { Platform } from 'react-native';
 import type { Device } from '#shared/device';
 import { googleIosClientId, googleWebClientId } from '../../app.json';
@@ -25,6 +26,7 @@ export function createNativeDevice(serverUrl: string): Device {
     name: Platform.OS === 'android' ? Platform.constants.Model : 'iPhone',
     platform: Platform.OS === 'android' ? 'android' : 'ios',
     storage: AsyncStorage,
+    clipboard: Clipboard,
     callSession: createCallSession(),
     notifications: createNotifications(),
     appleSignIn: createAppleSignIn(),

@@ -47,6 +47,18 @@ test('acceptance 4: texts sent in airplane mode show a clock, then send once, in
   expect(await listMessageBodies(owner, hub.id)).toEqual(expectedBodies);
 });
 
+test('Copy puts the text of a message on the clipboard', async ({ openPhone }) => {
+  const { id: hubId } = await createHub(owner, [member], { name: 'Recipes' });
+  await sendText(owner, hubId, 'Two eggs');
+  const { page } = await openPhone({ user: member });
+  await openHubChat(page, 'Recipes');
+
+  const menu = await openMessageMenu(page, 'Two eggs');
+  await menu.getByRole('button', { name: 'Copy' }).click();
+
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Two eggs');
+});
+
 test('acceptance 7: a member has no Pin option, and a fourth pin unpins the oldest', async ({
   server,
   openPhone,

@@ -33,6 +33,7 @@ export function createBrowserDevice({ namespace, serverUrl }: BrowserDeviceOptio
     notifications: createNotifications(namespace),
     appleSignIn: createAppleSignIn(serverUrl),
     googleSignIn: createGoogleSignIn(serverUrl),
+    clipboard: { setString: text => void navigator.clipboard.writeText(text) },
     mediaPicker,
     videoFrames,
     voiceRecorder,

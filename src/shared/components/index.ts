@@ -32,6 +32,7 @@ export * from './layout/Card';
 export * from './layout/Screen';
 export * from './layout/ScreenHeader';
 export * from './layout/SectionLabel';
+export * from './overlays/copyText';
 export * from './overlays/dialogs';
 export * from './overlays/OverlayHost';
 export * from './overlays/Sheet';

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Billing } from './billing';
 import type { CallSession } from './callSession';
+import type { Clipboard } from './clipboard';
 import type { Files } from './files';
 import type { GradientViewProps } from './gradient';
 import type { Links } from './links';
@@ -36,6 +37,7 @@ export interface Device {
   rtc: Rtc;
   callSession: CallSession;
   shareSheet: ShareSheet;
+  clipboard: Clipboard;
   links: Links;
   notifications: Notifications;
   GradientView: ComponentType<GradientViewProps>;

@@ -7,13 +7,12 @@ import {
   type Message,
   type MessageReaction,
 } from '@afterglow/contract/chat';
-import Clipboard from '@react-native-clipboard/clipboard';
 import { callApi } from '#shared/api';
 import {
   confirmAction,
+  copyText,
   showActionSheet,
   showErrorToast,
-  showToast,
   triggerHaptic,
   type SheetAction,
 } from '#shared/components';
@@ -62,10 +61,7 @@ function createCopyAction({ body }: Message): SheetAction | null {
   return {
     label: i18n.t('actions.copy'),
     icon: 'copy-outline',
-    onPress() {
-      Clipboard.setString(body);
-      showToast(i18n.t('states.copied'));
-    },
+    onPress: () => copyText(body),
   };
 }
 

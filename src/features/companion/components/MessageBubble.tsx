@@ -1,10 +1,9 @@
 import type { AiMessage } from '@afterglow/contract/companion';
-import Clipboard from '@react-native-clipboard/clipboard';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { showActionSheet, showToast, Text, Touchable } from '#shared/components';
+import { copyText, showActionSheet, Text, Touchable } from '#shared/components';
 import { navigate } from '#shared/navigation';
 
 export function MessageBubble({
@@ -15,15 +14,14 @@ export function MessageBubble({
   const { t } = useTranslation(['companion', 'common']);
   const isReply = message.role === 'assistant';
 
-  function copyText(): void {
-    Clipboard.setString(message.text);
-    showToast(t('common:states.copied'));
-  }
-
   function showActions(): void {
     showActionSheet({
       actions: [
-        { label: t('common:actions.copy'), icon: 'copy-outline', onPress: copyText },
+        {
+          label: t('common:actions.copy'),
+          icon: 'copy-outline',
+          onPress: () => copyText(message.text),
+        },
         isReply && {
           label: t('common:actions.report'),
           icon: 'flag-outline',

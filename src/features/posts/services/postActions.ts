@@ -1,7 +1,6 @@
 import { postRoutes, type Post } from '@afterglow/contract/posts';
-import Clipboard from '@react-native-clipboard/clipboard';
 import { callApi } from '#shared/api';
-import { confirmAction, showErrorToast, showToast } from '#shared/components';
+import { confirmAction, copyText, showErrorToast, showToast } from '#shared/components';
 import { getDevice } from '#shared/device';
 import { i18n } from '#shared/i18n';
 import { buildPostLink, navigate } from '#shared/navigation';
@@ -15,8 +14,7 @@ export function sharePost({ id, author }: Post): Promise<void> {
 }
 
 export function copyPostLink({ id }: Post): void {
-  Clipboard.setString(buildPostLink(id));
-  showToast(i18n.t('posts:menu.linkCopied'), { kind: 'success' });
+  copyText(buildPostLink(id), i18n.t('posts:menu.linkCopied'));
 }
 
 export function reportPost({ id, authorId }: Post): void {

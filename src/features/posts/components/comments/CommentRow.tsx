@@ -1,14 +1,13 @@
 import type { Comment } from '@afterglow/contract/posts';
-import Clipboard from '@react-native-clipboard/clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   Avatar,
+  copyText,
   IconButton,
   RichText,
   showActionSheet,
-  showToast,
   Text,
   Touchable,
   type SheetController,
@@ -45,11 +44,6 @@ export function CommentRow({
     navigation.push('UserProfile', { userId: author.id });
   }
 
-  function copyText(): void {
-    Clipboard.setString(text);
-    showToast(t('common:states.copied'), { kind: 'success' });
-  }
-
   function openReport(): void {
     navigate('Report', { targetType: 'comment', targetId: id, authorId: author.id });
   }
@@ -62,7 +56,7 @@ export function CommentRow({
           icon: 'arrow-undo-outline',
           onPress: () => onReply(comment),
         },
-        { label: t('common:actions.copy'), icon: 'copy-outline', onPress: copyText },
+        { label: t('common:actions.copy'), icon: 'copy-outline', onPress: () => copyText(text) },
         canDelete && {
           label: t('common:actions.delete'),
           icon: 'trash-outline',
