@@ -171,6 +171,16 @@ test('a minimized room keeps playing until the host mutes', async ({ server, ope
   await expect.poll(() => isSeatAudible(viewerPhone, HOST_SEAT)).toBe(false);
 });
 
+test('a room keeps playing below the Wallet', async ({ server, openPhone }) => {
+  const { viewerPhone } = await hostLive(server, openPhone, 'audio');
+
+  await getButton(viewerPhone, 'Send a gift').click();
+  await getButton(viewerPhone, /Open wallet/).click();
+
+  await expect(getButton(viewerPhone, 'Restore purchases')).toBeVisible();
+  await expect.poll(() => isSeatAudible(viewerPhone, HOST_SEAT)).toBe(true);
+});
+
 test('a removed viewer is told so', async ({ server, openPhone }) => {
   const [host, viewer] = await server.createUsers(2);
   const live = await startLive(host);

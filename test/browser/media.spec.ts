@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { postRoutes } from '@afterglow/contract/posts';
-import { createAudio, createPhoto, createVideo, uploadMedia } from '../support/media';
+import { createAudio, createPhoto, createVideo, uploadMedia, uploadPhoto } from '../support/media';
+import { updateAccount } from '../support/people';
 import { expect, test } from './support';
 
 /** Returns the path of the post's shared link. */
@@ -14,16 +15,34 @@ async function publishFile(server, kind, bytes) {
   return `/p/${post.id}`;
 }
 
+async function expireUrlsOnFirstRequest(server, page) {
+  let clockChange;
+  await page.route(/\/media\/.+\?/, async route => {
+    await (clockChange ??= server.advanceClock(13 * 3600));
+    await route.continue();
+  });
+}
+
+test('an avatar whose URL has expired is loaded from a renewed one', async ({
+  server,
+  openPhone,
+}) => {
+  const [viewer, owner] = await server.createUsers(2);
+  await updateAccount(owner, { avatarMediaId: (await uploadPhoto(owner, 'avatar')).id });
+  const phone = await openPhone({ user: viewer });
+  await expireUrlsOnFirstRequest(server, phone.page);
+  await phone.openLink(`/u/${owner.handle}`);
+
+  const avatar = phone.page.locator('img[src*="/media/"]');
+  await expect.poll(() => avatar.evaluate(image => image.naturalWidth)).toBeGreaterThan(0);
+});
+
 test('a picture whose URL has expired is loaded from a renewed one', async ({
   server,
   openPhone,
 }) => {
   const phone = await openPhone({ user: await server.createUser() });
-  let clockChange;
-  await phone.page.route(/\/image\?/, async route => {
-    await (clockChange ??= server.advanceClock(13 * 3600));
-    await route.continue();
-  });
+  await expireUrlsOnFirstRequest(server, phone.page);
   await phone.openLink(await publishFile(server, 'post', await createPhoto()));
 
   await expect(phone.page.locator('img[src*="/image?"]').last()).toHaveJSProperty(

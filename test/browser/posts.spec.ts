@@ -2,7 +2,6 @@ import { postRoutes } from '@afterglow/contract/posts';
 import type { Page } from '@playwright/test';
 import { hidePost } from '../../backend/src/modules/posts';
 import { uploadPhoto, uploadVideo } from '../support/media';
-import { followUser } from '../support/people';
 import { createComment, createPost, getPost, listAllItems } from '../support/posts';
 import { expect } from './support';
 import { getButton, test } from './support/posts';
@@ -146,6 +145,18 @@ test('a shared link opens the post, and its tag opens the tag page', async ({
   await expect(page.getByRole('heading', { name: 'Post', exact: true })).toBeVisible();
   await page.getByRole('link', { name: '#Été' }).click();
   await expect(getButton(page, 'Post by Ana, Evening #Été')).toBeVisible();
+});
+
+test('the title of Home switches the feed', async ({ server, openPhone, author, follower }) => {
+  await createPost(server, author, { caption: 'From a friend' });
+  await createPost(server, await server.createUser(), { caption: 'From a stranger' });
+  const { page } = await openPhone({ user: follower });
+  await expect(page.getByRole('article')).toContainText('From a friend');
+
+  await getButton(page, 'Following, change feed').click();
+  await page.getByRole('radio', { name: 'For you' }).click();
+
+  await expect(page.getByText('From a stranger')).toBeVisible();
 });
 
 test('a newcomer opens on For you and can ask why a post is there', async ({
