@@ -53,7 +53,7 @@ export function SuggestedPeople(): ReactElement | null {
   const { t } = useTranslation(['discover', 'common']);
   const navigation = useAppNavigation();
   const query = useSuggestedPeople();
-  if (query.data && query.items.length === 0) return null;
+  if (query.data ? query.items.length === 0 : query.isPaused) return null;
 
   return (
     <View>

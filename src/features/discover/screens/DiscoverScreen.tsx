@@ -81,8 +81,8 @@ export function DiscoverScreen(): ReactElement {
       {!isSearching && (
         <View className="gap-4">
           <RunningLives />
-          <ScheduledLives />
           <SuggestedPeople />
+          <ScheduledLives />
           <SuggestedHubs />
           <PopularTags />
           <HubTopics />

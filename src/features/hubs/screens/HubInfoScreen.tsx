@@ -80,7 +80,7 @@ export function HubInfoScreen({ route, navigation }: ScreenProps<'HubInfo'>): Re
 
   return (
     <Screen
-      header={<ScreenHeader actions={headerActions} />}
+      header={<ScreenHeader title={t('info.title')} actions={headerActions} />}
       footer={
         hub && (
           <View className="px-gutter">

@@ -16,10 +16,11 @@ import { MicrophoneButton } from './room/MicrophoneButton';
 interface BarProps {
   session: LiveSession;
   status: string;
+  hasConnectionIssue?: boolean;
   children: ReactNode;
 }
 
-function Bar({ session, status, children }: BarProps): ReactElement {
+function Bar({ session, status, hasConnectionIssue = false, children }: BarProps): ReactElement {
   const { t } = useTranslation('live');
   const navigation = useAppNavigation();
   return (
@@ -37,7 +38,7 @@ function Bar({ session, status, children }: BarProps): ReactElement {
           <Text variant="label" numberOfLines={1} className="text-left">
             {session.title}
           </Text>
-          <Text variant="caption" color="live" numberOfLines={1}>
+          <Text variant="caption" color={hasConnectionIssue ? 'muted' : 'live'} numberOfLines={1}>
             {status}
           </Text>
         </View>
@@ -58,6 +59,7 @@ function ActiveRoomBar({ session }: { session: LiveSession }): ReactElement {
   const { t } = useTranslation('live');
   const isHost = useRoomStore(state => state.isHost);
   const viewerCount = useRoomStore(state => state.viewerCount);
+  const connectionIssue = useRoomStore(selectConnectionIssue);
   const statusKey = useRoomStore(selectStatusKey);
 
   function openAndEnd(): void {
@@ -68,6 +70,7 @@ function ActiveRoomBar({ session }: { session: LiveSession }): ReactElement {
   return (
     <Bar
       session={session}
+      hasConnectionIssue={Boolean(connectionIssue)}
       status={
         statusKey ? t(statusKey) : t(`audience.count.${session.mode}`, { count: viewerCount })
       }

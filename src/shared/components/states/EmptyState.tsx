@@ -1,10 +1,13 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, type ButtonProps } from '../controls/Button';
 import { Text } from '../primitives/Text';
 import { Illustration } from './Illustration';
 import type { IllustrationName } from './illustrationPaths';
+
+// In a shorter window, the large illustration pushes the action below the tab bar.
+const MIN_HEIGHT_FOR_LARGE_ILLUSTRATION = 660;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -25,14 +28,17 @@ export function EmptyState({
   isCompact = false,
   children,
 }: EmptyStateProps): ReactElement {
+  const { height: windowHeight } = useWindowDimensions();
+  const isLarge = !isCompact && windowHeight >= MIN_HEIGHT_FOR_LARGE_ILLUSTRATION;
   return (
     <View
       className={clsx(
         'items-center justify-center gap-2 px-gutter',
-        isCompact ? 'py-4' : 'grow py-10',
+        isLarge ? 'py-10' : 'py-4',
+        !isCompact && 'grow',
       )}
     >
-      <Illustration name={illustration} width={isCompact ? 104 : 160} />
+      <Illustration name={illustration} width={isLarge ? 160 : 104} />
       <Text role="heading" aria-level={2} variant="heading" className="pt-2 text-center">
         {title}
       </Text>

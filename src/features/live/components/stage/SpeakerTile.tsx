@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Icon, Pulse, Text, Touchable } from '#shared/components';
+import { formatShortName } from '#shared/format';
 import { useCurrentUser } from '#shared/session';
 import { useRoomStore } from '../../store/roomStore';
 
@@ -68,7 +69,7 @@ export function SpeakerTile({ speaker, size, onPress }: SpeakerTileProps): React
         numberOfLines={1}
         className="max-w-full px-0.5"
       >
-        {isSelf ? t('stage.you') : user.displayName}
+        {isSelf ? t('stage.you') : formatShortName(user.displayName)}
       </Text>
     </Touchable>
   );

@@ -42,7 +42,6 @@ export const PostCard = memo(function PostCard({
       className="mb-3 overflow-hidden rounded-card bg-glass"
       style={{ marginHorizontal: CARD_MARGIN }}
     >
-      <ReasonLabel post={post} />
       <View className="flex-row items-center justify-between py-1 pl-3 pr-1">
         <AuthorLink post={post} />
         <IconButton
@@ -80,6 +79,7 @@ export const PostCard = memo(function PostCard({
           <PostCaption caption={post.caption} />
         </View>
       ) : null}
+      <ReasonLabel post={post} />
     </View>
   );
 });

@@ -14,7 +14,7 @@ const REASON_ICONS = {
 export function ReasonLabel({ post: { reason, author } }: { post: FeedPost }): ReactElement | null {
   if (!reason || reason.type === 'following') return null;
   return (
-    <View className="flex-row items-center gap-1.5 px-3 pt-3">
+    <View className="flex-row items-center gap-1.5 px-3 pb-3">
       <Icon name={REASON_ICONS[reason.type]} size={13} color="accent" />
       <Text variant="small" color="accent" numberOfLines={1} className="shrink">
         {formatFeedReason(reason, author.displayName, 'summary')}
