@@ -44,9 +44,7 @@ test('the list and the tab count new messages live', async ({ openPhone }) => {
   await page.getByText('No messages yet').waitFor();
   for (const text of ['one', 'two']) await sendText(owner, hub.id, text);
 
-  await expect(
-    page.getByRole('button', { name: `${HUB_NAME}, 2 unread, Hub Owner: two` }),
-  ).toBeVisible();
+  await expect(page.getByRole('button', { name: `${HUB_NAME}, 2 unread, Hub: two` })).toBeVisible();
   await expect(hubsTab).toContainText('2');
 });
 
