@@ -1,5 +1,8 @@
+import type { navigationRef } from '#shared/navigation';
+
 /** What the dev page and the browser tests can do to a running phone. */
 export interface PhoneControls {
+  navigation: typeof navigationRef;
   setOffline(isOffline: boolean): void;
   signInWithInboxCode(email: string): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import { AppRegistry } from 'react-native';
+import { navigationRef } from '#shared/navigation';
 import { App } from '../../../src/core/App';
 import { addStandIns } from '../../device';
 import { createBrowserDevice } from '../device';
@@ -15,7 +16,11 @@ interface PhoneOptions {
 
 export function renderPhone({ namespace, hasSimulatedInsets }: PhoneOptions): void {
   document.body.classList.toggle('simulated-insets', hasSimulatedInsets);
-  window.phoneControls = { setOffline: installOfflineSimulation(namespace), signInWithInboxCode };
+  window.phoneControls = {
+    navigation: navigationRef,
+    setOffline: installOfflineSimulation(namespace),
+    signInWithInboxCode,
+  };
 
   const device = addStandIns(createBrowserDevice({ namespace, serverUrl: location.origin }));
   AppRegistry.registerComponent(APP_NAME, () => App);

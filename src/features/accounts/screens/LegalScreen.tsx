@@ -50,7 +50,8 @@ export function LegalScreen({ route }: ScreenProps<'Legal'>): ReactElement {
         {({ operator }) => {
           const document = getLegalDocument(route.params.document, getLanguage(), operator);
           return (
-            <View className="gap-2">
+            // Focusable, so that a hardware keyboard can scroll it.
+            <View role="article" tabIndex={0} className="gap-2">
               <Text role="heading" variant="title">
                 {document.title}
               </Text>
