@@ -27,6 +27,10 @@ input { width: 100%; min-height: 52px; padding: 0 16px; border: 1px solid ${colo
 .card { padding: 24px; border-radius: 24px; background: ${colors.glass}; }
 .card img { display: block; width: 100%; max-height: 50vh; margin-bottom: 16px; border-radius: 16px; object-fit: cover; }
 .card img.avatar { width: 96px; height: 96px; border-radius: 50%; }
+.monogram {
+  width: 96px; margin-bottom: 16px; border-radius: 28px; text-align: center; text-transform: uppercase;
+  background: linear-gradient(135deg, ${gradients.brand.join(', ')}); color: ${colors.onAccent}; font: 44px/96px ${fonts.display}, sans-serif;
+}
 .user-text { white-space: pre-line; }
 .error { color: ${colors.danger}; }
 .button {

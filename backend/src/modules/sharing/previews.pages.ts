@@ -16,6 +16,8 @@ const ENGLISH_LABELS = {
   hub: 'Hub',
   scheduled: 'Upcoming live',
   live: 'Live now',
+  member: 'member',
+  members: 'members',
   open: 'Open in Afterglow',
   install: 'Don’t have the app?',
   unavailableTitle: 'Nothing to show here',
@@ -34,6 +36,8 @@ const LABELS: Record<Language, typeof ENGLISH_LABELS> = {
     hub: 'Hub',
     scheduled: 'Live à venir',
     live: 'En direct',
+    member: 'membre',
+    members: 'membres',
     open: 'Ouvrir dans Afterglow',
     install: 'Vous n’avez pas l’appli ?',
     unavailableTitle: 'Rien à afficher ici',
@@ -54,13 +58,23 @@ function renderAppLinks({ settings }: ServerContext, language: Language, appUrl:
     ${storeLinks.length > 0 && html`<p>${LABELS[language].install}${storeLinks}</p>`}`;
 }
 
+function formatMemberCount(language: Language, memberCount: number): string {
+  const { member, members } = LABELS[language];
+  return `${memberCount.toLocaleString(language)} ${memberCount === 1 ? member : members}`;
+}
+
+function renderMonogram(title: string): Html {
+  const initial = title.match(/[\p{L}\p{N}]/u)?.[0];
+  return html`<div class="monogram" aria-hidden="true">${initial}</div>`;
+}
+
 export function buildPreviewPage(
   context: ServerContext,
   language: Language,
   appUrl: string,
   preview: Preview,
 ): Page {
-  const { kind, title, subtitle, imageMediaId, avatarMediaId } = preview;
+  const { kind, title, subtitle, imageMediaId, avatarMediaId, memberCount } = preview;
   const description = truncateText(preview.description ?? '', MAX_DESCRIPTION_CHARACTERS);
   const mediaId = imageMediaId ?? avatarMediaId;
   const imageUrl = mediaId && buildMediaUrl(context, mediaId, 'image');
@@ -73,10 +87,10 @@ export function buildPreviewPage(
       <meta property="og:description" content="${description || LABELS[language][kind]}" />
       ${imageUrl && html`<meta property="og:image" content="${imageUrl}" />`}`,
     content: html`<article class="card">
-      ${imageUrl && html`<img src="${imageUrl}" alt="" class="${!imageMediaId && 'avatar'}" />`}
+      ${imageUrl ? html`<img src="${imageUrl}" alt="" class="${!imageMediaId && 'avatar'}" />` : renderMonogram(title)}
       <div class="overline">${LABELS[language][kind]}</div>
       <h1 dir="auto">${title}</h1>
-      <div>${subtitle}</div>
+      <div>${memberCount ? formatMemberCount(language, memberCount) : subtitle}</div>
       <p class="user-text" dir="auto">${description}</p>
       ${renderAppLinks(context, language, appUrl)}
     </article>`,

@@ -7,6 +7,8 @@ export interface Preview {
   description: string | null;
   imageMediaId: string | null;
   avatarMediaId: string | null;
+  /** Only for a hub. */
+  memberCount?: number;
 }
 
 // Every query reads as a visitor who is not signed in, which is the null viewer.
@@ -29,7 +31,7 @@ export function findProfilePreview(db: Queryable, handle: string): Promise<Previ
 
 export function findHubPreview(db: Queryable, hubId: string): Promise<Preview | null> {
   return db.queryOptional(sql`
-    SELECT 'hub' AS kind, name AS title, NULL AS subtitle,
+    SELECT 'hub' AS kind, name AS title, NULL AS subtitle, member_count,
       description, NULL AS avatar_media_id, NULL AS image_media_id
     FROM hubs WHERE id = ${hubId} AND closed_at IS NULL`);
 }
