@@ -35,7 +35,7 @@ test("a hub's page links to the app", async () => {
 test("a live session's page follows Accept-Language", async () => {
   const session = await startLive(await server.createUser());
   const { text } = await server.http.get(`/l/${session.id}`).set('Accept-Language', 'fr-CA,fr');
-  expect(text).toMatch(/En direct.*Evening set/s);
+  expect(text).toMatch(/En direct.*Evening session/s);
 });
 
 test('a followers-only post has the same page as a missing one', async () => {
