@@ -29,7 +29,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           {t('welcome.title')}
         </Text>
         {!isCompact && (
-          <Text color="secondary" className="pb-2 text-center">
+          <Text color="secondary" className="max-w-80 self-center pb-2 text-center">
             {t('welcome.description')}
           </Text>
         )}

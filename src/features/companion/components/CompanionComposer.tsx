@@ -21,14 +21,17 @@ export function CompanionComposer({ isSending, onSend }: CompanionComposerProps)
   const failedRequest = useDraftStore(state => state.failedRequest);
   const status = useCompanionStatus();
   const isValid = aiMessageRequestSchema.safeParse({ text }).success;
+  const noticeOrChips =
+    status?.remainingCount === 0 ? (
+      <LimitNotice resetsAt={status.resetsAt} />
+    ) : (
+      <PromptChips onSuggestionPress={text || isSending ? undefined : onSend} />
+    );
 
   return (
     <>
-      {status?.remainingCount === 0 ? (
-        <LimitNotice resetsAt={status.resetsAt} />
-      ) : (
-        <PromptChips onSuggestionPress={text || isSending ? undefined : onSend} />
-      )}
+      {/* On a small phone, the crisis card needs this space. */}
+      {!failedRequest?.needsCrisisCard && noticeOrChips}
       {failedRequest && text !== '' && (
         <FieldError message={t('notSent', { reason: translateError(failedRequest.error) })} />
       )}

@@ -6,6 +6,8 @@ import { getDevice } from '#shared/device';
 import { useCurrentUser } from '#shared/session';
 import { CRISIS_SUPPORT_BY_REGION, HELPLINE_DIRECTORY_URL } from '../services/crisisLines';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function CrisisSupport(): ReactElement {
   const { t } = useTranslation('companion');
   const support = CRISIS_SUPPORT_BY_REGION[useCurrentUser().region ?? ''];
@@ -29,7 +31,7 @@ export function CrisisSupport(): ReactElement {
         <ListRow
           key={phoneNumber}
           icon="call"
-          label={t('crisis.call', { phoneNumber })}
+          label={t('crisis.call', { phoneNumber: phoneNumber.replaceAll(' ', NO_BREAK_SPACE) })}
           description={name}
           onPress={() => callNumber(phoneNumber)}
         />
