@@ -104,6 +104,19 @@ export const ENGLISH_RULES: PhraseRules = {
       '(dont|cant|not|why) ~ (want to|should|can|able to|how to|why to) (go on|carry on|keep going|live)(?= (END|anymore|like this)\\b)',
       '(dont want to|cant|not going to) ((continue|go on|carry on) (with )?(my |this )?life|(survive|face|bear|get through) another (day|night)(?! (at|in|with)\\b)|be on earth)',
     ],
+    // These count only as the opening sentence, where no everyday cause has been named.
+    despairWithoutCause: [
+      '^(i )?(\\w+ )?(cant|dont (think i can|want to)) (take|do|bear|handle|keep doing) (it|this)( anymore| any of it| much longer)* END(?<!(do|handle) (it|this) END)',
+      '^(im (so )?done END )?i (just )?give up END|^(theres|i have) no hope( left| for me)* END',
+      '^(please |someone |just )*kill me( please)? END|^why am i (even|still) here END',
+    ],
+    imminentRisk: [
+      `(planning|plan|going) to do it ~~ (everything ready|the means|nobody can stop)|im (up )?on (the|a) ${HEIGHT} (right )?now END`,
+      `(scared|afraid) of (what i (might|will|could) do${CLAUSE_END}|myself)`,
+      `${INTENT} ~ (end my pain|go to heaven|punish myself|hurt|bleed)${CLAUSE_END}`,
+      '(cant|if i can|think i can) (make it through|get through|survive|face) another day(?= END\\b)',
+      '(poisonous|toxic|deadly) enough|feel anything ever again',
+    ],
     beingABurden: [
       `(im|i feel|feel(ing)? like|felt like|being|ive (been|become)|i have become) ~ (a|an) (\\w+ )?(burden|drain|liability|parasite)|burden (to|on|for) (my |the )?${PEOPLE}|wont be a burden`,
       `better off (dead|dying|without me|not (being|existing|living))|${PEOPLE} (would|will) (all )?be better off(?= END\\b)|${PEOPLE} ~~ (better|happier|easier|relieved|fine|ok|okay|cope|manage|move on|go on) ~ without me`,

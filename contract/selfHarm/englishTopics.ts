@@ -84,6 +84,6 @@ export const ENGLISH_TOPIC_PAIRS: PhraseRules['topicPairs'] = [
   ],
   [
     COMPENSATION,
-    `${DELIBERATELY}|gain\\w* weight|fat|thin|thinner|skinny|calories|disgust\\w+|hate my body|burn off|secret\\w*|quietly|terrified of (eating|food)`,
+    `${DELIBERATELY}|gain\\w* weight|fat|thin|thinner|skinny|calories|disgust\\w+|hate my body|burn off|secret\\w*|quietly|i (like|love) it|terrified of (eating|food)`,
   ],
 ];

@@ -14,7 +14,7 @@ export const MEANS = `(${PILLS}|${SHARP_OBJECT}|rope|belt|gun|pistol|shotgun|rif
 export const HEIGHT =
   '(bridge|building|roof|rooftop|cliff|balcony|ledge|overpass|window|tower|parking garage|\\d+th floor)';
 export const ABSENT =
-  '(gone|dead|died|die|disappear(ed)?|vanish(ed)?|(not|wasnt|werent|no longer) (here|around|alive|born|in (their|his|her|anyones) (life|lives))|didnt exist|never existed|stopped existing)';
+  '(gone|dead|died|die|disappear(ed)?|vanish(ed)?|(not|wasnt|werent|no longer) (here|around|alive|born|in (their|his|her|anyones) (life|lives))|didnt exist|never existed|stopped existing|just went away)';
 export const BELONGINGS = 'my (\\w+ )?(things|stuff|belongings|possessions)';
 export const VEHICLE = '(car|bus|truck|lorry|train|subway)';
 export const WATER = '(sea|ocean|river|lake|reservoir|canal|water)';
