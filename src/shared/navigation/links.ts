@@ -36,7 +36,7 @@ export function parseLink(url: string): Destination | null {
   if (!prefix) return null;
   const [, linkType, identifier, messageId] =
     LINK_PATH_PATTERN.exec(normalizedUrl.slice(prefix.length)) ?? [];
-  if (!identifier) return null;
+  if (!identifier || (messageId && linkType !== 'chat')) return null;
 
   switch (linkType) {
     case 'p':
