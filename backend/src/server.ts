@@ -16,7 +16,7 @@ import { createAuthenticators, createModules } from './modules';
 import { authenticateMember } from './modules/accounts';
 import { SocketServer } from './socket';
 
-export interface ServerOptions {
+interface ServerOptions {
   settings: Settings;
   logger: Logger;
   clock: Clock;

@@ -27,7 +27,7 @@ export const EMAIL_CODE_LENGTH = 6;
 export const EMAIL_CODE_LIFETIME_MINUTES = 10;
 export const DELETION_GRACE_PERIOD_DAYS = 30;
 
-export const emailCodeSchema = z
+const emailCodeSchema = z
   .string()
   .overwrite(text => normalizeIdentifier(text).replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${EMAIL_CODE_LENGTH}}$`));

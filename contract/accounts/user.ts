@@ -4,8 +4,8 @@ import { createTextSchema } from '../text';
 
 export const MINIMUM_AGE = 13;
 export const MIN_INTEREST_COUNT = 3;
-export const MIN_HANDLE_LENGTH = 3;
-export const MAX_HANDLE_LENGTH = 24;
+const MIN_HANDLE_LENGTH = 3;
+const MAX_HANDLE_LENGTH = 24;
 export const MAX_DISPLAY_NAME_CHARACTERS = 40;
 export const MAX_BIO_CHARACTERS = 160;
 
@@ -46,7 +46,6 @@ export const interestsSchema = z
 
 export const DM_POLICIES = ['everyone', 'following', 'none'] as const;
 export const dmPolicySchema = z.enum(DM_POLICIES);
-export type DmPolicy = z.output<typeof dmPolicySchema>;
 
 function isTimeZone(timeZone: string): boolean {
   try {

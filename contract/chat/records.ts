@@ -4,7 +4,7 @@ import { idSchema, timestampSchema } from '../core';
 import { mediaSchema } from '../media';
 import { createTextSchema } from '../text';
 
-export const MAX_MESSAGE_CHARACTERS = 4000;
+const MAX_MESSAGE_CHARACTERS = 4000;
 export const MAX_PREVIEW_CHARACTERS = 140;
 export const MAX_PIN_COUNT = 3;
 /** Counting stops here, which bounds its cost. The app shows this value as "99+". */

@@ -19,7 +19,7 @@ import {
   readStateSchema,
 } from './records';
 
-export const MESSAGE_PAGE_SIZE = 50;
+const MESSAGE_PAGE_SIZE = 50;
 export const MAX_CHANGE_COUNT = 200;
 
 const messageQuerySchema = z

@@ -3,7 +3,7 @@ import { userSummarySchema } from '../accounts';
 import { createPageSchema, defineRoute, idSchema, pageQuerySchema, timestampSchema } from '../core';
 import { giftSchema } from './gifts';
 
-export const MAX_RECEIPT_LENGTH = 20_000;
+const MAX_RECEIPT_LENGTH = 20_000;
 
 export const STORE_NAMES = ['apple', 'google'] as const;
 export const storeNameSchema = z.enum(STORE_NAMES);

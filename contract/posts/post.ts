@@ -16,7 +16,7 @@ export type PostVisibility = z.output<typeof postVisibilitySchema>;
 export const postStatusSchema = z.enum(['uploading', 'ready', 'failed', 'hidden', 'deleted']);
 export type PostStatus = z.output<typeof postStatusSchema>;
 
-export const captionSchema = createTextSchema({
+const captionSchema = createTextSchema({
   maxCharacters: MAX_CAPTION_CHARACTERS,
   allowEmpty: true,
 });

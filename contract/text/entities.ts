@@ -4,7 +4,7 @@ const IN_WORD_PUNCTUATION =
 const TAG_CHARACTER = `[\\p{L}\\p{M}\\p{Nd}_${IN_WORD_PUNCTUATION}]`;
 
 // Keeps a tag within the row size limit of a PostgreSQL B-tree index.
-export const MAX_TAG_CODE_POINTS = 100;
+const MAX_TAG_CODE_POINTS = 100;
 
 // A variation selector is a mark, but it ends an emoji rather than continuing a word.
 const ENTITY_START = `(?:(?<![\\p{L}\\p{M}\\p{Nd}_&/])|(?<=\\ufe0e|\\ufe0f))`;

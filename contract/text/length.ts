@@ -1,7 +1,7 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
-export const MAX_TEXT_BYTES = 48 * 1024;
+const MAX_TEXT_BYTES = 48 * 1024;
 
 /** Counts grapheme clusters, so that a flag or a family emoji is one character. */
 export function countCharacters(text: string): number {

@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-export interface SampleAccount {
+interface SampleAccount {
   email: string;
   handle: string;
   displayName: string;

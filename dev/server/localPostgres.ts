@@ -12,7 +12,7 @@ const UNDEFINED_DATABASE_SQL_STATE = '3D000';
 const DATABASE_URL_PATTERN = /^(postgres(?:ql)?:\/\/[^/?]*)\/?([^?]*)/;
 
 /** Returns DATABASE_URL, or else the address that psql would use with no arguments. */
-export function getPostgresUrl(): string {
+function getPostgresUrl(): string {
   const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
   if (DATABASE_URL?.trim()) return DATABASE_URL.trim();
 

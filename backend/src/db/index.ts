@@ -2,7 +2,7 @@ export { default as sql, empty as emptySql, type Sql } from 'sql-template-tag';
 export { Database, type Queryable, type Transaction } from './database';
 export { isConnectionError, isUniqueViolation } from './databaseErrors';
 export { escapeLikePattern } from './likePattern';
-export { migrateDatabase, type DatabaseEnvironment } from './migrate';
+export { migrateDatabase } from './migrate';
 export {
   buildAfterCursorCondition,
   buildBeforeCursorCondition,

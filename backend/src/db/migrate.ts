@@ -4,7 +4,7 @@ import pg from 'pg';
 import { ConfigurationError } from '../config';
 import { resolveRepositoryPath } from '../entryPoints';
 
-export type DatabaseEnvironment = 'production' | 'development';
+type DatabaseEnvironment = 'production' | 'development';
 
 async function checkDatabase(client: pg.Client): Promise<void> {
   const { rows } = await client.query<{ encoding: string; canCreate: boolean }>(`

@@ -1,6 +1,6 @@
 import type { Transaction } from '../db';
 
-export interface DomainEvent<Payload> {
+interface DomainEvent<Payload> {
   domainEventName: string;
   /** Never set; it only carries the payload type. */
   payloadType?: Payload;

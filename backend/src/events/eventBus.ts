@@ -3,7 +3,7 @@ import type { BusTransport } from '../adapters/busTransport';
 import type { Queryable } from '../db';
 import type { Logger } from '../logger';
 
-export interface BusEvent<Payload> {
+interface BusEvent<Payload> {
   busEventName: string;
   /** Never set; it only carries the payload type. */
   payloadType?: Payload;

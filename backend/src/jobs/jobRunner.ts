@@ -19,7 +19,7 @@ function buildTaskList(handlers: JobHandler[], signal: AbortSignal): TaskList {
   return taskList;
 }
 
-export interface JobRunner {
+interface JobRunner {
   /** The current values of `locked_by` on the jobs that this process runs. */
   workerPoolIds: ReadonlySet<string>;
   stop(): Promise<void>;

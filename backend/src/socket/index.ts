@@ -1,4 +1,4 @@
-export type { Channel, ChannelDefinition, JoinRequest } from './channel';
+export type { Channel, JoinRequest } from './channel';
 export { SOCKET_PATH, SocketServer } from './socketServer';
 export type { Subscription } from './subscription';
 export { UserRateLimiter } from './userRateLimiter';

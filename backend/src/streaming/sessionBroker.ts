@@ -17,7 +17,7 @@ interface BrokerDependencies {
   delivery: CommandDelivery;
 }
 
-export interface StreamSession {
+interface StreamSession {
   sessionId: string;
   answer: string;
 }

@@ -1,7 +1,7 @@
 import type { Links } from '#shared/device';
 import { createElement, showDialog } from './dom';
 
-export const OPEN_LINK_MESSAGE_TYPE = 'afterglow:open-link';
+const OPEN_LINK_MESSAGE_TYPE = 'afterglow:open-link';
 
 export const links: Links = {
   async openUrl(url) {

@@ -25,7 +25,7 @@ const tokenRequestSchema = z.object({
   nonce: z.string().optional(),
 });
 
-export interface LocalIdentityProvider extends StandIn<IdentityProviders> {
+interface LocalIdentityProvider extends StandIn<IdentityProviders> {
   signToken(provider: 'apple' | 'google', claims: JWTPayload): Promise<string>;
   revokedRefreshTokens: string[];
 }

@@ -8,7 +8,7 @@ import type { Mail } from '../../../backend/src/adapters/mail';
 
 const MAX_STORED_MAIL_COUNT = 5000;
 
-export interface MailInbox {
+interface MailInbox {
   smtpUrl: string;
   router: Router;
   /** Newest first. */

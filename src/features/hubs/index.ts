@@ -9,7 +9,6 @@ import { HubInfoScreen } from './screens/HubInfoScreen';
 import { HubsScreen } from './screens/HubsScreen';
 
 export { HubCard } from './components/HubCard';
-export { HubIcon } from './components/HubIcon';
 export { HubTopics } from './components/HubTopics';
 export { SuggestedHubs } from './components/SuggestedHubs';
 export { hubKeys } from './services/hubCache';

@@ -10,13 +10,12 @@ export { VoiceNotePlayer } from './components/VoiceNotePlayer';
 export { VoiceRecorderBar } from './components/VoiceRecorderBar';
 export { Waveform } from './components/Waveform';
 export { useExclusivePlayback } from './hooks/useExclusivePlayback';
-export { useIsForeground } from './hooks/useIsForeground';
 export { useStoredFileUri } from './hooks/useStoredFileUri';
 export * from './hooks/useVoiceRecorder';
 export { getAspectRatio } from './services/geometry';
 export { ensurePermissions } from './services/permissionGate';
 export * from './services/pickers';
-export type { UploadCheckpoint, UploadSource } from './services/resumableUpload';
+export type { UploadCheckpoint } from './services/resumableUpload';
 export * from './services/uploads';
 
 export const mediaFeature: AppFeature = {

@@ -11,7 +11,7 @@ export { PersonRow } from './components/PersonRow';
 export { useBlockUser } from './hooks/useBlocks';
 export { useFollowRequests } from './hooks/useFollowRequests';
 export { useProfile } from './hooks/useProfile';
-export { peopleKeys, updateCachedPerson, type ProfileReference } from './services/peopleCache';
+export { peopleKeys } from './services/peopleCache';
 
 export const peopleFeature: AppFeature = {
   screens: {

@@ -9,7 +9,7 @@ import { ApiError, createApiError, parseErrorResponse, UnreachableError } from '
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 
-export interface CallOptions {
+interface CallOptions {
   signal?: AbortSignal;
   timeoutMs?: number;
 }

@@ -55,4 +55,3 @@ export * from './states/useRefreshControl';
 export type { SheetAction } from './overlays/ActionSheet';
 export type { SheetProps } from './overlays/SheetModal';
 export { showErrorToast, showToast } from './overlays/toastStore';
-export type { IllustrationName } from './states/illustrationPaths';

@@ -11,7 +11,7 @@ export interface StoredFile {
   sizeBytes: number;
 }
 
-export interface TransferOptions {
+interface TransferOptions {
   /** An absolute URL. */
   url: string;
   headers: Record<string, string>;

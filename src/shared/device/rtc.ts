@@ -26,7 +26,6 @@ export interface RtcCodec {
 export interface RtcEncoding {
   active?: boolean;
   maxBitrate?: number | null;
-  maxFramerate?: number | null;
   scaleResolutionDownBy?: number | null;
 }
 
@@ -53,7 +52,7 @@ export interface RtcSender {
   setParameters(parameters: RtcSendParameters): Promise<void>;
 }
 
-export interface RtcReceiver {
+interface RtcReceiver {
   /** On phones it can be null until the remote description is set. */
   readonly track: RtcTrack | null;
 }
@@ -79,10 +78,8 @@ export interface RtcDescription {
 
 export interface RtcPeerConnection {
   readonly connectionState: RtcConnectionState;
-  readonly iceGatheringState: 'new' | 'gathering' | 'complete';
   readonly localDescription: { readonly sdp: string } | null;
   addTransceiver(source: RtcTrack | string, options?: RtcTransceiverOptions): RtcTransceiver;
-  getTransceivers(): RtcTransceiver[];
   createOffer(): Promise<RtcDescription>;
   setLocalDescription(description?: RtcDescription): Promise<void>;
   setRemoteDescription(description: RtcDescription): Promise<void>;
@@ -93,7 +90,7 @@ export interface RtcPeerConnection {
 }
 
 /** Events carry no payload here: read the connection's state or transceivers. */
-export type RtcEventType = 'connectionstatechange' | 'icegatheringstatechange' | 'track';
+export type RtcEventType = 'connectionstatechange' | 'track';
 
 export interface RtcConfiguration {
   iceServers?: { urls: string | string[]; username?: string; credential?: string }[];

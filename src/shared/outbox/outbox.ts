@@ -9,7 +9,7 @@ import {
 import { chooseErrorAction, describeFailure } from './retryPolicy';
 import type { OutboxHandler, OutboxItem, SendContext } from './types';
 
-export interface OutboxOptions extends OutboxRepositoryOptions {
+interface OutboxOptions extends OutboxRepositoryOptions {
   handlers: OutboxHandler[];
   getRetryDelayMs?: (failureCount: number) => number;
 }

@@ -3,7 +3,7 @@ import { isInfiniteData } from './pagedData';
 
 /** At 3 UTF-8 bytes a character, this stays under the 2 MB that Android reads from one row. */
 export const MAX_CACHE_CHARACTERS = 600_000;
-export const MAX_CACHED_PAGES = 2;
+const MAX_CACHED_PAGES = 2;
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 

@@ -11,7 +11,7 @@ import { persistedQueryOptions } from './persistedCache';
 
 type Cursor = string | undefined;
 
-export interface PagedQueryOptions<Item> extends Omit<
+interface PagedQueryOptions<Item> extends Omit<
   UseInfiniteQueryOptions<Page<Item>, Error, InfiniteData<Page<Item>>, QueryKey, Cursor>,
   'queryFn' | 'initialPageParam' | 'getNextPageParam'
 > {

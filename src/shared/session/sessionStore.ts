@@ -4,7 +4,7 @@ import { createStore, useStore } from 'zustand';
 export type SessionPhase = 'signedOut' | 'onboarding' | 'suspended' | 'deleted' | 'member';
 
 /** An onboarded user, whose handle and display name are set. */
-export type CurrentUser = User & UserSummary;
+type CurrentUser = User & UserSummary;
 
 export interface SessionState {
   token: string | null;

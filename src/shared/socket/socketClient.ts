@@ -5,7 +5,7 @@ import type { ChannelClient, ChannelOptions, ChannelSubscription } from './types
 
 const HEARTBEAT_INTERVAL_MS = 15_000;
 
-export interface SocketOptions {
+interface SocketOptions {
   serverUrl: string;
   token: string;
   onOpen?: () => void;

@@ -1,3 +1,3 @@
-export { playStream, type PlayStreamOptions, type StreamPlayer } from './playStream';
-export { publishStream, type PublishStreamOptions, type StreamPublisher } from './publishStream';
-export type { StreamOptions, StreamRtc, StreamState } from './types';
+export { playStream, type StreamPlayer } from './playStream';
+export { publishStream, type StreamPublisher } from './publishStream';
+export type { StreamRtc, StreamState } from './types';

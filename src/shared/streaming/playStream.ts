@@ -8,7 +8,7 @@ import type { StreamOptions } from './types';
 
 const HOST_TIMEOUT_MS = 1500;
 
-export interface PlayStreamOptions extends StreamOptions {
+interface PlayStreamOptions extends StreamOptions {
   mode: StreamMode;
   /** Called again with a new stream after each reconnect. */
   onStream(stream: RtcStream): void;

@@ -10,7 +10,7 @@ const LARGE_VIDEO_ENCODING = { active: true, maxBitrate: 1_500_000 };
 // limit applies to the camera track, and so to the large video as well.
 const SMALL_VIDEO_ENCODING = { active: true, maxBitrate: 250_000, scaleResolutionDownBy: 3 };
 
-export interface PublishStreamOptions extends StreamOptions {
+interface PublishStreamOptions extends StreamOptions {
   /** The caller keeps ownership of its tracks. */
   localStream: RtcStream;
   onSpeakingChange?(isSpeaking: boolean): void;

@@ -5,7 +5,7 @@ import axios from 'axios';
 const OFFER_TIMEOUT_MS = 15_000;
 const DELETE_TIMEOUT_MS = 1000;
 
-export interface SignaledSession {
+interface SignaledSession {
   answer: string;
   url: string;
 }

@@ -33,4 +33,4 @@ export const test = baseTest.extend<Fixtures>({
 });
 
 export { expect };
-export type { Phone, PhoneOptions };
+export type { Phone };

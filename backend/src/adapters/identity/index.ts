@@ -4,8 +4,6 @@ import { readSettingGroup, type Settings } from '../../config';
 import { APPLE_ISSUER, createAppleIdentity, type AppleIdentity } from './apple';
 import { createGoogleIdentity, type GoogleIdentity } from './google';
 
-export type { VerifiedIdentity } from './identityToken';
-
 const GOOGLE_KEY_SET_URL = 'https://www.googleapis.com/oauth2/v3/certs';
 
 export interface IdentityProviders {

@@ -29,7 +29,7 @@ const transactionSchema = z.object({
 });
 type AppStoreTransaction = z.output<typeof transactionSchema>;
 
-export interface AppStoreOptions {
+interface AppStoreOptions {
   bundleId: string;
   appAppleId: number;
   rootCertificates: Buffer[];

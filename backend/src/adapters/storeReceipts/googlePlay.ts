@@ -33,7 +33,7 @@ const voidedPurchasePageSchema = z.object({
   tokenPagination: z.object({ nextPageToken: z.string().optional() }).optional(),
 });
 
-export interface GooglePlayOptions {
+interface GooglePlayOptions {
   baseUrl: string;
   packageName: string;
   authClient: AuthClient;

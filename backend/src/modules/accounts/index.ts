@@ -7,7 +7,7 @@ export { publishMeChanged, publishUserEvent } from './accounts.channel';
 export * from './accounts.events';
 export { deleteAccount, getPurgeCutoff, setAccountSuspension } from './accountStatus.service';
 export { consumeEmailCode, sendEmailCode } from './emailCodes.service';
-export { resolveMentions, type MentionedUser } from './mentions';
+export { resolveMentions } from './mentions';
 export {
   authenticateAccount,
   authenticateMember,

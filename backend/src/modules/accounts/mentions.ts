@@ -1,7 +1,7 @@
 import { extractMentionCandidates } from '@afterglow/contract/text';
 import { sql, type Queryable } from '../../db';
 
-export interface MentionedUser {
+interface MentionedUser {
   id: string;
   handle: string;
 }

@@ -1,7 +1,7 @@
 import type { ConversationEvents, MessageKind } from '@afterglow/contract/chat';
 import { defineBusEvent, defineDomainEvent } from '../../events';
 
-export interface SentMessage {
+interface SentMessage {
   messageId: string;
   conversationId: string;
   /** Set for a message in a hub. */

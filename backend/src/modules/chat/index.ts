@@ -10,17 +10,12 @@ export {
   conversationsInvalidatedEvent,
   messageRemovedEvent,
   messageSentEvent,
-  type SentMessage,
 } from './chat.events';
 export { insertHubConversation } from './conversations.queries';
 export { deleteConversation, setConversationClosed } from './lifecycle.service';
 export { deleteMember, findMemberRole, insertMember, updateMemberRole } from './members.queries';
 export { listMessagePreviews } from './messagePreview';
-export {
-  canReportMessage,
-  listMessageWithContext,
-  type ModeratedMessage,
-} from './moderation.queries';
+export { canReportMessage, listMessageWithContext } from './moderation.queries';
 export { SubscriptionIndex } from './subscriptionIndex';
 export {
   selectSummaryColumns,

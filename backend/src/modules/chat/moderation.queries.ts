@@ -5,7 +5,7 @@ import type { MessageStatus } from './changes.queries';
 
 const CONTEXT_MESSAGE_COUNT = 5;
 
-export interface ModeratedMessage {
+interface ModeratedMessage {
   id: string;
   conversationId: string;
   hubId: string | null;

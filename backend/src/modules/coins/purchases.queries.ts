@@ -1,7 +1,7 @@
 import type { CoinPurchase } from '@afterglow/contract/coins';
 import { sql, type Queryable, type Transaction } from '../../db';
 
-export type PurchaseKey = Pick<CoinPurchase, 'store' | 'storeTransactionId'>;
+type PurchaseKey = Pick<CoinPurchase, 'store' | 'storeTransactionId'>;
 
 export const PURCHASE_COLUMNS = sql`
   purchase.id, purchase.user_id, purchase.store, purchase.store_transaction_id, purchase.product_id,

@@ -5,7 +5,7 @@ import { subscribeToAccountEvents } from './membership.service';
 
 export { searchHubs } from './discovery.queries';
 export { hubClosingEvent, hubMemberRemovedEvent } from './hubs.events';
-export { findHub, type HubRecord } from './hubs.queries';
+export { findHub } from './hubs.queries';
 export { setHubClosed } from './hubs.service';
 export { isHubMember } from './members.queries';
 

@@ -73,7 +73,7 @@ export async function findSuccessorId(db: Queryable, hubId: string): Promise<str
   return null;
 }
 
-export type HubMemberRow = PersonRow & Pick<HubMember, 'role' | 'sharedInterests' | 'joinedAt'>;
+type HubMemberRow = PersonRow & Pick<HubMember, 'role' | 'sharedInterests' | 'joinedAt'>;
 
 export function listMemberRows(
   db: Queryable,

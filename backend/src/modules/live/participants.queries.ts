@@ -12,13 +12,13 @@ import {
 import { selectUserSummary, type UserSummaryRow } from '../accounts';
 import { selectJoinableLive, type ParticipantKey } from './access.queries';
 
-export interface ViewerRow {
+interface ViewerRow {
   user: UserSummaryRow;
   participation: Participation;
   sortedAt: string;
 }
 
-export interface SpeakerRow {
+interface SpeakerRow {
   user: UserSummaryRow;
   seat: number;
   isSelfMuted: boolean;

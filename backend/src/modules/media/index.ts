@@ -9,12 +9,7 @@ export { holdMedia } from './deletion.queries';
 export { deleteMedia, deleteMediaOfOwner, releaseMedia } from './deletion.service';
 export * from './media.events';
 export { setMediaHidden } from './media.queries';
-export {
-  attachMedia,
-  listMediaFilesOfOwner,
-  listStaffMedia,
-  type OwnedMediaFile,
-} from './media.service';
+export { attachMedia, listMediaFilesOfOwner, listStaffMedia } from './media.service';
 export { selectMedia, toMedia, type MediaRow } from './mediaRecord';
 export { buildMediaUrl } from './signedUrls';
 export { sendStoredFile } from './storedFiles';

@@ -73,7 +73,7 @@ export async function listStaffMedia(context: ServerContext, mediaIds: string[])
   return rows.map(row => toMedia(context, row, 'staff'));
 }
 
-export interface OwnedMediaFile {
+interface OwnedMediaFile {
   mediaId: string;
   purpose: MediaPurpose;
   createdAt: string;

@@ -13,7 +13,7 @@ import {
 import { selectUserSummary, type UserSummaryRow } from '../accounts';
 import { buildContainsCondition } from './searchCondition';
 
-export type MemberRow<Member> = Omit<Member, 'id' | 'handle' | 'displayName' | 'avatarUrl'> & {
+type MemberRow<Member> = Omit<Member, 'id' | 'handle' | 'displayName' | 'avatarUrl'> & {
   summary: UserSummaryRow;
 };
 

@@ -4,7 +4,7 @@ import { acceptAllFollowRequests } from './follows.service';
 import { createEndedFollowsSweep } from './people.jobs';
 import { createPeopleRoutes } from './people.router';
 
-export { followChangedEvent, type FollowChange } from './people.events';
+export { followChangedEvent } from './people.events';
 export { selectFollowState, selectPersonColumns, toPerson, type PersonRow } from './person';
 export { buildDmPolicyCondition } from './profiles.queries';
 

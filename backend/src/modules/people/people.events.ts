@@ -4,7 +4,7 @@ import type { Transaction } from '../../db';
 import { defineDomainEvent } from '../../events';
 import { publishUserEvent } from '../accounts';
 
-export interface FollowChange {
+interface FollowChange {
   /** `removed` covers an unfollow, a removed follower, a withdrawn or declined request and a block. */
   change: 'requested' | 'followed' | 'accepted' | 'removed';
   followerId: string;

@@ -10,7 +10,7 @@ export interface RecordFile {
   sortKey?: Sql;
 }
 
-export type UserColumnClass = {
+type UserColumnClass = {
   /** `purged`: the row is deleted with the user. `anonymised`: it stays, without the reference. */
   onPurge: 'purged' | 'anonymised';
 } & ({ exportedAs: RecordFile } | { withheldAs: WithholdingReason });

@@ -4,7 +4,7 @@ import { waitUntil } from '../../../../test/support/waitUntil';
 import { PLAYOUT_DELAY_URI, TRANSPORT_CC_URI } from '../../../src/relay/sdp/answer';
 
 export const TRANSPORT_CC_ID = 3;
-export const PLAYOUT_DELAY_ID = 5;
+const PLAYOUT_DELAY_ID = 5;
 
 export function postOffer(
   { url, token }: StreamGrant,

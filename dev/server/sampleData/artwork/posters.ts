@@ -18,7 +18,7 @@ import {
 } from './drawing';
 import { drawStars, type Palette } from './sky';
 
-export interface Inks {
+interface Inks {
   paper: string;
   tint: string;
   accent: string;

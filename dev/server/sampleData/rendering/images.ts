@@ -1,7 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 import { createRandom, SCENE_HEIGHT, type Artwork } from '../artwork';
 
-export interface ImageSize {
+interface ImageSize {
   width: number;
   height: number;
 }

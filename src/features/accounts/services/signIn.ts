@@ -8,7 +8,7 @@ import { startSession } from '#shared/session';
 import { useOnboardingStore } from '../store/onboardingStore';
 
 /** A sign-in that the code sent to `email` completes. */
-export type CodeChallenge = RouteParams['CodeEntry'];
+type CodeChallenge = RouteParams['CodeEntry'];
 
 export async function requestSignInCode(email: string): Promise<void> {
   await callApi(accountRoutes.requestCode, { body: { email, language: getLanguage() } });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ScreenHeader, Text, Touchable } from '#shared/components';
 import { useTypistNames } from '../hooks/useTyping';
 
-export interface ChatHeaderProps {
+interface ChatHeaderProps {
   conversationId: string;
   icon: ReactNode;
   title: string;

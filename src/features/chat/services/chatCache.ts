@@ -57,7 +57,7 @@ export function registerSession(conversationId: string, session: ConversationSes
   };
 }
 
-export function listOpenSessions(conversationId: string): ConversationSession[] {
+function listOpenSessions(conversationId: string): ConversationSession[] {
   return [...openSessions.keys()].filter(session => openSessions.get(session) === conversationId);
 }
 

@@ -30,7 +30,7 @@ import {
   type Timeline,
 } from './timeline';
 
-export interface ConversationSessionOptions {
+interface ConversationSessionOptions {
   conversationId: string;
   callApi: CallApi;
   channels: ChannelClient;

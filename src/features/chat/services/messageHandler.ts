@@ -26,7 +26,7 @@ export interface OutgoingMessage {
   attachment?: Attachment;
 }
 
-export type MessageHandler = OutboxHandler<OutgoingMessage, Message, UploadCheckpoint>;
+type MessageHandler = OutboxHandler<OutgoingMessage, Message, UploadCheckpoint>;
 
 interface MessageHandlerOptions extends Pick<MessageHandler, 'onSent' | 'onDiscarded'> {
   channels: ChannelClient;

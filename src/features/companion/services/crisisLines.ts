@@ -1,4 +1,4 @@
-export interface RegionalCrisisSupport {
+interface RegionalCrisisSupport {
   lines: { name: string; phoneNumber: string }[];
   emergencyNumber: string;
 }

@@ -1,7 +1,7 @@
 import { createMentionPattern, createTagPattern } from '@afterglow/contract/text';
 
 /** A #tag or @mention that is being typed. */
-export interface CaptionToken {
+interface CaptionToken {
   /** The text from the `#` or `@` up to the cursor. */
   query: string;
   startIndex: number;

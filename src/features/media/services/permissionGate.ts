@@ -1,7 +1,7 @@
 import { getDevice } from '#shared/device';
 import { navigate, type RouteParams } from '#shared/navigation';
 
-export type MediaPermission = RouteParams['PermissionExplanation']['permission'];
+type MediaPermission = RouteParams['PermissionExplanation']['permission'];
 
 /** Requests each permission in turn. On a refusal it opens the explanation and resolves to false. */
 export async function ensurePermissions(permissions: MediaPermission[]): Promise<boolean> {

@@ -23,7 +23,7 @@ export interface UploadCheckpoint {
   uploads: UploadPosition[];
 }
 
-export type UploadContext = TusConnection & SendContext<UploadCheckpoint>;
+type UploadContext = TusConnection & SendContext<UploadCheckpoint>;
 
 async function canResume({ api, signal }: TusConnection, mediaId: string): Promise<boolean> {
   try {

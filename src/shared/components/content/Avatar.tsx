@@ -12,7 +12,7 @@ import { useRenewableUrl } from './useRenewableUrl';
 const RING_CLASSES = { accent: 'bg-accent', muted: 'bg-surface-highest', live: 'bg-live' };
 const RING_INSET = 4;
 
-export interface AvatarProps {
+interface AvatarProps {
   user: { id: string; displayName: string | null; avatarUrl: string | null };
   /** The outer diameter, including the ring. */
   size?: number;

@@ -6,7 +6,7 @@ import type { RowLabelProps } from './RowLabel';
 interface OptionGroupProps<Value extends string> {
   /** The accessible name. */
   label: string;
-  options: readonly (RowLabelProps & { value: Value; disabled?: boolean })[];
+  options: readonly (RowLabelProps & { value: Value })[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
 }

@@ -5,21 +5,14 @@ import { ROW_CLASS_NAME, RowLabel, type RowLabelProps } from './RowLabel';
 
 interface OptionRowProps extends RowLabelProps {
   isSelected: boolean;
-  disabled?: boolean;
   onPress: () => void;
 }
 
-export function OptionRow({
-  isSelected,
-  disabled,
-  onPress,
-  ...labelProps
-}: OptionRowProps): ReactElement {
+export function OptionRow({ isSelected, onPress, ...labelProps }: OptionRowProps): ReactElement {
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      disabled={disabled}
       onPress={() => onPress()}
       className={ROW_CLASS_NAME}
     >

@@ -12,8 +12,6 @@ interface ScreenHeaderProps {
   /** The large title of a tab's root screen, which has no back control by default. */
   isLarge?: boolean;
   leading?: 'back' | 'close' | 'none';
-  /** Defaults to `navigation.goBack`. */
-  onBack?: () => void;
   actions?: ReactNode;
   /** Custom content instead of the title. */
   children?: ReactNode;
@@ -24,13 +22,11 @@ export function ScreenHeader({
   subtitle,
   isLarge = false,
   leading = isLarge ? 'none' : 'back',
-  onBack,
   actions,
   children,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const goBack = onBack ?? navigation.goBack;
   return (
     <View
       className={clsx(
@@ -43,7 +39,7 @@ export function ScreenHeader({
         <IconButton
           icon={leading === 'back' ? 'arrow-back' : 'close'}
           label={t(`actions.${leading}`)}
-          onPress={() => goBack()}
+          onPress={() => navigation.goBack()}
         />
       )}
       <View className="flex-1">

@@ -5,7 +5,6 @@ import { SheetModal } from './SheetModal';
 import { useSheet, type SheetController } from './useSheet';
 
 export interface SheetAction extends RowLabelProps {
-  disabled?: boolean;
   /** Runs after the sheet has closed. */
   onPress: () => void;
 }

@@ -6,7 +6,7 @@ import { registerSessionReset } from '#shared/session';
 const SHORT_VISIBILITY_MS = 3000;
 const LONG_VISIBILITY_MS = 6000;
 
-export interface ToastOptions {
+interface ToastOptions {
   kind?: 'success' | 'info' | 'error';
   action?: { label: string; onPress: () => void };
 }

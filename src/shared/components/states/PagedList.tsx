@@ -15,7 +15,7 @@ import { useRefreshControl } from './useRefreshControl';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
 
-export interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'keyExtractor'> {
+interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'keyExtractor'> {
   ref?: Ref<FlashListRef<Item>>;
   query: PagedQuery<Item>;
   keyExtractor: (item: Item) => string;
