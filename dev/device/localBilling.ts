@@ -1,5 +1,6 @@
 import axios from 'axios';
 import type { Billing, Device, StorePurchase } from '#shared/device';
+import { waitForDelay } from '#shared/timers';
 
 const UNFINISHED_PURCHASES_KEY = 'localBilling:unfinishedPurchases';
 const CONFIRMATION_DELAY_MS = 800;
@@ -37,7 +38,7 @@ export function createLocalBilling({ serverUrl, storage, platform }: Device): Bi
       );
       await saveUnfinishedPurchases([...(await loadUnfinishedPurchases()), purchase]);
       // Closing the app during this delay leaves a paid purchase that was never verified.
-      await new Promise<void>(resolve => setTimeout(resolve, CONFIRMATION_DELAY_MS));
+      await waitForDelay(CONFIRMATION_DELAY_MS);
       return { status: 'purchased', purchase };
     },
 

@@ -1,8 +1,8 @@
 import { accountRoutes } from '@afterglow/contract/accounts';
 import { sql } from '../support';
 import { expect, test } from './support';
+import { getButton } from './support/locators';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getHomeTab = page => page.getByRole('tab', { name: 'Home' });
 
 async function requestCode(page, email) {

@@ -2,10 +2,7 @@ import { sql, type TestServer } from '../support';
 import { buyCoins, createReceipt, getCoinBalance, refundReceipt, sendGift } from '../support/coins';
 import { startLive } from '../support/live';
 import { expect, test, type Phone } from './support';
-
-function getButton({ page }: Phone, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './support/locators';
 
 function getBalance({ page }: Phone, coins: number) {
   return page.getByLabel(`Balance: ${coins} coins`);
@@ -22,13 +19,13 @@ async function createRoom(server: TestServer) {
 }
 
 async function selectComet(phone: Phone) {
-  await getButton(phone, 'Send a gift').click();
+  await getButton(phone.page, 'Send a gift').click();
   await phone.page.getByRole('radio', { name: 'Comet, 50 coins' }).click();
 }
 
 async function openWallet(phone: Phone) {
-  await getButton(phone, 'Send a gift').click();
-  await getButton(phone, /Open wallet/).click();
+  await getButton(phone.page, 'Send a gift').click();
+  await getButton(phone.page, /Open wallet/).click();
 }
 
 /** Records the overlay as it changes, because an animation can end before an assertion runs. */
@@ -66,15 +63,15 @@ test('acceptance 5: a 50-coin gift with 10 coins shows "Not enough coins" and co
   const phone = await openPhone(viewerOptions);
 
   await selectComet(phone);
-  await getButton(phone, 'Send Comet').click();
+  await getButton(phone.page, 'Send Comet').click();
   await expect(phone.page.getByText('Not enough coins')).toBeVisible();
   await expect(getBalance(phone, 10)).toBeVisible();
   expect(await getCoinBalance(viewer)).toBe(10);
 
   await test.step('Buy returns to the room with the gift still selected', async () => {
-    await getButton(phone, 'Buy').click();
-    await getButton(phone, 'Buy 100 coins for $0.99').click();
-    await expect(getButton(phone, 'Send Comet')).toBeEnabled();
+    await getButton(phone.page, 'Buy').click();
+    await getButton(phone.page, 'Buy 100 coins for $0.99').click();
+    await expect(getButton(phone.page, 'Send Comet')).toBeEnabled();
     await expect(getBalance(phone, 110)).toBeVisible();
   });
 });
@@ -85,17 +82,17 @@ test('acceptance 6: after a 100-coin purchase, a 50-coin gift leaves 50 and play
 }) => {
   const { host, viewer, live, viewerOptions } = await createRoom(server);
   const hostPhone = await openPhone({ user: host });
-  await getButton(hostPhone, 'Resume').click();
+  await getButton(hostPhone.page, 'Resume').click();
   const viewerPhone = await openPhone(viewerOptions);
   await selectComet(viewerPhone);
-  await expect(getButton(hostPhone, /^1 listen/)).toBeVisible();
+  await expect(getButton(hostPhone.page, /^1 listen/)).toBeVisible();
   const hostOverlay = await recordGiftOverlay(hostPhone);
 
-  await getButton(viewerPhone, 'Send Comet').click();
+  await getButton(viewerPhone.page, 'Send Comet').click();
 
   await expect.poll(hostOverlay.getText).toMatch(/Viewer.*sent a Comet/);
   await expect.poll(hostOverlay.countCometFrames).toBeGreaterThan(1);
-  await getButton(viewerPhone, 'Send a gift').click();
+  await getButton(viewerPhone.page, 'Send a gift').click();
   await expect(getBalance(viewerPhone, 50)).toBeVisible();
   expect(await server.db.queryRows(sql`SELECT * FROM gift_sends`)).toMatchObject([
     { sessionId: live.id, senderId: viewer.id, giftId: 'comet', coins: 50 },
@@ -110,7 +107,7 @@ test('with reduced motion, a burst is counted and its artwork stands still', asy
   const phone = await openPhone({ user: viewer });
   await phone.page.emulateMedia({ reducedMotion: 'reduce' });
   await phone.launchApp(viewerOptions.link);
-  await expect(getButton(phone, /^1 listen/)).toBeVisible();
+  await expect(getButton(phone.page, /^1 listen/)).toBeVisible();
   const overlay = await recordGiftOverlay(phone);
 
   await Promise.all([sendGift(viewer, live, 'comet'), sendGift(viewer, live, 'comet')]);
@@ -131,9 +128,9 @@ test('a gift whose reply was lost is charged once when it is sent again', async 
     times: 1,
   });
 
-  await getButton(phone, 'Send Comet').click();
+  await getButton(phone.page, 'Send Comet').click();
   await expect(getBalance(phone, 50)).toBeVisible();
-  await getButton(phone, 'Send Comet').click();
+  await getButton(phone.page, 'Send Comet').click();
 
   await expect(phone.page.getByRole('dialog')).toBeHidden();
   expect(await getCoinBalance(viewer)).toBe(50);
@@ -142,13 +139,13 @@ test('a gift whose reply was lost is charged once when it is sent again', async 
 test('sending and buying are disabled offline', async ({ server, openPhone }) => {
   const phone = await openPhone((await createRoom(server)).viewerOptions);
   await openWallet(phone);
-  await expect(getButton(phone, /Buy 100 coins/)).toBeEnabled();
+  await expect(getButton(phone.page, /Buy 100 coins/)).toBeEnabled();
 
   await phone.setOffline(true);
 
-  await expect(getButton(phone, /Buy 100 coins/)).toBeDisabled();
-  await getButton(phone, 'Back').click();
-  await expect(getButton(phone, 'Send Spark')).toBeDisabled();
+  await expect(getButton(phone.page, /Buy 100 coins/)).toBeDisabled();
+  await getButton(phone.page, 'Back').click();
+  await expect(getButton(phone.page, 'Send Spark')).toBeDisabled();
 });
 
 test('a purchase cut off before verification is finished at the next launch', async ({
@@ -161,7 +158,7 @@ test('a purchase cut off before verification is finished at the next launch', as
   await phone.page.route('**/coins/verify', route => route.abort());
   await Promise.all([
     phone.page.waitForRequest('**/coins/verify'),
-    getButton(phone, /Buy 550 coins/).click(),
+    getButton(phone.page, /Buy 550 coins/).click(),
   ]);
   await phone.killApp();
   await phone.page.unrouteAll();
@@ -182,7 +179,7 @@ test('the wallet follows a restored purchase and a refund', async ({ server, ope
     JSON.stringify(unfinishedPurchases),
   );
 
-  await getButton(phone, 'Restore purchases').click();
+  await getButton(phone.page, 'Restore purchases').click();
   await expect(phone.page.getByText('+550')).toBeVisible();
 
   await refundReceipt(viewer, receipt);

@@ -8,11 +8,11 @@ import { expect, test } from './support';
 import {
   chooseFromLibrary,
   dragHorizontally,
-  getButton,
   openComposer,
   toPhotoFile,
   toVideoFile,
 } from './support/composer';
+import { getButton } from './support/locators';
 
 const getCaptionField = page => page.getByRole('textbox', { name: 'Caption' });
 const getUploadList = page => page.getByRole('list', { name: 'Uploads' });

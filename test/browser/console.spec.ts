@@ -14,7 +14,7 @@ import {
 import { createComment, createPost } from '../support/posts';
 import { expect } from './support';
 import { confirmConsoleAction, expectNoAxeViolations, test } from './support/console';
-import { getButton } from './support/posts';
+import { getButton } from './support/locators';
 
 const MARKUP = '<img src=x><b>bold</b>';
 

@@ -2,14 +2,11 @@ import { liveRoutes } from '@afterglow/contract/live';
 import { HOST_SEAT } from '@afterglow/contract/streaming';
 import { startLive } from '../support/live';
 import { expect, test, type Phone } from './support';
+import { getButton } from './support/locators';
 
 const SPEAKER_SEAT = 1;
 // Chromium's fake microphone beeps twice a second.
 const LISTENING_MS = 1500;
-
-function getButton({ page }: Phone, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function countDecodedFrames({ page }: Phone): Promise<number> {
   return page
@@ -53,7 +50,7 @@ async function hostLive(server, openPhone, mode) {
   );
   const live = await startLive(host, { mode });
   const hostPhone = await openPhone({ user: host });
-  await getButton(hostPhone, 'Resume').click();
+  await getButton(hostPhone.page, 'Resume').click();
   const viewerPhone = await openPhone({ user: viewer, link: `/l/${live.id}` });
   return { host, viewer, live, hostPhone, viewerPhone };
 }
@@ -67,27 +64,27 @@ test('a viewer finds a live in Discover, sees and hears the host, comments and r
     [host, viewer].map(user => openPhone({ user })),
   );
 
-  await getButton(hostPhone, 'Create').click();
+  await getButton(hostPhone.page, 'Create').click();
   await hostPhone.page.getByRole('dialog').getByRole('button', { name: 'Go live' }).click();
   await expect(hostPhone.page.getByTestId('camera-preview')).toBeVisible();
   await hostPhone.page.getByRole('textbox', { name: 'Title' }).fill('Rooftop session');
-  await getButton(hostPhone, 'Go live').click();
-  await expect(getButton(hostPhone, 'End')).toBeVisible();
+  await getButton(hostPhone.page, 'Go live').click();
+  await expect(getButton(hostPhone.page, 'End')).toBeVisible();
 
   await viewerPhone.page.getByRole('tab', { name: 'Discover' }).click();
-  await getButton(viewerPhone, /^Rooftop session/).click();
+  await getButton(viewerPhone.page, /^Rooftop session/).click();
   await expectMovingPicture(viewerPhone);
   await expect.poll(() => isSeatAudible(viewerPhone, HOST_SEAT)).toBe(true);
-  await expect(getButton(hostPhone, '1 watching')).toBeVisible();
+  await expect(getButton(hostPhone.page, '1 watching')).toBeVisible();
 
   await viewerPhone.page.getByRole('textbox', { name: 'Comment' }).fill('Sounds great');
-  await getButton(viewerPhone, 'Send').click();
+  await getButton(viewerPhone.page, 'Send').click();
   await expect(hostPhone.page.getByText('Sounds great')).toBeVisible();
-  await getButton(viewerPhone, 'React with fire').click();
+  await getButton(viewerPhone.page, 'React with fire').click();
   await expect(hostPhone.page.getByTestId('reaction-fire')).toBeAttached();
 
-  await getButton(hostPhone, 'End').click();
-  await getButton(hostPhone, 'End live').click();
+  await getButton(hostPhone.page, 'End').click();
+  await getButton(hostPhone.page, 'End live').click();
   await expect(viewerPhone.page.getByRole('heading', { name: 'Live has ended' })).toBeVisible();
   await expect(hostPhone.page.getByRole('group', { name: 'Comments: 1' })).toBeVisible();
 });
@@ -113,8 +110,8 @@ test('the picture returns when the host reopens the app in time', async ({ serve
   await expect(viewerPhone.page.getByText('Reconnecting')).toBeVisible();
 
   await hostPhone.launchApp();
-  await getButton(hostPhone, 'Resume').click();
-  await getButton(hostPhone, 'Flip camera').click();
+  await getButton(hostPhone.page, 'Resume').click();
+  await getButton(hostPhone.page, 'Flip camera').click();
 
   await expect(viewerPhone.page.getByText('Reconnecting')).toBeHidden();
   await expectMovingPicture(viewerPhone);
@@ -126,13 +123,13 @@ test('acceptance 11: going live without camera access explains why it is needed'
 }) => {
   const user = await server.createUser();
   const phone = await openPhone({ user, permissions: { camera: 'denied' } });
-  await getButton(phone, 'Create').click();
+  await getButton(phone.page, 'Create').click();
   await phone.page.getByRole('dialog').getByRole('button', { name: 'Go live' }).click();
 
-  await getButton(phone, 'Go live').click();
+  await getButton(phone.page, 'Go live').click();
 
   await expect(phone.page.getByRole('heading', { name: 'Allow camera access' })).toBeVisible();
-  await getButton(phone, 'Open settings').click();
+  await getButton(phone.page, 'Open settings').click();
   await expect(phone.page.getByRole('dialog', { name: 'System settings' })).toBeVisible();
   expect((await user.call(liveRoutes.listLives, { query: {} })).items).toEqual([]);
 });
@@ -144,18 +141,18 @@ test('a listener hears an invited speaker until the host removes them', async ({
   const { live, hostPhone, viewerPhone: speakerPhone } = await hostLive(server, openPhone, 'audio');
   const listenerPhone = await openPhone({ user: await server.createUser(), link: `/l/${live.id}` });
 
-  await getButton(speakerPhone, 'Raise hand').click();
-  await getButton(hostPhone, '1 hand raised').click();
-  await getButton(hostPhone, 'Invite Viewer to speak').click();
-  await getButton(hostPhone, 'Close').click();
-  await getButton(speakerPhone, 'Accept').click();
+  await getButton(speakerPhone.page, 'Raise hand').click();
+  await getButton(hostPhone.page, '1 hand raised').click();
+  await getButton(hostPhone.page, 'Invite Viewer to speak').click();
+  await getButton(hostPhone.page, 'Close').click();
+  await getButton(speakerPhone.page, 'Accept').click();
   await expect.poll(() => isSeatAudible(listenerPhone, SPEAKER_SEAT)).toBe(true);
   await listenerPhone.page.getByTestId(`speaking-ring-${SPEAKER_SEAT}`).waitFor();
 
-  await getButton(hostPhone, 'Viewer, Speaker').click();
-  await getButton(hostPhone, 'Move to audience').click();
+  await getButton(hostPhone.page, 'Viewer, Speaker').click();
+  await getButton(hostPhone.page, 'Move to audience').click();
 
-  await expect(getButton(speakerPhone, 'Raise hand')).toBeVisible();
+  await expect(getButton(speakerPhone.page, 'Raise hand')).toBeVisible();
   await expect.poll(() => isSeatAudible(listenerPhone, SPEAKER_SEAT)).toBe(false);
   await expect.poll(() => isSeatAudible(listenerPhone, HOST_SEAT)).toBe(true);
 });
@@ -163,21 +160,21 @@ test('a listener hears an invited speaker until the host removes them', async ({
 test('a minimized room keeps playing until the host mutes', async ({ server, openPhone }) => {
   const { hostPhone, viewerPhone } = await hostLive(server, openPhone, 'audio');
 
-  await getButton(viewerPhone, 'Minimize').click();
-  await expect(getButton(viewerPhone, /^Open Evening session/)).toBeVisible();
+  await getButton(viewerPhone.page, 'Minimize').click();
+  await expect(getButton(viewerPhone.page, /^Open Evening session/)).toBeVisible();
   await expect.poll(() => isSeatAudible(viewerPhone, HOST_SEAT)).toBe(true);
 
-  await getButton(hostPhone, 'Mute microphone').click();
+  await getButton(hostPhone.page, 'Mute microphone').click();
   await expect.poll(() => isSeatAudible(viewerPhone, HOST_SEAT)).toBe(false);
 });
 
 test('a room keeps playing below the Wallet', async ({ server, openPhone }) => {
   const { viewerPhone } = await hostLive(server, openPhone, 'audio');
 
-  await getButton(viewerPhone, 'Send a gift').click();
-  await getButton(viewerPhone, /Open wallet/).click();
+  await getButton(viewerPhone.page, 'Send a gift').click();
+  await getButton(viewerPhone.page, /Open wallet/).click();
 
-  await expect(getButton(viewerPhone, 'Restore purchases')).toBeVisible();
+  await expect(getButton(viewerPhone.page, 'Restore purchases')).toBeVisible();
   await expect.poll(() => isSeatAudible(viewerPhone, HOST_SEAT)).toBe(true);
 });
 
@@ -185,7 +182,7 @@ test('a removed viewer is told so', async ({ server, openPhone }) => {
   const [host, viewer] = await server.createUsers(2);
   const live = await startLive(host);
   const phone = await openPhone({ user: viewer, link: `/l/${live.id}` });
-  await expect(getButton(phone, '1 watching')).toBeVisible();
+  await expect(getButton(phone.page, '1 watching')).toBeVisible();
 
   await host.call(liveRoutes.removeViewer, live.targetUser(viewer));
 
@@ -196,12 +193,12 @@ test('a viewer who leaves is no longer counted', async ({ server, openPhone }) =
   const [host, viewer] = await server.createUsers(2);
   const live = await startLive(host);
   const phone = await openPhone({ user: viewer, link: `/l/${live.id}` });
-  await expect(getButton(phone, '1 watching')).toBeVisible();
+  await expect(getButton(phone.page, '1 watching')).toBeVisible();
 
-  await getButton(phone, 'Leave the live').click();
+  await getButton(phone.page, 'Leave the live').click();
 
   await expect.poll(async () => (await live.getSession()).viewerCount).toBe(0);
-  await expect(getButton(phone, 'Leave the live')).toBeHidden();
+  await expect(getButton(phone.page, 'Leave the live')).toBeHidden();
 });
 
 test('leaving from the bar also closes the room beneath the screen', async ({
@@ -210,12 +207,12 @@ test('leaving from the bar also closes the room beneath the screen', async ({
 }) => {
   const [host, viewer] = await server.createUsers(2);
   const phone = await openPhone({ user: viewer, link: `/l/${(await startLive(host)).id}` });
-  await expect(getButton(phone, '1 watching')).toBeVisible();
+  await expect(getButton(phone.page, '1 watching')).toBeVisible();
   await phone.openLink(`/u/${host.handle}`);
-  await expect(getButton(phone, /^Open Evening session/)).toBeVisible();
+  await expect(getButton(phone.page, /^Open Evening session/)).toBeVisible();
 
-  await getButton(phone, 'Leave the live').click();
-  await getButton(phone, 'Back').click();
+  await getButton(phone.page, 'Leave the live').click();
+  await getButton(phone.page, 'Back').click();
 
   await expect(phone.page.getByRole('tab', { name: 'Discover' })).toBeVisible();
 });
@@ -223,18 +220,18 @@ test('leaving from the bar also closes the room beneath the screen', async ({
 test('a host schedules a live and starts it', async ({ server, openPhone }) => {
   const phone = await openPhone({ user: await server.createUser() });
   const { page } = phone;
-  await getButton(phone, 'Create').click();
+  await getButton(phone.page, 'Create').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Go live' }).click();
 
   await page.getByRole('tab', { name: 'Audio' }).click();
-  await getButton(phone, /Starts/).click();
+  await getButton(phone.page, /Starts/).click();
   await page.getByRole('radio', { name: 'Tomorrow' }).click();
   await page.getByRole('radio', { name: '8:30 PM' }).click();
-  await getButton(phone, 'Schedule live').click();
+  await getButton(phone.page, 'Schedule live').click();
   await expect(page.getByText('Your live is scheduled')).toBeVisible();
-  await getButton(phone, 'Start now').click();
+  await getButton(phone.page, 'Start now').click();
 
-  await expect(getButton(phone, 'Mute microphone')).toBeVisible();
+  await expect(getButton(phone.page, 'Mute microphone')).toBeVisible();
 });
 
 test.describe('at capacity', () => {

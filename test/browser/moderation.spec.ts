@@ -5,7 +5,7 @@ import { createComment, createPost } from '../support/posts';
 import { getMessage, openHubChat, openMessageMenu } from './support/chat';
 import { confirmConsoleAction, test } from './support/console';
 import { expect } from './support';
-import { getButton } from './support/posts';
+import { getButton } from './support/locators';
 
 async function completeReportSheet(page, reason: string, note = '') {
   await getButton(page, reason).click();

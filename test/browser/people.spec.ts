@@ -4,13 +4,10 @@ import type { Page } from '@playwright/test';
 import { createPhoto } from '../support/media';
 import { followUser, getProfile, updateAccount } from '../support/people';
 import { expect, test } from './support';
+import { getButton } from './support/locators';
 
 const ANA = { handle: 'ana', displayName: 'Ana Álvarez' };
 const BEN = { handle: 'ben', displayName: 'Ben Brooks' };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function pressDialogButton(page: Page, dialogName: string, name: string) {
   return page

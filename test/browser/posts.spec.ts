@@ -4,7 +4,8 @@ import { hidePost } from '../../backend/src/modules/posts';
 import { uploadPhoto, uploadVideo } from '../support/media';
 import { createComment, createPost, getPost, listAllItems } from '../support/posts';
 import { expect } from './support';
-import { getButton, test } from './support/posts';
+import { getButton } from './support/locators';
+import { test } from './support/posts';
 
 async function scrollDown(page: Page, distance: number): Promise<void> {
   await page.mouse.move(195, 400);

@@ -4,7 +4,8 @@ import { createPhoto, uploadPhoto, uploadVideo } from '../support/media';
 import { followUser } from '../support/people';
 import { createPost } from '../support/posts';
 import { expect } from './support';
-import { getButton, test } from './support/posts';
+import { getButton } from './support/locators';
+import { test } from './support/posts';
 
 /** Without `media`, the story's photo has no file. It never loads, so the story never advances by itself. */
 function createStory(server, author, media?) {

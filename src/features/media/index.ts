@@ -2,6 +2,7 @@ import type { AppFeature } from '#shared/feature';
 import { NetworkTypeObserver } from './hooks/useVideoUrl';
 import { PermissionExplanationScreen } from './screens/PermissionExplanationScreen';
 
+export { LoadFailureOverlay } from './components/LoadFailureOverlay';
 export { MediaImage } from './components/MediaImage';
 export { RecordingWaveform } from './components/RecordingWaveform';
 export { buildTimeSliderProps } from './components/timeSliderProps';

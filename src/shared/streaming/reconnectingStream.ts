@@ -1,6 +1,7 @@
 import type { StreamGrant } from '@afterglow/contract/streaming';
+import { waitForDelay } from '../timers';
 import { getSignalingErrorCode } from './signaling';
-import { type AttachMedia, sleep, StreamSession } from './streamSession';
+import { type AttachMedia, StreamSession } from './streamSession';
 import type { StreamOptions, StreamState } from './types';
 
 const MIN_RETRY_DELAY_MS = 200;
@@ -32,7 +33,7 @@ export class ReconnectingStream {
       const delayMs = this.state === 'full' ? FULL_RETRY_DELAY_MS : this.retryDelayMs;
       this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
       // Jitter spreads the reconnects of a whole room.
-      await sleep(delayMs * (0.5 + Math.random()));
+      await waitForDelay(delayMs * (0.5 + Math.random()));
       if (!this.isStopped) await this.runAttempt(undefined);
     }
   }

@@ -1,5 +1,6 @@
 import type { StreamGrant } from '@afterglow/contract/streaming';
 import type { RtcPeerConnection } from '../device/rtc';
+import { waitForDelay } from '../timers';
 import { type ConnectionStats, readConnectionStats } from './connectionStats';
 import { deleteSession, postOffer } from './signaling';
 import { StallDetector, STATS_INTERVAL_MS } from './stallDetector';
@@ -20,10 +21,6 @@ export interface MediaHandler {
 
 /** Adds the transceivers to a new peer connection. */
 export type AttachMedia = (peerConnection: RtcPeerConnection) => MediaHandler;
-
-export function sleep(durationMs: number): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, durationMs));
-}
 
 /** One WHIP or WHEP session, from its offer to its loss. */
 export class StreamSession {
@@ -81,7 +78,7 @@ export class StreamSession {
     const silence = new StallDetector();
     let isConnected = false;
     while (this.peerConnection.connectionState !== 'failed') {
-      await sleep(STATS_INTERVAL_MS);
+      await waitForDelay(STATS_INTERVAL_MS);
       if (this.isClosed) return;
       const stats = await readConnectionStats(this.peerConnection);
       if (this.isClosed || stats.isClosedByPeer) return;

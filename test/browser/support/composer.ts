@@ -11,10 +11,6 @@ export const toVideoFile = (buffer: Buffer) => ({
   buffer,
 });
 
-export function getButton(parent: Page | Locator, name: string): Locator {
-  return parent.getByRole('button', { name, exact: true });
-}
-
 export async function openComposer(page: Page, kindName: string): Promise<void> {
   await getButton(page, 'Create').click();
   await page.getByRole('dialog').getByRole('button', { name: kindName }).click();

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { followUser } from '../../support/people';
 import { test as baseTest } from './index';
 
@@ -11,7 +10,3 @@ export const test = baseTest.extend({
     await use(follower);
   },
 });
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}

@@ -16,8 +16,9 @@ import {
   listMessagePreviews,
   SubscriptionIndex,
 } from '../chat';
+import { listBlockedUserIds } from '../people';
 import { hubEditedEvent } from './hubs.events';
-import { listBlockedUserIds, listMemberships } from './members.queries';
+import { listMemberships } from './members.queries';
 
 /** A busy hub costs each connected member at most one `hub:activity` frame per interval. */
 const ACTIVITY_INTERVAL_MS = 1000;

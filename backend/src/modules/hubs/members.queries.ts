@@ -44,13 +44,6 @@ export function listMemberships(
     FROM hub_members JOIN hubs ON hubs.id = hub_id WHERE user_id = ${userId}`);
 }
 
-export async function listBlockedUserIds(db: Queryable, userId: string): Promise<string[]> {
-  const rows = await db.queryRows<{ userId: string }>(
-    sql`SELECT user_id FROM blocked_user_ids(${userId})`,
-  );
-  return rows.map(row => row.userId);
-}
-
 export async function adjustMemberCounts(
   db: Queryable,
   hubIds: string[],

@@ -45,10 +45,3 @@ export function findLiveAccess(
     FROM visible_lives(${userId}) AS live
     WHERE live.id = ${sessionId} AND ${buildActiveAccountCondition(userId)}`);
 }
-
-export async function listBlockedUserIds(db: Queryable, userId: string): Promise<string[]> {
-  const rows = await db.queryRows<{ userId: string }>(
-    sql`SELECT user_id FROM blocked_user_ids(${userId})`,
-  );
-  return rows.map(row => row.userId);
-}

@@ -9,7 +9,7 @@ import type { ServerContext } from '../../context';
 import { AppError, parseInput } from '../../errors';
 import { UserRateLimiter, type JoinRequest } from '../../socket';
 import { accessChangedEvent } from '../accounts';
-import { listBlockedUserIds } from './access.queries';
+import { listBlockedUserIds } from '../people';
 import { requireLiveAccess } from './access.service';
 import { postComment } from './comments.service';
 import {

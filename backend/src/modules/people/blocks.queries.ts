@@ -17,6 +17,14 @@ export async function hasBlock(
   return rowCount > 0;
 }
 
+/** Lists the users on the other side of a block with `userId`, whoever created it. */
+export async function listBlockedUserIds(db: Queryable, userId: string): Promise<string[]> {
+  const rows = await db.queryRows<{ userId: string }>(
+    sql`SELECT user_id FROM blocked_user_ids(${userId})`,
+  );
+  return rows.map(row => row.userId);
+}
+
 export async function insertBlock(
   db: Queryable,
   { blockerId, blockedId }: BlockPair,

@@ -4,6 +4,7 @@ import { acceptAllFollowRequests } from './follows.service';
 import { createEndedFollowsSweep } from './people.jobs';
 import { createPeopleRoutes } from './people.router';
 
+export { listBlockedUserIds } from './blocks.queries';
 export { followChangedEvent } from './people.events';
 export { selectFollowState, selectPersonColumns, toPerson, type PersonRow } from './person';
 export { buildDmPolicyCondition } from './profiles.queries';

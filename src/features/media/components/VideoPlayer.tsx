@@ -2,11 +2,12 @@ import type { Media } from '@afterglow/contract/media';
 import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Spinner, Text, useDebouncedValue, useRenewableUrl } from '#shared/components';
+import { Spinner, useDebouncedValue, useRenewableUrl } from '#shared/components';
 import { useIsOnline } from '#shared/connectivity';
 import { getDevice, type PlayerHandle, type VideoViewProps } from '#shared/device';
 import { useExclusivePlayback } from '../hooks/useExclusivePlayback';
 import { useVideoUrl } from '../hooks/useVideoUrl';
+import { LoadFailureOverlay } from './LoadFailureOverlay';
 import { MediaImage } from './MediaImage';
 
 type ForwardedProp =
@@ -22,26 +23,13 @@ interface VideoPlayerProps extends Pick<VideoViewProps, ForwardedProp> {
 }
 
 function PlaybackFailure({ onRetry }: { onRetry: () => void }): ReactElement {
-  const { t } = useTranslation(['media', 'common']);
+  const { t } = useTranslation('media');
   const isOnline = useIsOnline();
   return (
-    <View
-      pointerEvents="box-none"
-      className="absolute inset-0 items-center justify-center gap-2 bg-scrim px-gutter"
-    >
-      <Text variant="label" className="text-center">
-        {t(isOnline ? 'video.failed' : 'video.offline')}
-      </Text>
-      {isOnline && (
-        <Button
-          label={t('common:actions.retry')}
-          variant="glass"
-          size="small"
-          icon="refresh"
-          onPress={onRetry}
-        />
-      )}
-    </View>
+    <LoadFailureOverlay
+      message={t(isOnline ? 'video.failed' : 'video.offline')}
+      onRetry={isOnline ? onRetry : undefined}
+    />
   );
 }
 

@@ -2,6 +2,7 @@ import { mediaRoutes, type Media, type UploadMetadata } from '@afterglow/contrac
 import { createApiError, isApiError } from '#shared/api';
 import type { StoredFile } from '#shared/device';
 import { PermanentSendError, type SendContext } from '#shared/outbox';
+import { waitForDelay } from '#shared/timers';
 import { createUpload, fetchUploadOffset, sendChunk, type TusConnection } from './tusClient';
 
 // The S3 store's part size. The server also keeps the received bytes of an interrupted chunk.
@@ -105,6 +106,6 @@ export async function pollUntilReady(
     const media = await api.callApi(mediaRoutes.getMedia, { params: { id: mediaId } }, { signal });
     if (media.errorCode) throw createApiError(media.errorCode);
     if (media.status === 'ready') return media;
-    await new Promise<void>(resolve => setTimeout(resolve, delayMs));
+    await waitForDelay(delayMs);
   }
 }

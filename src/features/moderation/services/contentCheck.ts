@@ -7,6 +7,7 @@ import { listCachedMessages, removeCachedMessages } from '#features/chat';
 import { listRoomCommenterIds } from '#features/live';
 import { listCachedPosts, removeCachedPost } from '#features/posts';
 import { callApi } from '#shared/api';
+import { waitForDelay } from '#shared/timers';
 import { removeHiddenUser } from './hiddenContent';
 
 // Each lost follower requests a check, which for a popular account can be several a second.
@@ -52,7 +53,7 @@ export async function requestContentCheck(): Promise<void> {
     isCheckRequested = false;
     // A failure has no message for the member. The next join of the channel checks again.
     await checkCachedContent().catch(() => undefined);
-    await new Promise<void>(resolve => setTimeout(resolve, MIN_CHECK_INTERVAL_MS));
+    await waitForDelay(MIN_CHECK_INTERVAL_MS);
   }
   isCheckRunning = false;
 }

@@ -9,9 +9,15 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { getAspectRatio, MediaImage, useExclusivePlayback, VideoPlayer } from '#features/media';
+import {
+  getAspectRatio,
+  LoadFailureOverlay,
+  MediaImage,
+  useExclusivePlayback,
+  VideoPlayer,
+} from '#features/media';
 import { chooseMediaFit, MediaBackdrop, useIsMuted } from '#features/posts';
-import { Button, Spinner, Text } from '#shared/components';
+import { Spinner } from '#shared/components';
 import { PLAYBACK_PROGRESS_INTERVAL_MS, type PlayerHandle } from '#shared/device';
 
 const PHOTO_DURATION_MS = 6000;
@@ -43,7 +49,7 @@ function PhotoPlayback({
   progress,
   onEnd,
 }: PlaybackProps): ReactElement {
-  const { t } = useTranslation(['stories', 'common']);
+  const { t } = useTranslation('stories');
   const [loadState, setLoadState] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const [retryCount, setRetryCount] = useState(0);
   const elapsedMsRef = useRef(0);
@@ -83,18 +89,7 @@ function PhotoPlayback({
       />
       {isActive && loadState === 'loading' && <Spinner size="large" color="white" />}
       {isActive && loadState === 'failed' && (
-        <View className="absolute inset-0 items-center justify-center gap-2 bg-scrim px-gutter">
-          <Text variant="label" className="text-center">
-            {t('viewer.photoFailed')}
-          </Text>
-          <Button
-            label={t('common:actions.retry')}
-            variant="glass"
-            size="small"
-            icon="refresh"
-            onPress={retryLoad}
-          />
-        </View>
+        <LoadFailureOverlay message={t('viewer.photoFailed')} onRetry={retryLoad} />
       )}
     </>
   );
