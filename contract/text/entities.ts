@@ -14,7 +14,7 @@ const TAG_SOURCE =
 
 // Chinese, Japanese and Thai put no space before a mention.
 const MENTION_START = `(?:${ENTITY_START}|(?<=[\\u0e00-\\u0e7f\\u3040-\\u30ff\\u4e00-\\u9fff]))`;
-// Includes accented letters and combining accents, so that "@josé" does not mention "jos".
+// Includes accented letters and combining accents, so that "@café" does not mention "caf".
 const NAME_CONTINUATION = '[A-Za-z0-9_@À-ÖØ-öø-ɏḀ-ỿ]|[\\u0300-\\u036f]';
 const MENTION_SOURCE = `${MENTION_START}[@＠]([A-Za-z0-9_.]{3,24})(?!${NAME_CONTINUATION}|\\.+[A-Za-z0-9_])`;
 
@@ -38,7 +38,7 @@ export function extractTags(text: string): string[] {
   return [...new Set(tags)];
 }
 
-/** Lists the handles that a mention can refer to, longest first: `ana.` and then `ana`. */
+/** Lists the handles that a mention can refer to, longest first: `name.` and then `name`. */
 export function listHandleCandidates(mention: string): string[] {
   let handle = mention.replace(/^[@＠]/, '').toLowerCase();
   const candidates = [handle];

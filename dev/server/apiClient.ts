@@ -43,7 +43,7 @@ export class ApiClient {
     const response = await fetch(`${this.serverUrl}/dev/mail?to=${encodeURIComponent(email)}`);
     const [latestMail] = (await response.json()) as Mail[];
     const code = latestMail?.text.match(/\d{6}/)?.[0];
-    if (!code) throw new Error(`The inbox holds no code for ${email}.`);
+    if (!code) throw new Error(`The inbox has no sign-in code for ${email}.`);
     return code;
   }
 

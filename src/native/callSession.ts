@@ -54,7 +54,7 @@ export function createCallSession(): CallSession {
   // The service runs until stopForegroundService(), so its task never resolves.
   notifee.registerForegroundService(() => new Promise(() => {}));
 
-  // Changes run in order, so that a stop can't overtake a start that waits for a prompt.
+  // Changes run in order, so that a stop never runs before a start that awaits a prompt.
   let lastChange = Promise.resolve();
   function enqueueChange(change: () => Promise<void>): Promise<void> {
     lastChange = lastChange.then(change, change);

@@ -105,7 +105,7 @@ describe('session', () => {
       id: '1',
       title: 'Friend',
       body: 'Hi',
-      link: `afterglow://dm/${fixtures.friendId}`,
+      link: `afterglow://dm/${fixtures.peerId}`,
     };
     const detail = { notification: { data: { message: JSON.stringify(message) } } };
     const notifications = createNotifications();

@@ -5,7 +5,7 @@ import { fixtures } from './support/fixtures';
 import { launchApp, waitForRoute } from './support/launchApp';
 import { nativeModules } from './support/nativeModules';
 
-const { sessions, friendId, carousel, reel, ownPost, archivedStory, hub, photoMessage } = fixtures;
+const { sessions, peerId, carousel, reel, ownPost, archivedStory, hub, photoMessage } = fixtures;
 const hubId = hub.id;
 const email = 'new@example.com';
 
@@ -35,7 +35,7 @@ const VISITS_BY_PHASE: Record<string, Visit[]> = {
     ['Notifications', /liked your post/],
     ['Companion', 'What should I draw next?'],
 
-    ['UserProfile', 'Reels', { userId: friendId }],
+    ['UserProfile', 'Reels', { userId: peerId }],
     ['EditProfile', 'Change photo'],
     ['FollowList', 'Friend', { userId: sessions.member.user.id, list: 'following' }],
     ['FollowRequests', 'Requester'],
@@ -49,13 +49,13 @@ const VISITS_BY_PHASE: Record<string, Visit[]> = {
     ['TagPosts', '1 post', { tag: 'sunset' }],
     ['Reels', 'Rooftop rehearsal', { postId: reel.id }],
     ['PostVideo', '#sunset', { postId: carousel.id, mediaId: carousel.media[1].id }],
-    ['StoryViewer', 'Backstage', { authorId: friendId }],
+    ['StoryViewer', 'Backstage', { authorId: peerId }],
     ['StoryArchive', /^[A-Z][a-z]{2} \d/],
     ['ArchivedStory', 'Last week’s hike', { storyId: archivedStory.id }],
 
     ['Conversations', /See you at eight/],
     ['NewMessage', 'Friend'],
-    ['DirectChat', 'See you at eight', { userId: friendId }],
+    ['DirectChat', 'See you at eight', { userId: peerId }],
     [
       'ChatPhoto',
       'Friend',

@@ -13,24 +13,24 @@ const FAILING_IMPACTS = ['serious', 'critical'];
 
 /** Gives `member` content to show, and returns the params of each route that requires some. */
 async function createRouteParams(server, member) {
-  const friend = await server.createUser();
-  await followUser(member, friend);
-  await followUser(friend, member);
+  const peer = await server.createUser();
+  await followUser(member, peer);
+  await followUser(peer, member);
   const [photo, storyPhoto, video] = await Promise.all([
     uploadPhoto(member),
-    uploadPhoto(friend, 'story'),
-    uploadVideo(friend),
+    uploadPhoto(peer, 'story'),
+    uploadVideo(peer),
   ]);
   const post = await createPost(server, member, { mediaIds: [photo.id], caption: 'At #dusk' });
-  const story = await createPost(server, friend, { kind: 'story', mediaIds: [storyPhoto.id] });
-  const reel = await createPost(server, friend, { kind: 'reel', mediaIds: [video.id] });
-  const hub = await createHub(member, [friend]);
-  const conversation = await openDirectConversation(friend, member);
-  const live = await startLive(friend, { mode: 'audio' });
-  await friend.join(live.topic);
-  await createComment(friend, post);
-  await sendText(friend, hub.id, 'Welcome');
-  await sendText(friend, conversation.id, 'Hello');
+  const story = await createPost(server, peer, { kind: 'story', mediaIds: [storyPhoto.id] });
+  const reel = await createPost(server, peer, { kind: 'reel', mediaIds: [video.id] });
+  const hub = await createHub(member, [peer]);
+  const conversation = await openDirectConversation(peer, member);
+  const live = await startLive(peer, { mode: 'audio' });
+  await peer.join(live.topic);
+  await createComment(peer, post);
+  await sendText(peer, hub.id, 'Welcome');
+  await sendText(peer, conversation.id, 'Hello');
   await member.call(companionRoutes.sendMessage, { body: { text: 'Hello' } });
 
   return {
@@ -39,7 +39,7 @@ async function createRouteParams(server, member) {
     CodeEntry: { email: member.email },
     Composer: { kind: 'post' },
     ConfirmEmail: { email: member.email },
-    DirectChat: { userId: friend.id },
+    DirectChat: { userId: peer.id },
     EditPost: { postId: post.id },
     FollowList: { userId: member.id, list: 'followers' },
     HubBans: { hubId: hub.id },
@@ -52,10 +52,10 @@ async function createRouteParams(server, member) {
     PostDetail: { postId: post.id, showComments: true },
     PostVideo: { postId: reel.id, mediaId: video.id },
     Reels: { postId: reel.id },
-    Report: { targetType: 'user', targetId: friend.id },
-    StoryViewer: { authorId: friend.id },
+    Report: { targetType: 'user', targetId: peer.id },
+    StoryViewer: { authorId: peer.id },
     TagPosts: { tag: 'dusk' },
-    UserProfile: { userId: friend.id },
+    UserProfile: { userId: peer.id },
   };
 }
 

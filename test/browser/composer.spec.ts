@@ -85,12 +85,12 @@ test('a post keeps the order in which its items were arranged', async ({ server,
 });
 
 test('the caption completes tags and mentions', async ({ server, openPhone }) => {
-  const friend = await server.createUser({ handle: 'marisol' });
-  await friend.call(postRoutes.createPost, {
+  const peer = await server.createUser({ handle: 'marisol' });
+  await peer.call(postRoutes.createPost, {
     body: {
       id: randomUUID(),
       kind: 'post',
-      mediaIds: [(await uploadPhoto(friend)).id],
+      mediaIds: [(await uploadPhoto(peer)).id],
       caption: '#sunset',
     },
   });

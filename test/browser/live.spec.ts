@@ -14,7 +14,7 @@ function countDecodedFrames({ page }: Phone): Promise<number> {
     .evaluate(video => video.getVideoPlaybackQuality().totalVideoFrames);
 }
 
-async function expectMovingPicture(phone: Phone): Promise<void> {
+async function expectVideoPlayback(phone: Phone): Promise<void> {
   await expect(async () => {
     const initialCount = await countDecodedFrames(phone);
     await expect
@@ -73,7 +73,7 @@ test('a viewer finds a live in Discover, sees and hears the host, comments and r
 
   await viewerPhone.page.getByRole('tab', { name: 'Discover' }).click();
   await getButton(viewerPhone.page, /^Rooftop session/).click();
-  await expectMovingPicture(viewerPhone);
+  await expectVideoPlayback(viewerPhone);
   await expect.poll(() => isSeatAudible(viewerPhone, HOST_SEAT)).toBe(true);
   await expect(getButton(hostPhone.page, '1 watching')).toBeVisible();
 
@@ -94,7 +94,7 @@ test('acceptance 8: a live ends when its host is gone for 70 seconds', async ({
   openPhone,
 }) => {
   const { live, hostPhone, viewerPhone } = await hostLive(server, openPhone, 'video');
-  await expectMovingPicture(viewerPhone);
+  await expectVideoPlayback(viewerPhone);
 
   await hostPhone.killApp();
   await server.advanceClock(70);
@@ -105,7 +105,7 @@ test('acceptance 8: a live ends when its host is gone for 70 seconds', async ({
 
 test('the picture returns when the host reopens the app in time', async ({ server, openPhone }) => {
   const { hostPhone, viewerPhone } = await hostLive(server, openPhone, 'video');
-  await expectMovingPicture(viewerPhone);
+  await expectVideoPlayback(viewerPhone);
   await hostPhone.killApp();
   await expect(viewerPhone.page.getByText('Reconnecting')).toBeVisible();
 
@@ -114,7 +114,7 @@ test('the picture returns when the host reopens the app in time', async ({ serve
   await getButton(hostPhone.page, 'Flip camera').click();
 
   await expect(viewerPhone.page.getByText('Reconnecting')).toBeHidden();
-  await expectMovingPicture(viewerPhone);
+  await expectVideoPlayback(viewerPhone);
 });
 
 test('acceptance 11: going live without camera access explains why it is needed', async ({

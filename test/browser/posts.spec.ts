@@ -160,7 +160,7 @@ test('the title of Home switches the feed', async ({ server, openPhone, author, 
   await expect(page.getByText('From a stranger')).toBeVisible();
 });
 
-test('a newcomer opens on For you and can ask why a post is there', async ({
+test('a new member opens on For you and can ask why a post is there', async ({
   server,
   openPhone,
   author,
@@ -175,7 +175,7 @@ test('a newcomer opens on For you and can ask why a post is there', async ({
   await expect(page.getByText('matches your interests: Art.')).toBeVisible();
 });
 
-test("a newcomer's first post appears on their empty Home", async ({
+test("a new member's first post appears on their empty Home", async ({
   server,
   openPhone,
   author,

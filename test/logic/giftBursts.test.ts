@@ -44,21 +44,21 @@ test("the viewer's own gift plays next", () => {
 });
 
 describe('with more senders than the queue has bursts', () => {
-  const crowdGifts = Array.from({ length: 64 }, (_, index) => [`sender-${index}`, 5]);
+  const distinctSenderGifts = Array.from({ length: 64 }, (_, index) => [`sender-${index}`, 5]);
 
   test('every gift is counted in a burst', () => {
-    const queue = buildQueue(...crowdGifts, ['cheapest', 1]);
+    const queue = buildQueue(...distinctSenderGifts, ['cheapest', 1]);
     expect(queue.reduce((total, burst) => total + burst.count, 0)).toBe(65);
   });
 
   test('further senders of one gift share a burst', () => {
-    const queue = buildQueue(...crowdGifts, ...crowdGifts);
+    const queue = buildQueue(...distinctSenderGifts, ...distinctSenderGifts);
     expect(queue).toHaveLength(MAX_SEPARATE_BURST_COUNT);
     expect(queue.flatMap(burst => burst.senderIds)).toHaveLength(64);
   });
 
   test("the viewer's own gift keeps a burst of its own", () => {
-    expect(buildQueue(...crowdGifts, ['viewer', 5])[1].senderIds).toEqual(['viewer']);
+    expect(buildQueue(...distinctSenderGifts, ['viewer', 5])[1].senderIds).toEqual(['viewer']);
   });
 });
 

@@ -69,10 +69,10 @@ describe('ordering', () => {
 });
 
 describe('coalescing', () => {
-  const coalesce = (_queuedPayload, newPayload) => newPayload;
+  const keepNewPayload = (_queuedPayload, newPayload) => newPayload;
 
   test('sends only the last of several queued toggles', async () => {
-    const { outbox, handler } = await openOutbox({ coalesce });
+    const { outbox, handler } = await openOutbox({ coalesce: keepNewPayload });
     outbox.pause();
     for (const text of ['on', 'off', 'on again']) await outbox.enqueue(handler, { text });
     outbox.resume();
@@ -81,7 +81,10 @@ describe('coalescing', () => {
   });
 
   test('leaves an item that is being sent unchanged', async () => {
-    const { outbox, handler } = await openOutbox({ coalesce, send: createPendingSend() });
+    const { outbox, handler } = await openOutbox({
+      coalesce: keepNewPayload,
+      send: createPendingSend(),
+    });
     for (const text of ['on', 'off']) await outbox.enqueue(handler, { text });
     expect(outbox.getItems().map(item => item.payload.text)).toEqual(['on', 'off']);
   });

@@ -96,7 +96,7 @@ async function startClient(startStream, options = {}) {
   await jest.advanceTimersByTimeAsync(1000);
 }
 
-async function silenceRelay() {
+async function stopRelayTraffic() {
   connections.at(-1).isRelaySending = false;
   await jest.advanceTimersByTimeAsync(4000);
 }
@@ -104,7 +104,7 @@ async function silenceRelay() {
 describe('playStream', () => {
   test('reconnects with a fresh grant when the relay goes silent', async () => {
     await startClient(playStream);
-    await silenceRelay();
+    await stopRelayTraffic();
     expect(states).toEqual(['connected', 'reconnecting', 'connected']);
     expect(postRequest.mock.calls.map(([, , { headers }]) => headers.Authorization)).toEqual([
       'Bearer initial',
@@ -132,7 +132,7 @@ describe('playStream', () => {
 
   test('stops when no further grant is given', async () => {
     await startClient(playStream, { requestGrant: async () => null });
-    await silenceRelay();
+    await stopRelayTraffic();
     expect(states.at(-1)).toBe('closed');
     expect(jest.getTimerCount()).toBe(0);
   });
@@ -184,7 +184,7 @@ describe('publishStream', () => {
   test('stops when another device has replaced it', async () => {
     await startClient(publishStream);
     deleteRequest.mockResolvedValue({ status: 409 });
-    await silenceRelay();
+    await stopRelayTraffic();
     expect(states.at(-1)).toBe('replaced');
     expect(connections).toHaveLength(1);
   });
@@ -193,7 +193,7 @@ describe('publishStream', () => {
     const backCamera = { kind: 'video', id: 'back' };
     await startClient(publishStream);
     await client.replaceTrack(backCamera);
-    await silenceRelay();
+    await stopRelayTraffic();
     const expectedTracks = [{ kind: 'audio' }, backCamera, backCamera];
     expect(
       connections.map(({ transceivers }) => transceivers.map(({ sender }) => sender.track)),

@@ -49,13 +49,13 @@ export function parseSettings(environment: Record<string, string | undefined>): 
   const result = settingsSchema.safeParse(values);
   if (result.success) return result.data;
 
-  const problems = result.error.issues.map(issue => {
+  const issueMessages = result.error.issues.map(issue => {
     const name = String(issue.path[0]);
     return values[name] === undefined
       ? `${name} is not set`
       : `${name} is invalid (${issue.message})`;
   });
-  throw new ConfigurationError(`${problems.join('; ')}. See docs/operations.md.`);
+  throw new ConfigurationError(`${issueMessages.join('; ')}. See docs/operations.md.`);
 }
 
 /** Returns the settings of an optional service, or null when none of them is set. */

@@ -128,7 +128,7 @@ export class SessionBroker {
 
     const { videoSourceId } = result;
     if (result.outcome === 'opened') {
-      // An edge is slow to notice that its source died, and its viewers would wait with it.
+      // An edge detects a lost source only after a timeout, during which its viewers would stall.
       if (role === 'publisher' && videoSourceId) {
         void edges.deliverToAll(edge => edge.removePaths(roomId, videoSourceId));
       }

@@ -17,10 +17,10 @@ import { uploadPhoto, uploadVoice } from '../../../test/support/media';
 import { messageSentEvent } from '../../src/modules/chat';
 
 const server = setUpTestServer();
-let owner, moderator, member, outsider, hub, topic;
+let owner, moderator, member, nonMember, hub, topic;
 
 beforeAll(async () => {
-  [owner, moderator, member, outsider] = await server.createUsers(4);
+  [owner, moderator, member, nonMember] = await server.createUsers(4);
 });
 
 beforeEach(async () => {
@@ -134,16 +134,16 @@ describe('sending', () => {
   });
 
   test.each([
-    ['join', () => outsider.join(topic)],
-    ['read', () => listMessages(outsider, hub.id)],
-    ['send', () => sendText(outsider, hub.id, 'hi')],
+    ['join', () => nonMember.join(topic)],
+    ['read', () => listMessages(nonMember, hub.id)],
+    ['send', () => sendText(nonMember, hub.id, 'hi')],
   ])('a non-member cannot %s', async (_name, sendRequest) => {
     await expect(sendRequest()).rejects.toMatchObject({ code: 'not_a_member' });
   });
 
   test('a message of another conversation cannot be quoted', async () => {
-    const otherHub = await createHub(outsider);
-    const secret = await sendText(outsider, otherHub.id, 'secret');
+    const otherHub = await createHub(nonMember);
+    const secret = await sendText(nonMember, otherHub.id, 'secret');
     await expect(sendText(member, hub.id, 'quote', { replyToId: secret.id })).rejects.toMatchObject(
       { code: 'message_not_found' },
     );
@@ -157,7 +157,7 @@ describe('sending', () => {
     await sendText(
       member,
       hub.id,
-      `@${member.handle} @${outsider.handle} thanks @${owner.handle}.`,
+      `@${member.handle} @${nonMember.handle} thanks @${owner.handle}.`,
     );
     expect(sentMessages).toMatchObject([{ hubId: hub.id, mentionedUserIds: [owner.id] }]);
   });

@@ -77,9 +77,9 @@ describe('editing', () => {
 
 describe('membership', () => {
   test('concurrent joins of one user count once', async () => {
-    const newcomer = await server.createUser();
-    await Promise.all([joinHub(newcomer), joinHub(newcomer), joinHub(newcomer)]);
-    expect(await getHub(newcomer)).toMatchObject({ memberCount: 4, role: 'member' });
+    const newMember = await server.createUser();
+    await Promise.all([joinHub(newMember), joinHub(newMember), joinHub(newMember)]);
+    expect(await getHub(newMember)).toMatchObject({ memberCount: 4, role: 'member' });
   });
 
   test('members are paged by role with their shared interests', async () => {
@@ -182,9 +182,9 @@ describe('unread counts', () => {
 
   test('messages from before joining are not counted', async () => {
     await sendText(owner, hub.id, 'earlier');
-    const newcomer = await server.createUser();
-    await joinHub(newcomer);
-    expect(await getUnreadCount(newcomer)).toBe(0);
+    const newMember = await server.createUser();
+    await joinHub(newMember);
+    expect(await getUnreadCount(newMember)).toBe(0);
   });
 
   test('counting stops at the limit', async () => {

@@ -51,7 +51,7 @@ function waitForSilence(packets, referencePeer) {
   return waitUntil(async () => (await countNewPackets(packets, referencePeer)) === 0);
 }
 
-function goPrivate(user) {
+function makeAccountPrivate(user) {
   return user.call(accountRoutes.updateMe, { body: { isPrivate: true } });
 }
 
@@ -62,7 +62,7 @@ const REVOCATIONS = {
     host.call(peopleRoutes.blockUser, { params: { id: viewer.id } }),
   'a block of the host': ({ host, viewer }) =>
     viewer.call(peopleRoutes.blockUser, { params: { id: host.id } }),
-  'the host going private': ({ host }) => goPrivate(host),
+  'the host going private': ({ host }) => makeAccountPrivate(host),
   'a suspension': ({ viewer }) =>
     server.db.runTransaction(transaction =>
       setAccountSuspension(server.context, transaction, viewer.id, 'spam'),
@@ -140,7 +140,7 @@ describe('in a hub', () => {
   test("a member hears a private account's session until they leave the hub", async () => {
     const [host, member] = await server.createUsers(2);
     const hub = await createHub(host, [member]);
-    await goPrivate(host);
+    await makeAccountPrivate(host);
     const { live } = await startPublishedLive(host, { hubId: hub.id });
     const follower = await connectFollower(live);
     const { peer } = await connectListener(member, live);
@@ -206,7 +206,7 @@ describe('a block between a speaker and a listener', () => {
 
 test("staff can play a private account's session without being counted", async () => {
   const host = await server.createUser();
-  await goPrivate(host);
+  await makeAccountPrivate(host);
   const { live, publisher } = await startPublishedLive(host);
 
   const staff = await createStaff(server);
@@ -217,13 +217,13 @@ test("staff can play a private account's session without being counted", async (
   expect((await live.getSession()).viewerCount).toBe(0);
 });
 
-const STAFF_SESSION_ENDINGS = {
+const STAFF_SESSION_TERMINATIONS = {
   'revoking the staff role': ({ account }) => revokeStaffRole(server.context, account.email),
   'signing out of the console': ({ staff }) => staff.call(consoleRoutes.signOutStaff),
   'deleting the staff account': ({ account }) => account.http.delete('/me').expect(200),
 };
 
-test.each(Object.entries(STAFF_SESSION_ENDINGS))(
+test.each(Object.entries(STAFF_SESSION_TERMINATIONS))(
   '%s cuts the watched media and voids its token',
   async (_name, endStaffSession) => {
     const [host, account] = await server.createUsers(2);

@@ -111,13 +111,13 @@ describe('starting and ending', () => {
 
 describe('visibility', () => {
   test("a private account's session is listed only for its followers", async () => {
-    const [host, follower, stranger] = await server.createUsers(3);
+    const [host, follower, unrelatedUser] = await server.createUsers(3);
     await follower.call(peopleRoutes.followUser, { params: { id: host.id } });
     await host.call(accountRoutes.updateMe, { body: { isPrivate: true } });
     const live = await startLive(host);
 
     expect(await listSessionIds(follower)).toContain(live.id);
-    expect(await listSessionIds(stranger)).not.toContain(live.id);
+    expect(await listSessionIds(unrelatedUser)).not.toContain(live.id);
   });
 
   test('a blocked user gets 404 for the session', async () => {
@@ -134,15 +134,15 @@ describe('visibility', () => {
 describe('scheduled sessions', () => {
   test('they are paged soonest first', async () => {
     const host = await server.createUser();
-    const later = await scheduleLive(host, 5);
-    const sooner = await scheduleLive(host, 2);
+    const laterLive = await scheduleLive(host, 5);
+    const earlierLive = await scheduleLive(host, 2);
     const query = { state: 'scheduled', hostId: host.id, limit: 1 };
 
     const firstPage = await host.call(liveRoutes.listLives, { query });
 
-    expect(firstPage.items).toEqual([sooner]);
+    expect(firstPage.items).toEqual([earlierLive]);
     expect(await listSessionIds(host, { ...query, cursor: firstPage.nextCursor })).toEqual([
-      later.id,
+      laterLive.id,
     ]);
   });
 

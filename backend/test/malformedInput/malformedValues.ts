@@ -37,7 +37,7 @@ const OTHER_TYPES = [undefined, null, true, [], [null], ['a', 'b'], {}, { toStri
 export const MALFORMED_VALUES = [...NUMBERS, ...TIMESTAMPS, ...TEXTS, ...OTHER_TYPES, NIL_UUID];
 
 /** For uuid, enum and boolean fields, which reject every malformed value in the same way. */
-export const FEW_MALFORMED_VALUES = [undefined, null, '\0', 1e308, ['a', 'b'], NIL_UUID];
+export const BASIC_MALFORMED_VALUES = [undefined, null, '\0', 1e308, ['a', 'b'], NIL_UUID];
 
 export const MALFORMED_NUMBERS = [...NUMBERS, '\0', null, ['a', 'b']];
 

@@ -2,7 +2,7 @@ import type { Route } from '@afterglow/contract/core';
 import fc from 'fast-check';
 import { z } from 'zod';
 import {
-  FEW_MALFORMED_VALUES,
+  BASIC_MALFORMED_VALUES,
   listMalformedCursors,
   MALFORMED_NUMBERS,
   MALFORMED_VALUES,
@@ -58,12 +58,12 @@ function createFieldArbitrary(route: Route, { part, name, schema }: Field, fixtu
 }
 
 function listMalformedValues(schema, realIds: string[]): unknown[] {
-  if (schema.format === 'uuid') return [...FEW_MALFORMED_VALUES, ...realIds];
-  if (schema.enum || 'const' in schema || schema.type === 'boolean') return FEW_MALFORMED_VALUES;
+  if (schema.format === 'uuid') return [...BASIC_MALFORMED_VALUES, ...realIds];
+  if (schema.enum || 'const' in schema || schema.type === 'boolean') return BASIC_MALFORMED_VALUES;
   if (schema.type === 'integer') return MALFORMED_NUMBERS;
   if (schema.type !== 'array') return MALFORMED_VALUES;
   const items = listMalformedValues(schema.items, realIds);
-  return [...FEW_MALFORMED_VALUES, [], ...items.flatMap(item => [[item, item], [item]])];
+  return [...BASIC_MALFORMED_VALUES, [], ...items.flatMap(item => [[item, item], [item]])];
 }
 
 /**
@@ -79,7 +79,7 @@ export function generateRequests(route: Route, fixture, { seed, validCursor }) {
   const realIds = fc.sample(fc.constantFrom(...allIds), { seed, numRuns: REAL_ID_COUNT });
   const listValues = ({ name, schema }: Field) =>
     name === 'cursor'
-      ? [...FEW_MALFORMED_VALUES, ...listMalformedCursors(validCursor)]
+      ? [...BASIC_MALFORMED_VALUES, ...listMalformedCursors(validCursor)]
       : listMalformedValues(schema, realIds);
 
   return listFieldsByVariant(route).flatMap(fields => {
@@ -89,7 +89,7 @@ export function generateRequests(route: Route, fixture, { seed, validCursor }) {
       ({ field, value }, index) => (requests[index][field.part][field.name] = value),
     );
     if (!route.body) return requests;
-    return [...requests, ...FEW_MALFORMED_VALUES.map(body => ({ ...requests.at(-1), body }))];
+    return [...requests, ...BASIC_MALFORMED_VALUES.map(body => ({ ...requests.at(-1), body }))];
   });
 }
 

@@ -146,15 +146,15 @@ describe('renewal', () => {
     user.call(mediaRoutes.renewMediaUrl, { params: { id, rendition: 'image' } });
 
   test("follows the post's visibility", async () => {
-    const [follower, stranger] = await server.createUsers(2);
+    const [follower, unrelatedUser] = await server.createUsers(2);
     await follower.http.put(`/users/${owner.id}/follow`);
     await publishPost('followers');
     expect(await getStatus((await renewUrl(follower, media.id)).url)).toBe(200);
-    await expect(renewUrl(stranger, media.id)).rejects.toMatchObject({ status: 404 });
+    await expect(renewUrl(unrelatedUser, media.id)).rejects.toMatchObject({ status: 404 });
   });
 
   test("is limited to the conversation's members", async () => {
-    const [recipient, stranger] = await server.createUsers(2);
+    const [recipient, unrelatedUser] = await server.createUsers(2);
     const { id: mediaId } = await uploadPhoto(owner, 'chat');
     const { body: conversation } = await owner.http
       .post('/conversations')
@@ -162,7 +162,7 @@ describe('renewal', () => {
     const channel = await owner.join(`conversation:${conversation.id}`);
     await channel.push('message:new', { id: randomUUID(), kind: 'image', body: '', mediaId });
     expect(await getStatus((await renewUrl(recipient, mediaId)).url)).toBe(200);
-    await expect(renewUrl(stranger, mediaId)).rejects.toMatchObject({ status: 404 });
+    await expect(renewUrl(unrelatedUser, mediaId)).rejects.toMatchObject({ status: 404 });
   });
 
   test('of an avatar ends with a block', async () => {

@@ -18,9 +18,9 @@ const HOUR_SEC = 3600;
 const TUS_HEADERS = { 'Tus-Resumable': '1.0.0', 'Content-Type': 'application/offset+octet-stream' };
 
 const server = setUpTestServer();
-let owner, stranger, photo;
+let owner, unrelatedUser, photo;
 beforeAll(async () => {
-  [owner, stranger] = await server.createUsers(2);
+  [owner, unrelatedUser] = await server.createUsers(2);
   photo = await createPhoto();
 });
 
@@ -136,7 +136,7 @@ describe('ownership', () => {
   test.each(['get', 'head', 'patch', 'delete'])(
     "%s on another member's upload is a 404",
     async method => {
-      const response = await stranger.http[method](`/media/${await createPhotoUpload()}`).set({
+      const response = await unrelatedUser.http[method](`/media/${await createPhotoUpload()}`).set({
         ...TUS_HEADERS,
         'Upload-Offset': 0,
       });
@@ -145,8 +145,8 @@ describe('ownership', () => {
   );
 
   test("a query string cannot redirect a request to another member's upload", async () => {
-    const path = `/media/${await createPhotoUpload(stranger)}?next=/${await createPhotoUpload()}`;
-    expect((await stranger.http.head(path).set(TUS_HEADERS)).status).toBe(404);
+    const path = `/media/${await createPhotoUpload(unrelatedUser)}?next=/${await createPhotoUpload()}`;
+    expect((await unrelatedUser.http.head(path).set(TUS_HEADERS)).status).toBe(404);
   });
 });
 
@@ -157,7 +157,7 @@ describe('attachMedia', () => {
   });
 
   test("refuses another member's upload", async () => {
-    await expect(attachUploads([await createPhotoUpload(stranger)])).rejects.toMatchObject({
+    await expect(attachUploads([await createPhotoUpload(unrelatedUser)])).rejects.toMatchObject({
       code: 'not_found',
     });
   });

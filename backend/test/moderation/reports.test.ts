@@ -117,7 +117,7 @@ describe('what is reportable', () => {
     await expect(submitReport(reporter, 'aiMessage', reply.id)).rejects.toMatchObject(NOT_FOUND);
   });
 
-  test('not a stranger who blocked the reporter', async () => {
+  test('not an unrelated user who blocked the reporter', async () => {
     await blockUser(author, reporter);
     await expect(submitReport(reporter, 'user', author.id)).rejects.toMatchObject(NOT_FOUND);
   });

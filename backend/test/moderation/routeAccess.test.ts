@@ -86,7 +86,7 @@ test('no two routes share a method and path', () => {
   expect(patterns).toEqual([...new Set(patterns)]);
 });
 
-test('a stranger is admitted only to public routes', () =>
+test('an anonymous client is admitted only to public routes', () =>
   expectAccessResults(() => server.anonymous, {
     public: 'admitted',
     account: 'unauthorized',

@@ -28,16 +28,16 @@ beforeEach(async () => {
 
 const listFollowing = (options = {}) => listAllItems(viewer, postRoutes.getFollowingFeed, options);
 const listForYou = (options = {}) => listAllItems(viewer, postRoutes.getForYouFeed, options);
-const createStranger = () => server.createUser({ interests: OTHER_INTERESTS });
+const createUnrelatedUser = () => server.createUser({ interests: OTHER_INTERESTS });
 
 describe('Following', () => {
   beforeEach(() => followUser(viewer, author));
 
-  test('lists own and followed posts newest first, without stories or strangers', async () => {
+  test('lists own and followed posts newest first, without stories or unfollowed authors', async () => {
     const followedPost = await createPost(server, author, { visibility: 'followers' });
     const ownPost = await createPost(server, viewer, { kind: 'voice' });
     await createPost(server, author, { kind: 'story' });
-    await createPost(server, await createStranger());
+    await createPost(server, await createUnrelatedUser());
     expect(getIds(await listFollowing())).toEqual([ownPost.id, followedPost.id]);
   });
 
@@ -81,10 +81,10 @@ describe('For you', () => {
     await createPost(server, author);
     await createPost(server, await server.createUser({ interests: ['music', 'art', 'pets'] }));
     await createPost(server, await server.createUser({ interests: ['gaming', 'food', 'pets'] }));
-    const popularPost = await createPost(server, await createStranger());
+    const popularPost = await createPost(server, await createUnrelatedUser());
     await likePost(author, popularPost);
     await createComment(author, popularPost);
-    await createPost(server, await createStranger());
+    await createPost(server, await createUnrelatedUser());
 
     expect((await listForYou()).map(post => post.reason)).toEqual([
       { type: 'following' },
@@ -102,22 +102,22 @@ describe('For you', () => {
     ]);
   });
 
-  test("ranks a stranger's new post over a followed post from three days ago", async () => {
+  test("ranks an unfollowed author's new post over a followed post from three days ago", async () => {
     await followUser(viewer, author);
     const oldPost = await createPost(server, author);
     await server.advanceClock(72 * HOUR_SEC);
-    const newPost = await createPost(server, await createStranger());
+    const newPost = await createPost(server, await createUnrelatedUser());
     expect(getIds(await listForYou())).toEqual([newPost.id, oldPost.id]);
   });
 
   test('does not fill a page with one prolific author', async () => {
-    const olderPost = await createPost(server, await createStranger());
+    const olderPost = await createPost(server, await createUnrelatedUser());
     await createPosts(server, author, 6);
     const { items } = await viewer.call(postRoutes.getForYouFeed, { query: { limit: 3 } });
     expect(getIds(items)).toContain(olderPost.id);
   });
 
-  test('shows a newcomer a post that is two years old', async () => {
+  test('shows a new member a post that is two years old', async () => {
     const post = await createPost(server, author);
     await server.advanceClock(2 * 365 * 24 * HOUR_SEC);
     viewer = await server.createUser();
@@ -129,7 +129,7 @@ describe('For you', () => {
     ['goes private', () => updateAccount(author, { isPrivate: true })],
     ['deletes their account', () => author.call(accountRoutes.deleteMe)],
   ])('continues past an author who %s', async (_description, withdrawAccess) => {
-    const visiblePost = await createPost(server, await createStranger());
+    const visiblePost = await createPost(server, await createUnrelatedUser());
     await server.advanceClock(48 * HOUR_SEC);
     await createPosts(server, author, 3);
     await withdrawAccess();
@@ -208,7 +208,7 @@ describe('For you', () => {
   test('continues past a followed author who blocks the viewer between pages', async () => {
     await followUser(viewer, author);
     await createPosts(server, author, 4);
-    const lastPost = await createPost(server, await createStranger());
+    const lastPost = await createPost(server, await createUnrelatedUser());
     const items = await listForYou({
       query: { limit: 1 },
       onPage: () => blockUser(author, viewer),
@@ -279,10 +279,10 @@ describe('tags', () => {
   });
 
   test.each([
-    ['a stranger', 1, async () => {}],
+    ['a non-follower', 1, async () => {}],
     ['a follower', 2, () => followUser(viewer, author)],
     ['a blocked user', 0, () => blockUser(author, viewer)],
-    ['a stranger to a private account', 0, () => updateAccount(author, { isPrivate: true })],
+    ['a non-follower of a private account', 0, () => updateAccount(author, { isPrivate: true })],
     ['anyone once the account is deleted', 0, () => author.call(accountRoutes.deleteMe)],
   ])('count and page agree for %s', async (_description, expectedCount, setUpRelationship) => {
     await setUpRelationship();

@@ -72,7 +72,7 @@ describe('the archive of a member who has used every feature', () => {
     expect(parseRecords(files, 'messages')).toContainEqual(
       expect.objectContaining({
         body: MEMBER_TEXT,
-        to_handle: data.friend.handle,
+        to_handle: data.peer.handle,
         media_id: data.chatPhoto.id,
       }),
     );
@@ -110,7 +110,7 @@ describe('the archive of a member who has used every feature', () => {
   });
 
   test('is not served to another member', () =>
-    data.friend.http.get(EXPORT_ARCHIVE_PATH).expect(404));
+    data.peer.http.get(EXPORT_ARCHIVE_PATH).expect(404));
 
   test('is not served without a token', () => server.http.get(EXPORT_ARCHIVE_PATH).expect(401));
 });

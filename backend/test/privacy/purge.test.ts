@@ -66,32 +66,32 @@ describe('the purge of a member who has used every feature', () => {
   });
 
   test('keeps the follow counts of others correct', async () => {
-    expect(await getProfile(data.friend, data.friend)).toMatchObject({
+    expect(await getProfile(data.peer, data.peer)).toMatchObject({
       followerCount: 0,
       followingCount: 0,
     });
   });
 
   test('keeps the post counts of others correct', async () => {
-    expect(await getPost(data.friend, data.friendPost)).toMatchObject({
+    expect(await getPost(data.peer, data.peerPost)).toMatchObject({
       likeCount: 1,
       commentCount: 0,
     });
   });
 
   test('leaves their hub to the remaining member', async () => {
-    const hub = await data.friend.call(hubRoutes.getHub, { params: { id: data.hub.id } });
-    expect(hub).toMatchObject({ ownerId: data.friend.id, memberCount: 1 });
-    expect(await listMessageBodies(data.friend, hub.id)).toEqual(['Message of the friend']);
+    const hub = await data.peer.call(hubRoutes.getHub, { params: { id: data.hub.id } });
+    expect(hub).toMatchObject({ ownerId: data.peer.id, memberCount: 1 });
+    expect(await listMessageBodies(data.peer, hub.id)).toEqual(['Message of the friend']);
   });
 
   test('keeps the ledger of a member who sent them a gift', async () => {
-    expect((await listLedgerEntries(data.friend)).map(entry => entry.amount)).toEqual([-5, 100]);
-    expect(await getCoinBalance(data.friend)).toBe(95);
+    expect((await listLedgerEntries(data.peer)).map(entry => entry.amount)).toEqual([-5, 100]);
+    expect(await getCoinBalance(data.peer)).toBe(95);
   });
 
   test('keeps the gift total of a host whom they supported', async () => {
-    const gifts = await data.friend.call(coinRoutes.getSessionGifts, data.friendLive.request);
+    const gifts = await data.peer.call(coinRoutes.getSessionGifts, data.peerLive.request);
     expect(gifts).toMatchObject({ giftCount: 1, coinTotal: 50 });
   });
 

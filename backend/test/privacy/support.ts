@@ -21,58 +21,58 @@ import { createComment, createPost, likePost } from '../../../test/support/posts
 /** Every text that the member writes contains this marker. */
 export const MEMBER_TEXT = 'member_marker';
 
-async function addPostActivity(server, member, friend) {
+async function addPostActivity(server, member, peer) {
   const [photo, avatar] = await Promise.all([uploadPhoto(member), uploadPhoto(member, 'avatar')]);
   await updateAccount(member, { avatarMediaId: avatar.id, bio: MEMBER_TEXT });
   const post = await createPost(server, member, {
     caption: `#${MEMBER_TEXT}`,
     mediaIds: [photo.id],
   });
-  await likePost(friend, post);
-  await createComment(friend, post);
+  await likePost(peer, post);
+  await createComment(peer, post);
 
-  const friendPost = await createPost(server, friend);
-  await likePost(member, friendPost);
-  await member.call(postRoutes.unlikePost, { params: { id: friendPost.id } });
-  await likePost(member, friendPost);
-  await likePost(friend, friendPost);
-  await createComment(member, friendPost, MEMBER_TEXT);
-  const story = await createPost(server, friend, { kind: 'story' });
+  const peerPost = await createPost(server, peer);
+  await likePost(member, peerPost);
+  await member.call(postRoutes.unlikePost, { params: { id: peerPost.id } });
+  await likePost(member, peerPost);
+  await likePost(peer, peerPost);
+  await createComment(member, peerPost, MEMBER_TEXT);
+  const story = await createPost(server, peer, { kind: 'story' });
   await member.call(postRoutes.viewStory, { params: { id: story.id } });
-  return { photo, avatar, friendPost };
+  return { photo, avatar, peerPost };
 }
 
-async function addChatActivity(member, friend) {
-  const hub = await createHub(member, [friend]);
-  await sendText(member, hub.id, `${MEMBER_TEXT} @${friend.handle}`);
-  const friendMessage = await sendText(friend, hub.id, 'Message of the friend');
-  await member.call(chatRoutes.addReaction, { params: { id: friendMessage.id, emoji: '👍' } });
+async function addChatActivity(member, peer) {
+  const hub = await createHub(member, [peer]);
+  await sendText(member, hub.id, `${MEMBER_TEXT} @${peer.handle}`);
+  const peerMessage = await sendText(peer, hub.id, 'Message of the friend');
+  await member.call(chatRoutes.addReaction, { params: { id: peerMessage.id, emoji: '👍' } });
   await createHub(member, [], { name: `${MEMBER_TEXT} ${member.handle}`.slice(0, 30) });
-  const friendHub = await createHub(friend, [member]);
-  await friend.call(hubRoutes.banHubMember, { params: { id: friendHub.id, userId: member.id } });
+  const peerHub = await createHub(peer, [member]);
+  await peer.call(hubRoutes.banHubMember, { params: { id: peerHub.id, userId: member.id } });
 
-  const conversation = await openDirectConversation(member, friend);
+  const conversation = await openDirectConversation(member, peer);
   const chatPhoto = await uploadPhoto(member, 'chat');
   await sendText(member, conversation.id, MEMBER_TEXT, { kind: 'image', mediaId: chatPhoto.id });
-  await sendText(friend, conversation.id, 'Message of the friend');
+  await sendText(peer, conversation.id, 'Message of the friend');
   return { hub, chatPhoto };
 }
 
-async function addLiveActivity(member, friend) {
-  await Promise.all([buyCoins(member), buyCoins(friend)]);
-  const [live, friendLive] = await Promise.all([
+async function addLiveActivity(member, peer) {
+  await Promise.all([buyCoins(member), buyCoins(peer)]);
+  const [live, peerLive] = await Promise.all([
     startLive(member, { title: MEMBER_TEXT }),
-    startLive(friend),
+    startLive(peer),
   ]);
-  await sendGift(friend, live, 'heart');
-  await sendGift(member, friendLive, 'comet');
-  await (await member.join(friendLive.topic)).push('live:comment', { text: MEMBER_TEXT });
-  return { friendLive };
+  await sendGift(peer, live, 'heart');
+  await sendGift(member, peerLive, 'comet');
+  await (await member.join(peerLive.topic)).push('live:comment', { text: MEMBER_TEXT });
+  return { peerLive };
 }
 
-async function addModerationActivity(server, member, friend) {
+async function addModerationActivity(server, member, peer) {
   const [reporter, blocker, blocked] = await server.createUsers(3);
-  await submitReport(member, 'user', friend.id, { note: MEMBER_TEXT });
+  await submitReport(member, 'user', peer.id, { note: MEMBER_TEXT });
   await submitReport(reporter, 'user', member.id, { note: 'Note of the reporter' });
   await dismissCase(await createStaff(server), (await listCaseIds(server, member.id))[0]);
   await blockUser(blocker, member);
@@ -82,8 +82,8 @@ async function addModerationActivity(server, member, friend) {
 
 /** Creates a member who has rows in every exported table. */
 export async function createMemberWithAllData(server) {
-  const [member, friend] = await server.createUsers(2);
-  await Promise.all([followUser(member, friend), followUser(friend, member)]);
+  const [member, peer] = await server.createUsers(2);
+  await Promise.all([followUser(member, peer), followUser(peer, member)]);
   await member.call(companionRoutes.sendMessage, { body: { text: MEMBER_TEXT } });
   await member.call(notificationRoutes.registerPushToken, { body: { token: randomUUID() } });
   await server.db.execute(sql`
@@ -91,10 +91,10 @@ export async function createMemberWithAllData(server) {
     VALUES ('google', ${randomUUID()}, ${member.id}, now())`);
   return {
     member,
-    friend,
-    ...(await addPostActivity(server, member, friend)),
-    ...(await addChatActivity(member, friend)),
-    ...(await addModerationActivity(server, member, friend)),
-    ...(await addLiveActivity(member, friend)),
+    peer,
+    ...(await addPostActivity(server, member, peer)),
+    ...(await addChatActivity(member, peer)),
+    ...(await addModerationActivity(server, member, peer)),
+    ...(await addLiveActivity(member, peer)),
   };
 }

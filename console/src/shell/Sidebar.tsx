@@ -42,9 +42,11 @@ function DestinationLink({
   );
 }
 
-type DialogOpenerProps = Pick<Destination, 'label' | 'icon' | 'shortcut'> & { onClick: () => void };
+type DialogTriggerProps = Pick<Destination, 'label' | 'icon' | 'shortcut'> & {
+  onClick: () => void;
+};
 
-function DialogOpener({ label, icon: Icon, shortcut, onClick }: DialogOpenerProps): ReactElement {
+function DialogTrigger({ label, icon: Icon, shortcut, onClick }: DialogTriggerProps): ReactElement {
   return (
     <button type="button" title={label} onClick={onClick} className={ITEM_CLASS_NAME}>
       <Icon size={16} />
@@ -79,7 +81,7 @@ export function Sidebar({ staff }: { staff: StaffSummary }): ReactElement {
       <div className="flex h-14 shrink-0 items-center px-1.5">
         <Wordmark textClassName="max-lg:sr-only" />
       </div>
-      <DialogOpener
+      <DialogTrigger
         label="Search"
         icon={Search}
         shortcut={COMMAND_MENU_KEYS}
@@ -94,7 +96,7 @@ export function Sidebar({ staff }: { staff: StaffSummary }): ReactElement {
           />
         ))}
       </nav>
-      <DialogOpener
+      <DialogTrigger
         label="Shortcuts"
         icon={Keyboard}
         shortcut="?"

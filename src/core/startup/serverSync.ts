@@ -35,7 +35,7 @@ function openSocket(serverUrl: string, token: string, userId: string): void {
   });
 }
 
-/** Keeps the socket and the outbox in step with the session, the network and the app's state. */
+/** Synchronizes the socket and the outbox with the session, the network and the app's state. */
 export function startServerSync(serverUrl: string): Unsubscribe {
   const unsubscribers = [
     sessionStore.subscribe((state, previousState) => {

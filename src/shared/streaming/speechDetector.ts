@@ -7,10 +7,10 @@ const HANGOVER_SAMPLE_COUNT = 2;
 
 export class SpeechDetector {
   private previous = { audioEnergy: 0, audioSeconds: 0 };
-  private quietSampleCount = HANGOVER_SAMPLE_COUNT;
+  private silentSampleCount = HANGOVER_SAMPLE_COUNT;
 
   get isSpeaking(): boolean {
-    return this.quietSampleCount < HANGOVER_SAMPLE_COUNT;
+    return this.silentSampleCount < HANGOVER_SAMPLE_COUNT;
   }
 
   /** Returns whether `isSpeaking` changed. */
@@ -20,7 +20,7 @@ export class SpeechDetector {
     const energy = current.audioEnergy - this.previous.audioEnergy;
     const seconds = current.audioSeconds - this.previous.audioSeconds;
     const isLoud = seconds > 0 && Math.sqrt(energy / seconds) >= SPEECH_LEVEL;
-    this.quietSampleCount = isLoud ? 0 : this.quietSampleCount + 1;
+    this.silentSampleCount = isLoud ? 0 : this.silentSampleCount + 1;
     this.previous = current;
     return this.isSpeaking !== wasSpeaking;
   }

@@ -21,8 +21,9 @@ function waitForNativeRequest() {
   return new Promise(resolve => {
     fakeBlobUtil.fetchBlob.mockImplementationOnce(
       (_options, taskId, _method, _url, headers, body, callback) => {
-        const respond = (info, text = '') => callback(null, 'utf8', text, { headers: {}, ...info });
-        resolve({ taskId, headers, body, respond, fail: callback });
+        const sendResponse = (info, text = '') =>
+          callback(null, 'utf8', text, { headers: {}, ...info });
+        resolve({ taskId, headers, body, sendResponse, fail: callback });
       },
     );
   });
@@ -38,7 +39,7 @@ async function startUpload(options = {}) {
 async function downloadWithStatus(status) {
   const nativeRequest = waitForNativeRequest();
   const result = files.downloadAndSave(DOWNLOAD);
-  (await nativeRequest).respond({ status });
+  (await nativeRequest).sendResponse({ status });
   return result;
 }
 
@@ -70,8 +71,8 @@ describe('sendFileRange', () => {
   });
 
   test('resolves with an error status, its body and lower-case header names', async () => {
-    const { result, respond } = await startUpload();
-    respond({ status: 409, headers: { 'Upload-Offset': '4' } }, 'conflict');
+    const { result, sendResponse } = await startUpload();
+    sendResponse({ status: 409, headers: { 'Upload-Offset': '4' } }, 'conflict');
     expect(await result).toEqual({
       status: 409,
       headers: { 'upload-offset': '4' },

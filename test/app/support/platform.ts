@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
-function declareNothing() {}
+function omitTest() {}
 
 /** These declare a test in one platform's run only, so that the other reports no skips. */
-export const testOnIos = Platform.OS === 'ios' ? test : declareNothing;
-export const testOnAndroid = Platform.OS === 'android' ? test : declareNothing;
+export const testOnIos = Platform.OS === 'ios' ? test : omitTest;
+export const testOnAndroid = Platform.OS === 'android' ? test : omitTest;

@@ -22,31 +22,31 @@ async function getSession(account: TestUser) {
   return { token: account.token, user: await account.call(accountRoutes.getMe) };
 }
 
-async function seedPosts(server: TestServer, member: TestUser, friend: TestUser) {
+async function seedPosts(server: TestServer, member: TestUser, peer: TestUser) {
   async function publishPost(author, kind, caption, uploaders) {
     const media = await Promise.all(uploaders.map(uploadFile => uploadFile(author, kind)));
     return createPost(server, author, { kind, caption, mediaIds: media.map(({ id }) => id) });
   }
   const [carousel, reel, ownPost, archivedStory] = await Promise.all([
-    publishPost(friend, 'post', 'Harbour at dusk #sunset', [uploadPhoto, uploadVideo]),
-    publishPost(friend, 'reel', 'Rooftop rehearsal', [uploadVideo]),
+    publishPost(peer, 'post', 'Harbour at dusk #sunset', [uploadPhoto, uploadVideo]),
+    publishPost(peer, 'reel', 'Rooftop rehearsal', [uploadVideo]),
     publishPost(member, 'post', 'First sketch', [uploadPhoto]),
     publishPost(member, 'story', 'Last week’s hike', [uploadPhoto]),
-    publishPost(friend, 'story', 'Backstage', [uploadVideo]),
-    publishPost(friend, 'voice', 'A new chorus', [uploadVoice]),
+    publishPost(peer, 'story', 'Backstage', [uploadVideo]),
+    publishPost(peer, 'voice', 'A new chorus', [uploadVoice]),
   ]);
   await server.db.execute(sql`
     UPDATE posts
     SET created_at = created_at - interval '7 days', expires_at = expires_at - interval '7 days'
     WHERE id = ${archivedStory.id}`);
-  await likePost(friend, ownPost);
-  await createComment(friend, carousel, 'Taken from the pier');
+  await likePost(peer, ownPost);
+  await createComment(peer, carousel, 'Taken from the pier');
   return { carousel, reel, ownPost, archivedStory };
 }
 
-async function seedChats(server: TestServer, member: TestUser, friend: TestUser) {
+async function seedChats(server: TestServer, member: TestUser, peer: TestUser) {
   const bannedUser = await server.createUser({ displayName: 'Banned member' });
-  const hub = await createHub(member, [friend, bannedUser], {
+  const hub = await createHub(member, [peer, bannedUser], {
     name: 'Night synths',
     rules: 'Credit your samples',
   });
@@ -54,16 +54,13 @@ async function seedChats(server: TestServer, member: TestUser, friend: TestUser)
 
   const pinnedMessage = await sendText(member, hub.id, 'Read the rules first');
   await member.call(chatRoutes.pinMessage, { params: { id: pinnedMessage.id } });
-  const [photo, voice] = await Promise.all([
-    uploadPhoto(friend, 'chat'),
-    uploadVoice(friend, 'chat'),
-  ]);
-  const photoMessage = await sendText(friend, hub.id, '', { kind: 'image', mediaId: photo.id });
-  await sendText(friend, hub.id, '', { kind: 'voice', mediaId: voice.id });
-  await sendText(friend, hub.id, 'Who is playing tonight?', { replyToId: pinnedMessage.id });
+  const [photo, voice] = await Promise.all([uploadPhoto(peer, 'chat'), uploadVoice(peer, 'chat')]);
+  const photoMessage = await sendText(peer, hub.id, '', { kind: 'image', mediaId: photo.id });
+  await sendText(peer, hub.id, '', { kind: 'voice', mediaId: voice.id });
+  await sendText(peer, hub.id, 'Who is playing tonight?', { replyToId: pinnedMessage.id });
 
-  const conversation = await openDirectConversation(friend, member);
-  await sendText(friend, conversation.id, 'See you at eight');
+  const conversation = await openDirectConversation(peer, member);
+  await sendText(peer, conversation.id, 'See you at eight');
   return { hub, photoMessage };
 }
 
@@ -88,13 +85,13 @@ async function seedInactiveSessions(server: TestServer) {
 
 /** Gives every screen content to show. Both platforms' tests share it and run concurrently. */
 export async function seedFixtures(server: TestServer) {
-  const [member, friend, requester, blockedUser, iosAuthor, androidAuthor] = await Promise.all(
+  const [member, peer, requester, blockedUser, iosAuthor, androidAuthor] = await Promise.all(
     ['Member', 'Friend', 'Requester', 'Blocked member', 'iOS author', 'Android author'].map(
       displayName => server.createUser({ displayName }),
     ),
   );
-  await followUser(member, friend);
-  await followUser(friend, member);
+  await followUser(member, peer);
+  await followUser(peer, member);
   await updateAccount(member, { isPrivate: true, bio: 'Draws on trains' });
   await followUser(requester, member);
   await submitReport(member, 'user', blockedUser.id, { note: 'Sends the same link daily' });
@@ -104,8 +101,8 @@ export async function seedFixtures(server: TestServer) {
   });
 
   const [posts, chats, videoLive, audioLive, inactiveSessions, video, audio] = await Promise.all([
-    seedPosts(server, member, friend),
-    seedChats(server, member, friend),
+    seedPosts(server, member, peer),
+    seedChats(server, member, peer),
     seedLive(server, { title: 'Studio tour', mode: 'video' }),
     seedLive(server, { title: 'Open mic', mode: 'audio' }),
     seedInactiveSessions(server),
@@ -121,7 +118,7 @@ export async function seedFixtures(server: TestServer) {
     sessions: { member: await getSession(member), ...inactiveSessions },
     /** For tests that create content, so that the platforms do not affect each other. */
     authorSessions: { ios: await getSession(iosAuthor), android: await getSession(androidAuthor) },
-    friendId: friend.id,
+    peerId: peer.id,
     ...posts,
     ...chats,
     videoLive,

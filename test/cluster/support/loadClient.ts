@@ -97,7 +97,8 @@ export class LoadClient {
   private waitUnlessFailed(isDone: () => boolean): Promise<boolean> {
     return waitUntil(() => {
       const item = this.listOutboxItems().find(({ status }) => status === 'failed');
-      if (item) throw new Error(`The outbox gave up on a ${item.kind}: ${item.failure.message}`);
+      if (item)
+        throw new Error(`The outbox item of kind "${item.kind}" failed: ${item.failure.message}`);
       return isDone();
     });
   }

@@ -57,7 +57,7 @@ export async function startS3Server() {
     defaultsMode: 'standard',
   });
 
-  async function stop() {
+  async function stopServer() {
     client.destroy();
     child.kill('SIGKILL');
     await exit;
@@ -68,12 +68,12 @@ export async function startS3Server() {
     () => client.createBucket({ Bucket: BUCKET }).catch(() => false),
     START_TIMEOUT_MS,
   ).catch(async error => {
-    await stop();
+    await stopServer();
     throw error;
   });
 
   return {
-    stop,
+    stop: stopServer,
     environment: {
       S3_ENDPOINT: endpoint,
       S3_BUCKET: BUCKET,

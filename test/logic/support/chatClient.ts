@@ -12,7 +12,7 @@ const getRetryDelayMs = () => 20;
 
 /** The app's socket, outbox and conversation session, on a network that fails on request. */
 export class ChatClient {
-  /** Each armed fault strikes the next matching frame or response. */
+  /** Each enabled fault applies to the next matching frame or response. */
   readonly armedFaults = new Set<'lostPush' | 'lostAcknowledgement' | 'lostResponse'>();
   lostAcknowledgementCount = 0;
   /** The sequences of every timeline that the session has displayed. */

@@ -53,14 +53,14 @@ export function createLanguageModel(settings: Settings): LanguageModel | null {
         .filter(message => message.role === 'user')
         .slice(-CLASSIFIER_CONTEXT_MESSAGE_COUNT)
         .map(message => message.text);
-      const verdict = await completeChat(
+      const classification = await completeChat(
         [
           { role: 'system', content: SELF_HARM_CLASSIFIER_PROMPT },
           { role: 'user', content: JSON.stringify({ earlierMessages, latestMessage: text }) },
         ],
         0,
       );
-      return /^\W*(yes|oui)\b/i.test(verdict);
+      return /^\W*(yes|oui)\b/i.test(classification);
     },
   };
 }

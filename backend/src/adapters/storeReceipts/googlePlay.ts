@@ -74,7 +74,7 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): StoreVerif
 
   async function getPurchase(productId: string, purchaseToken: string): Promise<ProductPurchase> {
     const url = `${purchasesUrl}/${buildPurchasePath(productId, purchaseToken)}`;
-    // Fetched separately, so that a 400 for rejected credentials is not blamed on the receipt.
+    // Fetched separately, so that a 400 for rejected credentials is not reported as `invalid_receipt`.
     await authClient.getAccessToken().catch(throwStoreUnavailable);
     const response = await authClient.request({ url }).catch((error: unknown) => {
       const status = getResponseStatus(error);

@@ -27,19 +27,19 @@ async function startSession(
   };
 }
 
-/** Links a new identity to the account of `provenEmail`, or to a new account. */
+/** Links a new identity to the account of `verifiedEmail`, or to a new account. */
 async function resolveIdentityUserId(
   context: ServerContext,
   transaction: Transaction,
   identity: ProviderIdentity,
-  provenEmail: string | null,
+  verifiedEmail: string | null,
 ): Promise<string> {
   await lockIdentity(transaction, identity);
   const linkedUserId = await findUserIdByIdentity(transaction, identity);
   if (linkedUserId) return linkedUserId;
 
   const now = context.clock.now();
-  const userId = await upsertUserByEmail(transaction, provenEmail, now);
+  const userId = await upsertUserByEmail(transaction, verifiedEmail, now);
   await insertIdentity(transaction, identity, userId, now);
   return userId;
 }

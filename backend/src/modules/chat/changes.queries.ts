@@ -51,7 +51,7 @@ export function updatePinned(
   );
 }
 
-/** Lists the pins that have to go before one more is added. */
+/** Lists the pins to remove before one more is added. */
 export function listOldestPins(
   db: Queryable,
   conversationId: string,

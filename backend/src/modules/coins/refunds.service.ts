@@ -16,7 +16,7 @@ import {
   upsertStoreRefund,
 } from './refunds.queries';
 
-/** Brings a credited purchase and its buyer's balance in line with the store's latest report. */
+/** Reconciles a credited purchase and its buyer's balance with the store's latest report. */
 async function reconcileRefund(
   context: ServerContext,
   transaction: Transaction,

@@ -70,7 +70,7 @@ type HubMemberRow = PersonRow & Pick<HubMember, 'role' | 'sharedInterests' | 'jo
 
 export function listMemberRows(
   db: Queryable,
-  viewer: { id: string; seesBlockedUsers: boolean },
+  viewer: { id: string; canSeeBlockedUsers: boolean },
   hubId: string,
   { cursor, limit }: PageQuery,
 ): Promise<HubMemberRow[]> {
@@ -87,7 +87,7 @@ export function listMemberRows(
         WHERE interest IN (SELECT unnest(interests) FROM users WHERE id = ${viewer.id})
       ) AS shared_interests
     FROM hub_members AS member
-    JOIN visible_users(${viewer.seesBlockedUsers ? null : viewer.id}) AS person ON person.id = member.user_id
+    JOIN visible_users(${viewer.canSeeBlockedUsers ? null : viewer.id}) AS person ON person.id = member.user_id
     WHERE member.hub_id = ${hubId} ${cursorCondition}
     ORDER BY member.role, member.joined_at, member.user_id
     LIMIT ${limit + 1}`);

@@ -34,7 +34,7 @@ export async function listHubMembers(
   query: PageQuery,
 ): Promise<Page<HubMember>> {
   const { role } = await getHub(context.db, viewerId, hubId);
-  const viewer = { id: viewerId, seesBlockedUsers: canModerate(role ?? 'member') };
+  const viewer = { id: viewerId, canSeeBlockedUsers: canModerate(role ?? 'member') };
   const rows = await listMemberRows(context.db, viewer, hubId, query);
   const page = buildPage(rows, query.limit, row => [row.role, row.joinedAt, row.summary.id]);
   return mapPage(page, row => ({

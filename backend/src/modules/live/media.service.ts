@@ -36,7 +36,7 @@ export function getStreaming(context: ServerContext): Streaming {
   return streaming;
 }
 
-/** Makes the relay agree with the stored access. It is idempotent. */
+/** Synchronizes the relay with the stored access. It is idempotent. */
 export async function syncMedia(
   context: ServerContext,
   { sessionId: roomId, userId }: MediaSyncTarget,

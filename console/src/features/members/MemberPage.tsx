@@ -9,7 +9,7 @@ import { QueryView } from '../../components/QueryView';
 import { Section } from '../../components/Section';
 import { AuditTimeline } from '../audit/AuditTimeline';
 import { CaseList } from '../queue/CaseList';
-import { MemberFacts } from './MemberFacts';
+import { MemberDetails } from './MemberDetails';
 import { SuspensionButton } from './SuspensionButton';
 
 const SECTION_PAGE_SIZE = 10;
@@ -31,7 +31,7 @@ function ProfileCard({ record }: { record: MemberRecord }): ReactElement {
           {suspensionReason}
         </p>
       )}
-      <MemberFacts record={record} />
+      <MemberDetails record={record} />
     </div>
   );
 }

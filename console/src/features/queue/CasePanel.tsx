@@ -8,7 +8,7 @@ import { ScrollRegion } from '../../components/ScrollRegion';
 import { Section } from '../../components/Section';
 import { AuditTimeline } from '../audit/AuditTimeline';
 import { LiveMonitor } from '../lives/LiveMonitor';
-import { MemberFacts } from '../members/MemberFacts';
+import { MemberDetails } from '../members/MemberDetails';
 import { CaseActions } from './CaseActions';
 import { CaseReports } from './CaseReports';
 import { formatCaseTitle } from './caseText';
@@ -41,7 +41,7 @@ function CaseBody({ detail }: { detail: CaseDetail }): ReactElement {
             {authorRecord ? (
               <>
                 <MemberLink user={authorRecord} />
-                <MemberFacts record={authorRecord} />
+                <MemberDetails record={authorRecord} />
               </>
             ) : (
               <p className="text-muted">

@@ -17,18 +17,18 @@ import { drawLightSource, drawSky, type Palette } from './sky';
 const WINDOW_COLORS = ['#ffd98a', '#ffd98a', '#ffb469', '#fff3d1', '#8fe3ff'];
 const ARCH_WIDTH = 190;
 
-function drawSkyline({ layerWidth, random }: Canvas, palette: Palette, nearness: number): string {
-  const color = mixColors(palette.far, palette.near, nearness);
-  const cellSize = 8 + nearness * 11;
+function drawSkyline({ layerWidth, random }: Canvas, palette: Palette, proximity: number): string {
+  const color = mixColors(palette.far, palette.near, proximity);
+  const cellSize = 8 + proximity * 11;
   const shapes: string[] = [];
   for (let x = -20; x < layerWidth;) {
     const columnCount = Math.floor(random(3, 7));
     const width = (columnCount + 1) * cellSize;
-    const topY = 470 + nearness * 290 + random(-110, 90);
+    const topY = 470 + proximity * 290 + random(-110, 90);
     shapes.push(
       fillGradient(`M${x} ${topY}h${width}V${SCENE_HEIGHT}H${x}Z`, [
         color,
-        mixColors(color, palette.horizon, 0.55 - nearness * 0.4),
+        mixColors(color, palette.horizon, 0.55 - proximity * 0.4),
       ]),
       drawRectangle(
         x + width * 0.2,
@@ -51,7 +51,7 @@ function drawSkyline({ layerWidth, random }: Canvas, palette: Palette, nearness:
           const windowColor = mixColors(
             color,
             pickItem(random, WINDOW_COLORS),
-            0.45 + nearness * 0.6,
+            0.45 + proximity * 0.6,
           );
           return drawRectangle(
             x + (column + 0.75) * cellSize,
@@ -63,7 +63,7 @@ function drawSkyline({ layerWidth, random }: Canvas, palette: Palette, nearness:
         }),
       );
     }
-    x += width + random(0, 10 + nearness * 36);
+    x += width + random(0, 10 + proximity * 36);
   }
   return shapes.join('');
 }
@@ -90,7 +90,7 @@ export function createCity(palette: Palette): Artwork {
       drawLightSource(palette, canvas.width * canvas.random(0.3, 0.75), 540),
     ],
     layers: [
-      ...[0.05, 0.42, 0.8].map(nearness => drawSkyline(canvas, palette, nearness)),
+      ...[0.05, 0.42, 0.8].map(proximity => drawSkyline(canvas, palette, proximity)),
       drawBridge(canvas, palette.near),
     ],
   });

@@ -59,16 +59,16 @@ function drawRange(
   canvas: Canvas,
   palette: Palette,
   baseY: number,
-  nearness: number,
+  proximity: number,
   bottomY = baseY + 260,
 ): string {
-  const color = mixColors(palette.far, palette.near, nearness);
+  const color = mixColors(palette.far, palette.near, proximity);
   const path = traceArea(
     canvas.layerWidth,
-    createRidge(canvas.random, baseY, 40 - nearness * 36),
+    createRidge(canvas.random, baseY, 40 - proximity * 36),
     bottomY,
   );
-  return fillGradient(path, [color, mixColors(color, palette.horizon, 0.65 - nearness * 0.4)]);
+  return fillGradient(path, [color, mixColors(color, palette.horizon, 0.65 - proximity * 0.4)]);
 }
 
 export function createMountains(palette: Palette): Artwork {
@@ -157,14 +157,14 @@ export function createSea(palette: Palette): Artwork {
         drawReflection(canvas, palette.light, width * 0.62, horizonY),
         transformShape(boat, width * 0.28, 610, -3),
       ],
-      layers: [0.2, 0.45, 0.7, 0.95].map(nearness => {
+      layers: [0.2, 0.45, 0.7, 0.95].map(proximity => {
         const phase = random(0, 7);
         const getY = (x: number) =>
           630 +
-          nearness * 310 +
-          Math.sin(x / (35 + nearness * 50) + phase) * (5 + nearness * 20) +
+          proximity * 310 +
+          Math.sin(x / (35 + proximity * 50) + phase) * (5 + proximity * 20) +
           Math.sin(x / 150 + phase * 2) * 12;
-        const color = mixColors(palette.far, palette.near, nearness);
+        const color = mixColors(palette.far, palette.near, proximity);
         const foam = traceArea(layerWidth, x => getY(x) - 5 - Math.sin(x / 43 + phase) * 5);
         return (
           fillPath(foam, palette.light, 0.7) +
@@ -178,8 +178,8 @@ export function createSea(palette: Palette): Artwork {
 export function createDunes(palette: Palette): Artwork {
   return canvas => ({
     backdrop: [drawSky(canvas, palette, 580), drawLightSource(palette, canvas.width * 0.66, 560)],
-    layers: [0, 0.3, 0.6, 0.9].map(nearness => {
-      const color = mixColors(palette.far, palette.near, nearness);
+    layers: [0, 0.3, 0.6, 0.9].map(proximity => {
+      const color = mixColors(palette.far, palette.near, proximity);
       const dune =
         fillGradient('M-420 190C-220 150-110 30 0 0C130 20 230 150 440 190V420H-420Z', [
           mixColors(color, palette.horizon, 0.4),
@@ -194,14 +194,14 @@ export function createDunes(palette: Palette): Artwork {
             `${color}00`,
           ],
         );
-      const scale = 0.55 + nearness * 0.8;
+      const scale = 0.55 + proximity * 0.8;
       const spacing = 520 * scale;
       const startX = canvas.layerWidth + canvas.random(0.1, 0.9) * spacing;
       return repeatShape(startX / spacing + 1, index =>
         transformShape(
           dune,
           startX - index * spacing,
-          500 + nearness * 330 + canvas.random(-20, 20),
+          500 + proximity * 330 + canvas.random(-20, 20),
           0,
           scale,
         ),

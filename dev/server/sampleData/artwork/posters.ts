@@ -213,13 +213,13 @@ export function createPlanetPoster(palette: Palette): Artwork {
     drawCircle(0, -104, 8, '#ffd98a');
   return canvas => {
     const { width } = canvas;
-    const hills = [0.2, 0.6, 1].map(nearness =>
+    const hills = [0.2, 0.6, 1].map(proximity =>
       fillPath(
         traceArea(
           width,
-          x => 690 + nearness * 200 + Math.sin(x / 130 + nearness * 9) * (46 - nearness * 38),
+          x => 690 + proximity * 200 + Math.sin(x / 130 + proximity * 9) * (46 - proximity * 38),
         ),
-        mixColors(palette.far, palette.near, nearness),
+        mixColors(palette.far, palette.near, proximity),
       ),
     );
     return {

@@ -82,7 +82,7 @@ export function listCachedMessages(): MessagePreview[] {
   return listCachedSnapshots().flatMap(listSnapshotMessages);
 }
 
-/** For closed chats. An open one learns of removals from its own channel. */
+/** For closed chats. An open one receives removals on its own channel. */
 export function removeCachedMessages(isMatch: (message: MessagePreview) => boolean): void {
   for (const snapshot of listCachedSnapshots()) {
     if (!listSnapshotMessages(snapshot).some(isMatch)) continue;

@@ -42,7 +42,7 @@ interface ConversationSessionOptions {
 }
 
 /**
- * Keeps one open conversation in step with the server. Loads and channel events run through one
+ * Synchronizes one open conversation with the server. Loads and channel events run through one
  * queue, so an event that arrives during a catch-up is applied after it.
  */
 export class ConversationSession {

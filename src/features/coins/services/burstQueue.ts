@@ -3,8 +3,8 @@ import type { LiveGift } from '@afterglow/contract/coins';
 /** Beyond this, the senders of one gift share a burst, which bounds the queue and drops nothing. */
 export const MAX_SEPARATE_BURST_COUNT = 8;
 export const MIN_COUNT_DISPLAY_MS = 900;
-/** A burst that has waited this long is no longer overtaken by more valuable ones. */
-const MAX_OVERTAKE_AGE_MS = 10_000;
+/** After waiting this long, a burst keeps its queue index against more valuable ones. */
+const STARVATION_TIMEOUT_MS = 10_000;
 
 /** Repeats of one gift. The first burst in a queue is the one that is playing. */
 export interface GiftBurst extends LiveGift {
@@ -23,17 +23,19 @@ function getCoinValue({ gift, count }: GiftBurst): number {
 }
 
 /** The viewer's own gifts come first, then the more valuable ones. */
-function canOvertake(newBurst: GiftBurst, waitingBurst: GiftBurst): boolean {
+function hasHigherPriority(newBurst: GiftBurst, waitingBurst: GiftBurst): boolean {
   if (newBurst.isOwn !== waitingBurst.isOwn) return newBurst.isOwn;
   return (
     getCoinValue(newBurst) > getCoinValue(waitingBurst) &&
-    newBurst.queuedAtMs - waitingBurst.queuedAtMs < MAX_OVERTAKE_AGE_MS
+    newBurst.queuedAtMs - waitingBurst.queuedAtMs < STARVATION_TIMEOUT_MS
   );
 }
 
 function insertBurst(queue: GiftBurst[], newBurst: GiftBurst): GiftBurst[] {
-  const staysAhead = queue.map((burst, index) => index === 0 || !canOvertake(newBurst, burst));
-  const insertionIndex = staysAhead.lastIndexOf(true) + 1;
+  const precedesNewBurst = queue.map(
+    (burst, index) => index === 0 || !hasHigherPriority(newBurst, burst),
+  );
+  const insertionIndex = precedesNewBurst.lastIndexOf(true) + 1;
   return [...queue.slice(0, insertionIndex), newBurst, ...queue.slice(insertionIndex)];
 }
 

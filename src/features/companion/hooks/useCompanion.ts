@@ -8,7 +8,7 @@ import { callApi } from '#shared/api';
 import { showErrorToast } from '#shared/components';
 import { queryClient, usePagedQuery, type PagedQueryResult } from '#shared/query';
 
-// Picks up the daily reset and the three-hour notice while the screen stays open.
+// Refetches the daily reset and the three-hour notice while the screen stays open.
 const STATUS_REFETCH_INTERVAL_MS = 60_000;
 
 export const companionKeys = {

@@ -20,7 +20,7 @@ export function ListeningStep({
 }: ListeningStepProps): ReactElement {
   const { t } = useTranslation('composer');
 
-  async function confirmRecordingAgain(): Promise<void> {
+  async function confirmNewRecording(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t('voice.againTitle'),
       message: t('voice.againMessage'),
@@ -37,7 +37,7 @@ export function ListeningStep({
         label={t('voice.again')}
         icon="refresh"
         variant="glass"
-        onPress={confirmRecordingAgain}
+        onPress={confirmNewRecording}
       />
     </>
   );

@@ -35,11 +35,11 @@ export function VideoTrimmer({
   const [hasFailed, setHasFailed] = useState(false);
   const isPlaying = useExclusivePlayback(!isPaused) && !isDragging;
 
-  function seek(targetSec: number): void {
+  function seekToPosition(targetSec: number): void {
     setPositionSec(targetSec);
     playerRef.current?.seek(targetSec);
   }
-  const seekToStart = (): void => seek(range.startSec);
+  const seekToStart = (): void => seekToPosition(range.startSec);
 
   function handleLoad({ durationSec }: { durationSec: number }): void {
     // Android's picker rounds the duration to whole seconds, so the player's value replaces it.
@@ -50,7 +50,7 @@ export function VideoTrimmer({
   function handleTrimChange(trim: TrimRange, target: TrimTarget): void {
     setIsDragging(true);
     onChange({ trim });
-    seek(target === 'end' ? trim.endSec : trim.startSec);
+    seekToPosition(target === 'end' ? trim.endSec : trim.startSec);
   }
 
   function handleTrimEnd(): void {

@@ -33,12 +33,12 @@ export function DiscoverScreen(): ReactElement {
     setInput(null);
   }, []);
 
-  function rememberSearch(): void {
+  function saveRecentSearch(): void {
     if (searchText) recentSearches.addSearch(searchText);
   }
 
   // Opening a result of any type takes the focus from this screen.
-  useEffect(() => navigation.addListener('blur', rememberSearch));
+  useEffect(() => navigation.addListener('blur', saveRecentSearch));
 
   useFocusEffect(useCallback(() => void refreshDiscover({ stale: true }), []));
 
@@ -63,7 +63,7 @@ export function DiscoverScreen(): ReactElement {
           className="flex-1"
           onChangeText={setInput}
           onFocus={() => setInput(text => text ?? '')}
-          onSubmitEditing={rememberSearch}
+          onSubmitEditing={saveRecentSearch}
         />
         {isSearching && (
           <Touchable onPress={endSearch} className="justify-center">

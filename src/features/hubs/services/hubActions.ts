@@ -41,7 +41,7 @@ function changeRole(
   return reportOutcome(hubId, request, i18n.t(`hubs:members.roleChanged.${role}`, { name }));
 }
 
-async function handOverHub(hubId: string, member: UserSummary): Promise<void> {
+async function transferHubOwnership(hubId: string, member: UserSummary): Promise<void> {
   const isConfirmed = await confirmAction({
     title: i18n.t('hubs:handOver.title', { name: member.displayName }),
     message: i18n.t('hubs:handOver.message'),
@@ -103,7 +103,7 @@ export function showMemberMenu(hubId: string, viewerRole: MemberRole, member: Hu
       isOwner && {
         label: i18n.t('hubs:handOver.action'),
         icon: 'key-outline',
-        onPress: () => handOverHub(hubId, member),
+        onPress: () => transferHubOwnership(hubId, member),
       },
       createBanAction(hubId, viewerRole, member),
     ],

@@ -42,7 +42,7 @@ export async function confirmEndSession({ id, state }: LiveSession): Promise<voi
     applySessionEnd(await callApi(liveRoutes.endLive, { params: { id } }));
   } catch (error) {
     if (action === 'cancel' || !(error instanceof UnreachableError)) return showErrorToast(error);
-    // The camera must not go back on air when the network returns. The host timeout ends the session.
+    // Publishing must not resume when the network returns. The host timeout ends the session.
     closeRoom();
     showToast(i18n.t('live:end.offline'));
   }

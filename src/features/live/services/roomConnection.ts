@@ -13,7 +13,7 @@ import { CommentBuffer } from './commentBuffer';
 import { ReactionExchange } from './reactionExchange';
 import { RoomMedia, type RoomListener } from './roomMedia';
 
-/** Keeps the room store in step with one session's channel and media. */
+/** Synchronizes the room store with one session's channel and media. */
 export class RoomConnection {
   readonly media: RoomMedia;
   readonly comments = new CommentBuffer(comments => useRoomStore.setState({ comments }));

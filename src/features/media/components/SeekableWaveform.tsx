@@ -27,8 +27,8 @@ export function SeekableWaveform({
   const { t } = useTranslation('media');
   const [width, setWidth] = useState(0);
   const barCount = countBars(width);
-  const seek = (targetSec: number): void => onSeek(clamp(targetSec, 0, durationSec));
-  const seekToTouch = ({ x }: { x: number }): void => seek((x / width) * durationSec);
+  const seekToPosition = (targetSec: number): void => onSeek(clamp(targetSec, 0, durationSec));
+  const seekToTouch = ({ x }: { x: number }): void => seekToPosition((x / width) * durationSec);
 
   const gesture = Gesture.Race(
     Gesture.Pan().activeOffsetX([-6, 6]).failOffsetY([-12, 12]).runOnJS(true).onUpdate(seekToTouch),
@@ -43,7 +43,7 @@ export function SeekableWaveform({
           positionSec,
           durationSec,
           stepSec: SEEK_STEP_SEC,
-          onChange: seek,
+          onChange: seekToPosition,
         })}
         className="min-h-touch flex-1 justify-center"
         onLayout={event => setWidth(event.nativeEvent.layout.width)}

@@ -52,11 +52,11 @@ function VideoSurface({
   const isSpinnerVisible = useDebouncedValue(isStalled) && isStalled;
   const { uri, handleError, retry } = useRenewableUrl(useVideoUrl(url, media.lowUrl, isStalled));
 
-  function seek(positionSec: number): void {
+  function seekToPosition(positionSec: number): void {
     positionRef.current = positionSec;
     playerRef.current?.seek(positionSec);
   }
-  useImperativeHandle(ref, () => ({ seek }));
+  useImperativeHandle(ref, () => ({ seek: seekToPosition }));
 
   if (uri === null) return <PlaybackFailure onRetry={retry} />;
   return (
@@ -68,7 +68,7 @@ function VideoSurface({
         uri={uri}
         paused={!isPlaying}
         // A renewed or smaller rendition continues where the previous one stopped.
-        onLoad={() => positionRef.current > 0 && seek(positionRef.current)}
+        onLoad={() => positionRef.current > 0 && seekToPosition(positionRef.current)}
         onProgress={positionSec => {
           if (positionSec === 0 || positionSec === positionRef.current) return;
           positionRef.current = positionSec;

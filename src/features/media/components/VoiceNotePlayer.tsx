@@ -47,7 +47,7 @@ function VoiceNoteControls({
     if (hasFailed || !isActive) setIsRequested(false);
   }, [hasFailed, isActive]);
 
-  function seek(targetSec: number): void {
+  function seekToPosition(targetSec: number): void {
     setPositionSec(targetSec);
     playerRef.current?.seek(targetSec);
   }
@@ -83,7 +83,7 @@ function VoiceNoteControls({
           positionSec={positionSec}
           durationSec={durationSec ?? 1}
           height={waveformHeight}
-          onSeek={seek}
+          onSeek={seekToPosition}
         />
       )}
       <Text variant="small" color="secondary" style={{ fontVariant: ['tabular-nums'] }}>
@@ -96,7 +96,7 @@ function VoiceNoteControls({
           ref={playerRef}
           uri={uri}
           paused={false}
-          onLoad={() => positionSec > 0 && seek(positionSec)}
+          onLoad={() => positionSec > 0 && seekToPosition(positionSec)}
           onProgress={playedSec => playedSec > 0 && setPositionSec(playedSec)}
           onEnd={handleEnd}
           onError={handleError}

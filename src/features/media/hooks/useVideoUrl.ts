@@ -13,7 +13,7 @@ function recordNetworkType(state: NetInfoState): void {
     SLOW_CELLULAR_GENERATIONS.includes(state.details.cellularGeneration);
 }
 
-/** Keeps the network type at hand, so that a player picks its rendition on its first render. */
+/** Caches the network type, so that a player picks its rendition on its first render. */
 export function NetworkTypeObserver(): null {
   useEffect(() => NetInfo.addEventListener(recordNetworkType), []);
   return null;

@@ -22,7 +22,7 @@ function findExceededLimit({
 }
 
 /** Drops the files that the server would refuse, and shows why. */
-function keepUploadable(pickedMedia: PickedMedia[]): PickedMedia[] {
+function filterUploadableMedia(pickedMedia: PickedMedia[]): PickedMedia[] {
   const errorCode = pickedMedia.map(findExceededLimit).find(Boolean);
   if (errorCode) showToast(translateErrorCode(errorCode), { kind: 'error' });
   return pickedMedia.filter(media => findExceededLimit(media) === null);
@@ -32,7 +32,7 @@ function keepUploadable(pickedMedia: PickedMedia[]): PickedMedia[] {
 export async function pickFromLibrary(options: LibraryOptions): Promise<PickedMedia[]> {
   if (!(await ensurePermissions(['photos']))) return [];
   try {
-    return keepUploadable(await getDevice().mediaPicker.pickFromLibrary(options));
+    return filterUploadableMedia(await getDevice().mediaPicker.pickFromLibrary(options));
   } catch {
     showToast(i18n.t('media:picker.libraryFailed'), { kind: 'error' });
     return [];
@@ -45,7 +45,7 @@ export async function captureWithCamera(kind: PickedMediaKind): Promise<PickedMe
     return null;
   try {
     const capturedMedia = await getDevice().mediaPicker.captureWithCamera({ kind });
-    return keepUploadable(capturedMedia ? [capturedMedia] : [])[0] ?? null;
+    return filterUploadableMedia(capturedMedia ? [capturedMedia] : [])[0] ?? null;
   } catch {
     showToast(i18n.t('media:picker.cameraFailed'), { kind: 'error' });
     return null;

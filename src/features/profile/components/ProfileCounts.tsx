@@ -40,7 +40,7 @@ function Count({ name, count, onPress }: CountProps): ReactElement {
 export function ProfileCounts({ profile }: { profile: Profile }): ReactElement {
   const navigation = useAppNavigation();
 
-  function createListOpener(list: 'followers' | 'following'): (() => void) | undefined {
+  function createPressHandler(list: 'followers' | 'following'): (() => void) | undefined {
     if (!profile.canViewContent) return undefined;
     return () => navigation.push('FollowList', { userId: profile.id, list });
   }
@@ -51,12 +51,12 @@ export function ProfileCounts({ profile }: { profile: Profile }): ReactElement {
       <Count
         name="followers"
         count={profile.followerCount}
-        onPress={createListOpener('followers')}
+        onPress={createPressHandler('followers')}
       />
       <Count
         name="following"
         count={profile.followingCount}
-        onPress={createListOpener('following')}
+        onPress={createPressHandler('following')}
       />
     </View>
   );

@@ -60,7 +60,7 @@ export function StoryPlayer({
 
   const { panGesture, pressableProps, dragStyle, isHeld } = useStoryGestures({
     onTap: changeStory,
-    onSwipeSideways: changeAuthor,
+    onHorizontalSwipe: changeAuthor,
     onSwipeDown: closeViewer,
   });
 

@@ -13,7 +13,7 @@ const SWIPE_VELOCITY = 900;
 interface StoryGestureHandlers {
   /** `step` is 1 for forward and -1 for back. */
   onTap: (step: number) => void;
-  onSwipeSideways: (step: number) => void;
+  onHorizontalSwipe: (step: number) => void;
   onSwipeDown: () => void;
 }
 
@@ -28,7 +28,7 @@ interface StoryGestures {
 
 export function useStoryGestures({
   onTap,
-  onSwipeSideways,
+  onHorizontalSwipe,
   onSwipeDown,
 }: StoryGestureHandlers): StoryGestures {
   const { width, height } = useWindowDimensions();
@@ -50,15 +50,15 @@ export function useStoryGestures({
       offsetY.set(Math.max(0, translationY));
     })
     .onEnd(({ translationX, translationY, velocityY }) => {
-      const isSideways = Math.abs(translationX) > Math.abs(translationY);
-      if (!isSideways && (translationY > SWIPE_DISTANCE || velocityY > SWIPE_VELOCITY)) {
+      const isHorizontal = Math.abs(translationX) > Math.abs(translationY);
+      if (!isHorizontal && (translationY > SWIPE_DISTANCE || velocityY > SWIPE_VELOCITY)) {
         scheduleOnRN(onSwipeDown);
         return;
       }
       offsetY.set(withTiming(0, { duration: durations.fast }));
       scheduleOnRN(setIsDragged, false);
-      if (isSideways && Math.abs(translationX) > SWIPE_DISTANCE) {
-        scheduleOnRN(onSwipeSideways, -Math.sign(translationX));
+      if (isHorizontal && Math.abs(translationX) > SWIPE_DISTANCE) {
+        scheduleOnRN(onHorizontalSwipe, -Math.sign(translationX));
       }
     });
 

@@ -10,11 +10,11 @@ import { useRoomStore } from '../../store/roomStore';
 import { RoomSkeleton } from './RoomSkeleton';
 import { SessionPage } from './SessionPage';
 
-/** Enters at once, unless that would take the user off the air in another room. */
+/** Enters at once, unless that would stop the user's published stream in another room. */
 export function ViewerEntrance({ session }: { session: LiveSession }): ReactElement {
   const { t } = useTranslation('live');
   const isFocused = useIsFocused();
-  const isHostElsewhere = useRoomStore(state => state.isHost);
+  const isHostingOtherRoom = useRoomStore(state => state.isHost);
   const publishingSession = useRoomStore(state => (state.localStream ? state.session : null));
 
   useEffect(() => {
@@ -34,13 +34,13 @@ export function ViewerEntrance({ session }: { session: LiveSession }): ReactElem
     <SessionPage
       session={session}
       title={session.title}
-      message={t(isHostElsewhere ? 'busy.hosting' : 'busy.speaking', {
+      message={t(isHostingOtherRoom ? 'busy.hosting' : 'busy.speaking', {
         title: publishingSession.title,
       })}
       footer={
         <>
           <Button label={t('busy.return')} onPress={() => openSession(publishingSession)} />
-          {!isHostElsewhere && (
+          {!isHostingOtherRoom && (
             <Button label={t('busy.switch')} variant="glass" onPress={leaveRoom} />
           )}
         </>

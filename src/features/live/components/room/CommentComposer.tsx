@@ -16,7 +16,7 @@ const COUNTER_THRESHOLD = MAX_LIVE_COMMENT_CHARACTERS - 40;
 
 interface CommentComposerProps {
   mode: StreamMode;
-  /** The room's controls, which give way to the send button while there is text. */
+  /** The room's controls, which the send button replaces while there is text. */
   children: ReactNode;
 }
 

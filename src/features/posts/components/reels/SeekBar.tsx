@@ -30,7 +30,7 @@ export function SeekBar({ ref, durationSec, onSeek }: SeekBarProps): ReactElemen
   const positionSec = draggedSec ?? playedSec;
   const getTouchedSec = ({ x }: { x: number }): number => clamp(x / width, 0, 1) * durationSec;
 
-  function seek(targetSec: number): void {
+  function seekToPosition(targetSec: number): void {
     const clampedSec = clamp(targetSec, 0, durationSec);
     setPlayedSec(clampedSec);
     onSeek(clampedSec);
@@ -41,11 +41,11 @@ export function SeekBar({ ref, durationSec, onSeek }: SeekBarProps): ReactElemen
       .activeOffsetX([-6, 6])
       .runOnJS(true)
       .onUpdate(touch => setDraggedSec(getTouchedSec(touch)))
-      .onEnd(touch => seek(getTouchedSec(touch)))
+      .onEnd(touch => seekToPosition(getTouchedSec(touch)))
       .onFinalize(() => setDraggedSec(null)),
     Gesture.Tap()
       .runOnJS(true)
-      .onStart(touch => seek(getTouchedSec(touch))),
+      .onStart(touch => seekToPosition(getTouchedSec(touch))),
   );
 
   return (
@@ -57,7 +57,7 @@ export function SeekBar({ ref, durationSec, onSeek }: SeekBarProps): ReactElemen
             positionSec,
             durationSec,
             stepSec: SEEK_STEP_SEC,
-            onChange: seek,
+            onChange: seekToPosition,
           })}
           className="min-h-touch flex-1 justify-center"
           onLayout={event => setWidth(event.nativeEvent.layout.width)}

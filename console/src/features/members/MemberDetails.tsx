@@ -9,8 +9,8 @@ function renderViolationCount(count: number): ReactNode {
   return count > 0 ? <Badge tone="danger">{formatNumber(count)}</Badge> : 0;
 }
 
-export function MemberFacts({ record }: { record: MemberRecord }): ReactElement {
-  const facts: Record<string, ReactNode> = {
+export function MemberDetails({ record }: { record: MemberRecord }): ReactElement {
+  const valuesByLabel: Record<string, ReactNode> = {
     Status: <MemberStatus member={record} />,
     Joined: <Timestamp value={record.createdAt} />,
     Followers: formatNumber(record.followerCount),
@@ -22,7 +22,7 @@ export function MemberFacts({ record }: { record: MemberRecord }): ReactElement 
   };
   return (
     <dl className="grid gap-2.5 pt-1">
-      {Object.entries(facts).map(([label, value]) => (
+      {Object.entries(valuesByLabel).map(([label, value]) => (
         <div key={label} className="flex justify-between gap-3">
           <dt className="text-muted">{label}</dt>
           <dd className="tabular-nums">{value}</dd>
