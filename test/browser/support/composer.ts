@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { getButton } from './locators';
 
 export const toPhotoFile = (buffer: Buffer) => ({
   name: 'photo.jpg',
