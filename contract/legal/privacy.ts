@@ -20,6 +20,12 @@ export function buildEnglishPrivacyNotice({ name, contactEmail }: Operator): Leg
     sections: [
       ...buildCategorySections(DATA_CATEGORIES.en, { purpose: 'Why?', retention: 'How long?' }),
       {
+        heading: 'Backups',
+        paragraphs: [
+          'After your data is deleted, copies can remain in our backups until those backups expire.',
+        ],
+      },
+      {
         heading: 'Our grounds for using it',
         paragraphs: [
           'We use your data to provide the service you asked for, which includes ranking For you and suggestions by your interests and follows. We also use it in our legitimate interest to prevent abuse and fraud, and to meet legal duties.',
@@ -70,6 +76,12 @@ export function buildFrenchPrivacyNotice({ name, contactEmail }: Operator): Lega
         purpose: 'Pourquoi\u00a0?',
         retention: 'Combien de temps\u00a0?',
       }),
+      {
+        heading: 'Sauvegardes',
+        paragraphs: [
+          'Après la suppression de vos données, des copies peuvent subsister dans nos sauvegardes jusqu’à l’expiration de celles-ci.',
+        ],
+      },
       {
         heading: 'Les bases de ces traitements',
         paragraphs: [

@@ -34,6 +34,17 @@ test('a legal page gives the escaped name and the address of the operator', asyn
   expect(text).toContain('mailto:help@example.com');
 });
 
+test.each([
+  ['en', 'copies can remain in our backups'],
+  ['fr', 'des copies peuvent subsister dans nos sauvegardes'],
+])(
+  'the privacy notice in %s says that backups can retain deleted data',
+  async (language, phrase) => {
+    const { text } = await server.http.get('/privacy').set('Accept-Language', language);
+    expect(text).toContain(phrase);
+  },
+);
+
 describe('the deletion page', () => {
   test('deletes the account, with the address and the code as people type them', async () => {
     const user = await server.createUser();
