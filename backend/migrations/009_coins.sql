@@ -41,8 +41,17 @@ CREATE TABLE gift_sends (
   coins integer NOT NULL CHECK (coins > 0),
   created_at timestamptz(3) NOT NULL
 );
-CREATE INDEX gift_sends_session ON gift_sends (session_id, sender_id, coins);
 CREATE INDEX gift_sends_sender ON gift_sends (sender_id);
+
+-- Sums of gift_sends for each sender, so that no two senders in a room update the same row.
+CREATE TABLE gift_totals (
+  session_id uuid NOT NULL,
+  sender_id uuid REFERENCES users ON DELETE SET NULL,
+  gift_count integer NOT NULL,
+  coin_total bigint NOT NULL,
+  UNIQUE (session_id, sender_id)
+) WITH (fillfactor = 70);
+CREATE INDEX gift_totals_sender ON gift_totals (sender_id);
 
 -- The sum of a user's amounts is users.coin_balance.
 CREATE TABLE coin_ledger (

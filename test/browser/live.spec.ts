@@ -184,7 +184,7 @@ test('a removed viewer is told so', async ({ server, openPhone }) => {
   const phone = await openPhone({ user: viewer, link: `/l/${live.id}` });
   await expect(getButton(phone.page, '1 watching')).toBeVisible();
 
-  await host.call(liveRoutes.removeViewer, live.targetUser(viewer));
+  await host.call(liveRoutes.removeViewer, live.buildUserRequest(viewer));
 
   await expect(phone.page.getByRole('heading', { name: 'The host removed you' })).toBeVisible();
 });

@@ -7,7 +7,7 @@ export async function startLive(host: TestUser, setup: Partial<LiveSetup> = {}) 
     body: { title: 'Evening session', mode: 'video', ...setup },
   });
   const { id } = session;
-  const targetUser = (user: TestUser) => ({ params: { id, userId: user.id } });
+  const buildUserRequest = (user: TestUser) => ({ params: { id, userId: user.id } });
   const request = { params: { id } };
 
   return {
@@ -18,12 +18,12 @@ export async function startLive(host: TestUser, setup: Partial<LiveSetup> = {}) 
     /** The input of a route that takes only the session's id. */
     request,
     /** The input of a host's route that acts on `user`. */
-    targetUser,
+    buildUserRequest,
     getSession: () => host.call(liveRoutes.getLive, request),
 
     async addSpeaker(user: TestUser) {
       await user.call(liveRoutes.joinLive, request);
-      await host.call(liveRoutes.inviteSpeaker, targetUser(user));
+      await host.call(liveRoutes.inviteSpeaker, buildUserRequest(user));
       return user.call(liveRoutes.takeSeat, request);
     },
   };

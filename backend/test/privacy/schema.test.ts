@@ -6,6 +6,7 @@ const NON_USER_COLUMNS = [
   'ai_messages.request_id',
   'conversations.visibility_salt',
   'gift_sends.session_id',
+  'gift_totals.session_id',
   'live_participants.lease_ids',
   'media.lock_id',
   'media_holds.holder_id',

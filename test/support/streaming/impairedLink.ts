@@ -21,7 +21,7 @@ class LinkDirection {
 
   constructor(private readonly seed: string) {}
 
-  carryPacket(packet: Buffer, impairment: Impairment, deliver: () => void): void {
+  forwardPacket(packet: Buffer, impairment: Impairment, deliver: () => void): void {
     const { lossRatio = 0, delayMs = 0, bitsPerSecond = Infinity, maxQueueMs = 300 } = impairment;
     const nowMs = performance.now();
     if (this.drawRandomNumber() < lossRatio || this.busyUntilMs - nowMs > maxQueueMs) return;
@@ -64,10 +64,12 @@ export class ImpairedLink {
       const back =
         backsByClient.get(clientKey) ??
         this.openSocket().on('message', reply =>
-          this.downlink.carryPacket(reply, this.impairment, () => front.send(reply, port, address)),
+          this.downlink.forwardPacket(reply, this.impairment, () =>
+            front.send(reply, port, address),
+          ),
         );
       backsByClient.set(clientKey, back);
-      this.uplink.carryPacket(packet, this.impairment, () =>
+      this.uplink.forwardPacket(packet, this.impairment, () =>
         back.send(packet, targetPort, LOOPBACK_ADDRESS),
       );
     });

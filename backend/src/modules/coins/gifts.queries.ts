@@ -28,7 +28,7 @@ type SessionGiftsRow = Omit<SessionGifts, 'supporters'> & {
 
 /**
  * Checks access and balance, debits, and records the gift in one statement, which locks only the
- * sender's row. Returns null, with nothing written, if a check fails or the id exists.
+ * sender's rows. Returns null, with nothing written, if a check fails or the id exists.
  */
 export async function chargeGift(
   db: Database,
@@ -50,6 +50,11 @@ export async function chargeGift(
         INSERT INTO gift_sends (id, session_id, sender_id, gift_id, coins, created_at)
         SELECT ${id}, session_id, sender_id, ${gift.id}, ${gift.coinPrice}, ${now} FROM debit
         RETURNING id, coins, created_at
+      ), gift_total AS (
+        INSERT INTO gift_totals AS total (session_id, sender_id, gift_count, coin_total)
+        SELECT session_id, sender_id, 1, coins FROM debit, gift_send
+        ON CONFLICT (session_id, sender_id) DO UPDATE
+        SET gift_count = total.gift_count + 1, coin_total = total.coin_total + excluded.coin_total
       ), ledger_entry AS (
         INSERT INTO coin_ledger (user_id, kind, amount, balance_after, gift_send_id, created_at)
         SELECT sender_id, 'gift', -coins, coin_balance, id, created_at FROM debit, gift_send
@@ -81,8 +86,7 @@ export function aggregateSessionGifts(
 ): Promise<SessionGiftsRow> {
   return db.queryOne(sql`
     WITH sender_totals AS (
-      SELECT sender_id, count(*) AS gift_count, sum(coins) AS coin_total
-      FROM gift_sends WHERE session_id = ${sessionId} GROUP BY sender_id
+      SELECT sender_id, gift_count, coin_total FROM gift_totals WHERE session_id = ${sessionId}
     ), top_senders AS (
       SELECT sender.*, gift_count, coin_total
       FROM sender_totals JOIN visible_users(${viewerId}) AS sender ON sender.id = sender_id

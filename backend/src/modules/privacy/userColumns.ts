@@ -153,6 +153,7 @@ export const USER_COLUMNS: Record<`${string}.${string}`, UserColumnClass> = {
   'gift_sends.sender_id': anonymiseOnPurge(
     exportAs('gifts', sql`session_id, gift_id, coins, created_at`),
   ),
+  'gift_totals.sender_id': anonymiseOnPurge(withholdAs('derived')),
   'coin_ledger.user_id': exportAs('coin-history', sql`kind, amount, balance_after, created_at`, {
     sortKey: sql`id`,
   }),
