@@ -138,7 +138,7 @@ describe('a gift is refused and costs nothing', () => {
     [
       'the sender was removed',
       'removed_from_live',
-      () => host.call(liveRoutes.removeViewer, live.targetUser(sender)),
+      () => host.call(liveRoutes.removeViewer, live.buildUserRequest(sender)),
     ],
   ])('when %s', async (_description, code, revokeAccess) => {
     await sender.join(live.topic);

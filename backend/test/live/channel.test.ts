@@ -107,11 +107,11 @@ describe('comments and reactions', () => {
 
   test('a muted viewer cannot comment, even after rejoining, until unmuted', async () => {
     const { host, viewer, live } = await openRoom();
-    await host.call(liveRoutes.muteCommenter, live.targetUser(viewer));
+    await host.call(liveRoutes.muteCommenter, live.buildUserRequest(viewer));
     const channel = await viewer.join(live.topic);
     await expectRefusal(channel.push('live:comment', { text: 'Hi' }), 'comments_muted');
 
-    await host.call(liveRoutes.unmuteCommenter, live.targetUser(viewer));
+    await host.call(liveRoutes.unmuteCommenter, live.buildUserRequest(viewer));
 
     expect(await channel.push('live:comment', { text: 'Hi' })).toMatchObject({ text: 'Hi' });
   });
@@ -156,13 +156,13 @@ describe('host controls', () => {
     const hostRoutes = Object.values(liveRoutes).filter(route => route.path.includes(':userId'));
 
     for (const route of hostRoutes) {
-      await expectRefusal(viewer.call(route, live.targetUser(viewer)), 'forbidden');
+      await expectRefusal(viewer.call(route, live.buildUserRequest(viewer)), 'forbidden');
     }
   });
 
   test('only the host sees who is muted', async () => {
     const { host, viewer, live } = await openRoom();
-    await host.call(liveRoutes.muteCommenter, live.targetUser(viewer));
+    await host.call(liveRoutes.muteCommenter, live.buildUserRequest(viewer));
     const listViewers = user => user.call(liveRoutes.listViewers, { ...live.request, query: {} });
 
     expect((await listViewers(host)).items).toMatchObject([
@@ -189,7 +189,7 @@ describe('the stage', () => {
 
     await expectRefusal(viewer.call(liveRoutes.raiseHand, live.request), 'stage_unavailable');
     await expectRefusal(
-      host.call(liveRoutes.inviteSpeaker, live.targetUser(viewer)),
+      host.call(liveRoutes.inviteSpeaker, live.buildUserRequest(viewer)),
       'stage_unavailable',
     );
   });
@@ -197,7 +197,7 @@ describe('the stage', () => {
   test('an invited listener cannot publish before accepting', async () => {
     const { host, viewer, live, viewerChannel } = await openRoom('audio');
 
-    await host.call(liveRoutes.inviteSpeaker, live.targetUser(viewer));
+    await host.call(liveRoutes.inviteSpeaker, live.buildUserRequest(viewer));
 
     await viewerChannel.waitForEvent('live:participation', ({ isInvited }) => isInvited);
     await expectRefusal(viewer.call(liveRoutes.publishLive, live.request), 'not_on_stage');
@@ -205,7 +205,7 @@ describe('the stage', () => {
 
   test('a declined invitation cannot be accepted later', async () => {
     const { host, viewer, live } = await openRoom('audio');
-    await host.call(liveRoutes.inviteSpeaker, live.targetUser(viewer));
+    await host.call(liveRoutes.inviteSpeaker, live.buildUserRequest(viewer));
 
     await viewer.call(liveRoutes.leaveStage, live.request);
 
@@ -217,7 +217,7 @@ describe('the stage', () => {
     const listeners = await server.createUsers(SEAT_COUNT);
     for (const listener of listeners) {
       await listener.call(liveRoutes.joinLive, live.request);
-      await host.call(liveRoutes.inviteSpeaker, live.targetUser(listener));
+      await host.call(liveRoutes.inviteSpeaker, live.buildUserRequest(listener));
     }
 
     const results = await Promise.allSettled(

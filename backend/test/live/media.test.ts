@@ -57,7 +57,7 @@ function makeAccountPrivate(user) {
 
 const REVOCATIONS = {
   'a removal': ({ host, viewer, live }) =>
-    host.call(liveRoutes.removeViewer, live.targetUser(viewer)),
+    host.call(liveRoutes.removeViewer, live.buildUserRequest(viewer)),
   'a block by the host': ({ host, viewer }) =>
     host.call(peopleRoutes.blockUser, { params: { id: viewer.id } }),
   'a block of the host': ({ host, viewer }) =>
@@ -165,7 +165,7 @@ test.each(['muteSpeaker', 'removeSpeaker'])(
     await TestPublisher.connect(stream, AUDIO);
     await peer.waitForAudio(seat);
 
-    await host.call(liveRoutes[routeName], live.targetUser(speaker));
+    await host.call(liveRoutes[routeName], live.buildUserRequest(speaker));
 
     expect(await countNewPackets(peer.audioPacketsBySeat[seat], peer)).toBe(0);
   },

@@ -76,7 +76,9 @@ describe('the 60-second rule', () => {
     await waitUntil(async () => (await live.getSession()).viewerCount === 0);
     await server.advanceClock(70);
 
-    expect(await host.call(liveRoutes.getParticipation, live.targetUser(speaker))).toMatchObject({
+    expect(
+      await host.call(liveRoutes.getParticipation, live.buildUserRequest(speaker)),
+    ).toMatchObject({
       seat: null,
     });
   });
