@@ -55,17 +55,6 @@ export function findOwnCommentRow(
     WHERE comment.id = ${commentId} AND comment.author_id = ${authorId}`);
 }
 
-export function findVisibleCommentRow(
-  db: Queryable,
-  { viewerId, now }: Viewer,
-  commentId: string,
-): Promise<CommentRow | null> {
-  return db.queryOptional(sql`
-    ${selectReadableComments(viewerId)}
-      AND comment.id = ${commentId}
-      AND EXISTS (SELECT FROM visible_posts(${viewerId}, ${now}) WHERE id = comment.post_id)`);
-}
-
 export async function listCommentRows(
   db: Queryable,
   viewerId: string,

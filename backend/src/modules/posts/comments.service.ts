@@ -1,12 +1,11 @@
 import type { Page, PageQuery } from '@afterglow/contract/core';
 import type { Comment, NewComment } from '@afterglow/contract/posts';
 import type { ServerContext } from '../../context';
-import { mapPage, type Queryable } from '../../db';
+import { mapPage } from '../../db';
 import { AppError } from '../../errors';
 import { toUserSummary } from '../accounts';
 import {
   findOwnCommentRow,
-  findVisibleCommentRow,
   insertComment,
   listCommentRows,
   lockComment,
@@ -55,16 +54,6 @@ export async function createComment(
   const row = await findOwnCommentRow(context.db, authorId, newComment.id);
   if (!row) throw new AppError('comment_id_taken');
   return toComment(context, row);
-}
-
-export async function findVisibleComment(
-  context: ServerContext,
-  db: Queryable,
-  viewerId: string,
-  commentId: string,
-): Promise<Comment | null> {
-  const row = await findVisibleCommentRow(db, createViewer(context, viewerId), commentId);
-  return row && toComment(context, row);
 }
 
 export async function listComments(

@@ -8,7 +8,6 @@ import { createPostRoutes } from './posts.router';
 import { handleMediaProcessed } from './publishing.service';
 
 export { hideComment, restoreComment } from './comments.queries';
-export { findVisibleComment } from './comments.service';
 export * from './posts.events';
 export { findPosts, hidePost, restorePost } from './posts.service';
 export { findVisibleStories } from './stories.service';
