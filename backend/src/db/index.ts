@@ -8,6 +8,7 @@ export {
   buildBeforeCursorCondition,
   buildPage,
   decodeCursor,
+  decodeTimeCursor,
   encodeCursor,
   mapPage,
 } from './pagination';

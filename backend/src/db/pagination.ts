@@ -22,8 +22,13 @@ export function decodeCursor<Schema extends z.ZodType>(
 
 const timeKeySchema = z.tuple([timestampSchema.transform(text => new Date(text)), idSchema]);
 
-function decodeTimeKey(cursor: string): Sql {
+export function decodeTimeCursor(cursor: string): { timestamp: Date; id: string } {
   const [timestamp, id] = decodeCursor(cursor, timeKeySchema);
+  return { timestamp, id };
+}
+
+function decodeTimeKey(cursor: string): Sql {
+  const { timestamp, id } = decodeTimeCursor(cursor);
   return sql`(${timestamp}::timestamptz, ${id}::uuid)`;
 }
 

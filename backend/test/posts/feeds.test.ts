@@ -13,6 +13,7 @@ import {
   listAllItems,
 } from '../../../test/support/posts';
 import { decodeInterestMask, interleaveAuthors } from '../../src/modules/posts/ranking';
+import { SCAN_WINDOW_MS } from '../../src/modules/posts/topEntries.queries';
 
 const HOUR_SEC = 3600;
 const OTHER_INTERESTS = ['food', 'travel', 'pets'];
@@ -298,5 +299,21 @@ describe('tags', () => {
   test('a purge removes a tag that nobody else uses', async () => {
     await server.db.execute(sql`DELETE FROM users WHERE id = ${author.id}`);
     expect(await server.db.queryRows(sql`SELECT name FROM tags`)).toEqual([]);
+  });
+});
+
+describe.each([
+  ['Following', listFollowing],
+  ['For you', listForYou],
+])('%s across the scan window', (_feedName, listFeed) => {
+  test.each([1, 3, 20])('lists followed posts newest first in pages of %i', async limit => {
+    const authors = [author, await createUnrelatedUser()];
+    await Promise.all(authors.map(followee => followUser(viewer, followee)));
+    const expectedPosts = [];
+    for (const [index, windowCount] of [0.6, 2, 1, 0.6, 0.1].entries()) {
+      expectedPosts.unshift(await createPost(server, authors[index % authors.length]));
+      await server.advanceClock((windowCount * SCAN_WINDOW_MS) / 1000);
+    }
+    expect(getIds(await listFeed({ query: { limit } }))).toEqual(getIds(expectedPosts));
   });
 });

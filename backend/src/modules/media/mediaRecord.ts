@@ -10,12 +10,13 @@ export type MediaRow = Omit<Media, 'url' | 'lowUrl' | 'posterUrl' | 'thumbnailUr
 
 /** Selects a MediaRow as one JSON column, or NULL for an unmatched outer join. */
 export function selectMedia(alias: Sql): Sql {
-  return sql`CASE WHEN ${alias}.id IS NOT NULL THEN json_build_object(
-    'id', ${alias}.id, 'kind', ${alias}.kind, 'status', ${alias}.status,
-    'width', ${alias}.width, 'height', ${alias}.height, 'durationSec', ${alias}.duration_sec,
-    'hasAudio', ${alias}.has_audio, 'hasLowVideo', ${alias}.rendition_sizes ? 'lowVideo',
-    'placeholder', ${alias}.placeholder, 'waveform', ${alias}.waveform,
-    'errorCode', ${alias}.error_code) END`;
+  return sql`(
+    SELECT row_to_json(media_row) FROM (
+      SELECT ${alias}.id, ${alias}.kind, ${alias}.status, ${alias}.width, ${alias}.height,
+        ${alias}.duration_sec AS "durationSec", ${alias}.has_audio AS "hasAudio",
+        ${alias}.rendition_sizes ? 'lowVideo' AS "hasLowVideo",
+        ${alias}.placeholder, ${alias}.waveform, ${alias}.error_code AS "errorCode") AS media_row
+    WHERE media_row.id IS NOT NULL)`;
 }
 
 export function toMedia(context: ServerContext, row: MediaRow, scope: UrlScope = 'member'): Media {

@@ -1,56 +1,17 @@
 import type { Page, PageQuery } from '@afterglow/contract/core';
 import type { ListedPostKind } from '@afterglow/contract/posts';
+import { addMilliseconds } from '../../clock';
 import {
   buildBeforeCursorCondition,
   buildPage,
-  emptySql,
+  decodeTimeCursor,
   sql,
   type Queryable,
   type Sql,
 } from '../../db';
 import { limitRows, selectFollowedAuthors } from './fragments';
 import { selectPostColumns, type PostRow, type Viewer } from './postView';
-
-interface TopEntriesOptions {
-  /** A query with the column `author_id`, which is aliased `author`. */
-  authors: Sql;
-  /** Columns of `entry` and `author` to select beside `post_id` and `sort_key`, after a comma. */
-  extraColumns?: Sql;
-  condition: Sql;
-  sortColumn: Sql;
-  /** A value of the sort column's type that is below every stored value. */
-  minSortKey: Sql;
-  rowCount: number;
-}
-
-/**
- * Selects the top feed entries of many authors with one index probe for each. Only the `rowCount`
- * authors with the best first entry can contribute, and only down to the worst of those entries.
- */
-export function selectTopEntries(options: TopEntriesOptions): Sql {
-  const { authors, extraColumns = emptySql, condition, sortColumn, minSortKey, rowCount } = options;
-  const selectAuthorEntries = (lowerBoundCondition: Sql): Sql => sql`
-    SELECT entry.post_id, ${sortColumn} AS sort_key ${extraColumns} FROM feed_entries AS entry
-    WHERE entry.author_id = author.author_id AND ${condition} ${lowerBoundCondition}
-    ORDER BY ${sortColumn} DESC, entry.post_id DESC`;
-
-  const topAuthors = sql`
-    SELECT author.*, first_entry.sort_key FROM (${authors}) AS author
-    CROSS JOIN LATERAL (${selectAuthorEntries(emptySql)} LIMIT 1) AS first_entry
-    ORDER BY first_entry.sort_key DESC, first_entry.post_id DESC`;
-  const boundedEntries = selectAuthorEntries(sql`
-    AND ${sortColumn} >= (
-      SELECT CASE WHEN count(*) = ${rowCount} THEN min(sort_key) ELSE ${minSortKey} END
-      FROM top_authors)`);
-  return limitRows(
-    sql`
-      WITH top_authors AS (${limitRows(topAuthors, rowCount)})
-      SELECT entry.* FROM top_authors AS author
-      CROSS JOIN LATERAL (${limitRows(boundedEntries, rowCount)}) AS entry
-      ORDER BY entry.sort_key DESC, entry.post_id DESC`,
-    rowCount,
-  );
-}
+import { SCAN_WINDOW_MS, selectTopEntries } from './topEntries.queries';
 
 /** Joins `post`, the row for `candidate.post_id`, if the viewer may see it. */
 export function joinVisiblePost({ viewerId, now }: Viewer): Sql {
@@ -68,12 +29,14 @@ export async function listFollowingRows(
   viewer: Viewer,
   { cursor, limit }: PageQuery,
 ): Promise<Page<PostRow>> {
+  const pageStart = cursor ? decodeTimeCursor(cursor).timestamp : viewer.now;
   const candidates = selectTopEntries({
     authors: selectFollowedAuthors(viewer.viewerId),
     condition: sql`
       entry.audience <> 'none' AND entry.valid_until = 'infinity'
       AND ${buildBeforeCursorCondition(sql`entry.created_at, entry.post_id`, cursor)}`,
     sortColumn: sql`entry.created_at`,
+    windowSortKey: sql`${addMilliseconds(pageStart, -SCAN_WINDOW_MS)}`,
     minSortKey: sql`'-infinity'`,
     rowCount: limit + 1,
   });

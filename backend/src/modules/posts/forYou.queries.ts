@@ -1,6 +1,6 @@
 import { join } from 'sql-template-tag';
 import { emptySql, sql, type Queryable, type Sql } from '../../db';
-import { joinVisiblePost, selectTopEntries } from './feeds.queries';
+import { joinVisiblePost } from './feeds.queries';
 import { limitRows } from './fragments';
 import { selectPostColumns, type PostRow, type Viewer } from './postView';
 import {
@@ -10,6 +10,7 @@ import {
   SHARED_INTEREST_BONUS_MS,
   type RankingSignals,
 } from './ranking';
+import { SCAN_WINDOW_MS, selectTopEntries } from './topEntries.queries';
 
 /** A position in the ranking, with the inputs that must stay the same for all its pages. */
 export interface RankingCursor {
@@ -42,19 +43,24 @@ function buildEntryCondition({ cursor, isReelsOnly }: RankingQuery, bonusMs: num
 }
 
 function selectFollowedCandidates(query: RankingQuery): Sql {
+  const { score, rankedAt } = query.cursor;
+  const startBaseScore = Math.min(score - FOLLOW_BONUS_MS, Date.parse(rankedAt));
+  const isFollowed = sql`entry.author_id NOT IN (
+    SELECT author_id FROM followees WHERE NOT is_followed)`;
   const topEntries = selectTopEntries({
-    authors: sql`SELECT * FROM followees`,
-    extraColumns: sql`, entry.interest_mask, entry.engagement_level, author.is_followed`,
+    authors: sql`SELECT author_id FROM followees`,
+    extraColumns: sql`, entry.interest_mask, entry.engagement_level, entry.author_id`,
     condition: sql`
       ${buildEntryCondition(query, FOLLOW_BONUS_MS)}
-      AND (entry.audience = 'public' OR (entry.audience = 'followers' AND author.is_followed))`,
+      AND (entry.audience = 'public' OR (entry.audience = 'followers' AND ${isFollowed}))`,
     sortColumn: sql`entry.base_score`,
+    windowSortKey: sql`${startBaseScore - SCAN_WINDOW_MS}::bigint`,
     minSortKey: sql`${Number.MIN_SAFE_INTEGER}::bigint`,
     rowCount: query.rowCount,
   });
   return sql`
     SELECT post_id, sort_key + ${FOLLOW_BONUS_MS} AS score, interest_mask, engagement_level,
-      is_followed
+      ${isFollowed} AS is_followed
     FROM (${topEntries}) AS entry`;
 }
 

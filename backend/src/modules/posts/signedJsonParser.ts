@@ -24,7 +24,10 @@ export function createSignedJsonParser<Row, Result>(
       cache = { expiresAtMs: nowMs + MAX_AGE_MS, results: new Map() };
       caches.set(context, cache);
     }
-    const result = cache.results.get(json) ?? toRecord(context, JSON.parse(json) as Row);
+    const cachedResult = cache.results.get(json);
+    if (cachedResult) return cachedResult;
+
+    const result = toRecord(context, JSON.parse(json) as Row);
     cache.results.set(json, result);
     return result;
   };
