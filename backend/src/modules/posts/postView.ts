@@ -1,7 +1,7 @@
 import type { Post } from '@afterglow/contract/posts';
 import type { ServerContext } from '../../context';
 import { sql, type Sql } from '../../db';
-import { selectUserSummary, toUserSummary } from '../accounts';
+import { selectUserSummary, toUserSummary, type UserSummaryRow } from '../accounts';
 import { selectMedia, toMedia, type MediaRow } from '../media';
 import { createSignedJsonParser } from './signedJsonParser';
 
@@ -15,16 +15,52 @@ export function createViewer({ clock }: ServerContext, viewerId: string): Viewer
   return { viewerId, now: clock.now() };
 }
 
-export interface PostRow extends Omit<Post, 'author' | 'media' | 'mediaUrls' | 'durationSec'> {
-  authorJson: string;
-  mediaJson: string | null;
+type ContentFields = Pick<
+  Post,
+  'kind' | 'caption' | 'tags' | 'visibility' | 'failureCode' | 'hiddenReason'
+>;
+
+/** The part of a post that is the same for every viewer and rarely changes. */
+interface PostContentRow extends ContentFields {
+  author: UserSummaryRow;
+  media: MediaRow[] | null;
+}
+
+export interface PostRow extends Pick<
+  Post,
+  | 'id'
+  | 'authorId'
+  | 'status'
+  | 'createdAt'
+  | 'expiresAt'
+  | 'likeCount'
+  | 'commentCount'
+  | 'isLiked'
+> {
+  /** A PostContentRow as JSON text. */
+  contentJson: string;
 }
 
 // Many viewers read the same recent posts, and signing their URLs is the costliest part of a page.
-const parseAuthor = createSignedJsonParser(toUserSummary);
-const parseMediaList = createSignedJsonParser((context, rows: MediaRow[]) =>
-  rows.map(row => toMedia(context, row)),
-);
+const parseContent = createSignedJsonParser((context, row: PostContentRow) => {
+  const media = (row.media ?? []).map(mediaRow => toMedia(context, mediaRow));
+  const durationsSec = media.map(item => item.durationSec).filter(duration => duration !== null);
+  return {
+    ...row,
+    author: toUserSummary(context, row.author),
+    media,
+    mediaUrls: media.map(item => item.url).filter(url => url !== null),
+    durationSec: durationsSec.length > 0 ? Math.round(Math.max(...durationsSec)) : null,
+  };
+});
+
+const POST_CONTENT = sql`
+  SELECT post.kind, post.caption, post.tags, post.visibility,
+    post.failure_code AS "failureCode", post.hidden_reason AS "hiddenReason",
+    (SELECT ${selectUserSummary(sql`users`)} FROM users WHERE id = post.author_id) AS author,
+    CASE WHEN post.status = 'ready' THEN ARRAY(
+      SELECT (SELECT ${selectMedia(sql`media`)} FROM media WHERE id = media_id)
+      FROM unnest(post.media_ids) AS media_id) END AS media`;
 
 /** Counts the rows of `table` for `post` that a block hides from the viewer. */
 export function selectBlockedRowCount(table: Sql, userColumn: Sql, viewerId: string | null): Sql {
@@ -40,13 +76,8 @@ export function selectBlockedRowCount(table: Sql, userColumn: Sql, viewerId: str
 /** Selects the columns of a PostRow from the posts row that is aliased `post`. */
 export function selectPostColumns(viewerId: string | null): Sql {
   return sql`
-    post.id, post.kind, post.caption, to_json(post.tags) AS tags, post.visibility, post.status,
-    post.author_id, post.failure_code, post.hidden_reason, post.created_at, post.expires_at,
-    (SELECT ${selectUserSummary(sql`users`)} FROM users WHERE id = post.author_id)::text
-      AS author_json,
-    CASE WHEN post.status = 'ready' THEN (
-      SELECT json_agg((SELECT ${selectMedia(sql`media`)} FROM media WHERE id = media_id))
-      FROM unnest(post.media_ids) AS media_id)::text END AS media_json,
+    post.id, post.author_id, post.status, post.created_at, post.expires_at,
+    (SELECT row_to_json(content)::text FROM (${POST_CONTENT}) AS content) AS content_json,
     post.like_count - ${selectBlockedRowCount(sql`likes`, sql`user_id`, viewerId)} AS like_count,
     post.comment_count - ${selectBlockedRowCount(sql`comments`, sql`author_id`, viewerId)}
       AS comment_count,
@@ -55,22 +86,21 @@ export function selectPostColumns(viewerId: string | null): Sql {
 }
 
 export function toPost(context: ServerContext, row: PostRow): Post {
-  const media = row.mediaJson === null ? [] : parseMediaList(context, row.mediaJson);
-  const durationsSec = media.map(item => item.durationSec).filter(duration => duration !== null);
+  const content = parseContent(context, row.contentJson);
   return {
     id: row.id,
     authorId: row.authorId,
-    author: parseAuthor(context, row.authorJson),
-    kind: row.kind,
-    media,
-    mediaUrls: media.map(item => item.url).filter(url => url !== null),
-    durationSec: durationsSec.length > 0 ? Math.round(Math.max(...durationsSec)) : null,
-    caption: row.caption,
-    tags: row.tags,
-    visibility: row.visibility,
+    author: content.author,
+    kind: content.kind,
+    media: content.media,
+    mediaUrls: content.mediaUrls,
+    durationSec: content.durationSec,
+    caption: content.caption,
+    tags: content.tags,
+    visibility: content.visibility,
     status: row.status,
-    failureCode: row.failureCode,
-    hiddenReason: row.hiddenReason,
+    failureCode: content.failureCode,
+    hiddenReason: content.hiddenReason,
     likeCount: row.likeCount,
     commentCount: row.commentCount,
     isLiked: row.isLiked,
