@@ -1,6 +1,7 @@
 import { accountRoutes } from '@afterglow/contract/accounts';
 import { setUpTestServer } from '../../../test/support';
-import { resolveMentions, setAccountSuspension } from '../../src/modules/accounts';
+import { hashToken, resolveMentions, setAccountSuspension } from '../../src/modules/accounts';
+import { findSession } from '../../src/modules/accounts/sessionLoader';
 
 const DAY_SECONDS = 86_400;
 const server = setUpTestServer();
@@ -91,6 +92,22 @@ test('a mention with a trailing dot prefers the handle that has the dot', async 
 });
 
 describe('sessions', () => {
+  test('concurrent lookups each return the session of their own token', async () => {
+    const [firstUser, secondUser] = await server.createUsers(2);
+    const tokens = [secondUser.token, 'unknown', firstUser.token, secondUser.token];
+
+    const sessions = await Promise.all(
+      tokens.map(token => findSession(server.db, hashToken(token))),
+    );
+
+    expect(sessions).toMatchObject([
+      { userId: secondUser.id },
+      null,
+      { userId: firstUser.id },
+      { userId: secondUser.id },
+    ]);
+  });
+
   test('signing out revokes only that token', async () => {
     const firstDevice = await server.createUser();
     const secondDevice = await server.signIn(firstDevice.email);

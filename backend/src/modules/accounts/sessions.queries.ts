@@ -31,12 +31,23 @@ export async function insertSession(
   return deletedSessions.map(session => session.id);
 }
 
-export function findSession(db: Queryable, tokenHash: Buffer): Promise<SessionRow | null> {
-  return db.queryOptional(sql`
-    SELECT session.id AS session_id, session.user_id, session.last_used_at,
-      account.status, account.handle IS NOT NULL AS is_onboarded
-    FROM sessions AS session JOIN users AS account ON account.id = session.user_id
-    WHERE session.token_hash = ${tokenHash}`);
+/** Returns the session of each of `tokenHashes` at the same index, or null where there is none. */
+export async function findSessions(
+  db: Queryable,
+  tokenHashes: readonly Buffer[],
+): Promise<(SessionRow | null)[]> {
+  // As a subquery, the array has no length for the planner, which then reuses one generic plan.
+  // LIMIT keeps that plan an index lookup for each hash.
+  const rows = await db.queryRows<SessionRow & { tokenIndex: number }>(sql`
+    SELECT token.ordinal - 1 AS token_index, matched_session.*
+    FROM unnest((SELECT ${tokenHashes}::bytea[])) WITH ORDINALITY AS token (hash, ordinal)
+    CROSS JOIN LATERAL (
+      SELECT session.id AS session_id, session.user_id, session.last_used_at,
+        account.status, account.handle IS NOT NULL AS is_onboarded
+      FROM sessions AS session JOIN users AS account ON account.id = session.user_id
+      WHERE session.token_hash = token.hash LIMIT 1) AS matched_session`);
+  const rowsByTokenIndex = new Map(rows.map(row => [row.tokenIndex, row]));
+  return tokenHashes.map((_tokenHash, index) => rowsByTokenIndex.get(index) ?? null);
 }
 
 export function touchSession(db: Queryable, sessionId: string, now: Date): Promise<number> {

@@ -6,10 +6,10 @@ import type { Queryable } from '../../db';
 import { AppError } from '../../errors';
 import type { Identity } from '../../http';
 import { sessionsEndedEvent } from './accounts.events';
+import { findSession } from './sessionLoader';
 import {
   deleteSession,
   deleteSessionsUnusedSince,
-  findSession,
   insertSession,
   touchSession,
   type SessionRow,
