@@ -25,9 +25,9 @@ export function getRotation(stream: ProbedStream): number {
 /** The upright size in square pixels that fits `profile`. 4:2:0 video needs even dimensions. */
 export function getOutputSize(stream: ProbedStream, profile: VideoProfile): Size {
   const displayWidth = stream.width * (stream.sample_aspect_ratio || 1);
-  const isSideways = Math.abs(getRotation(stream)) % 180 === 90;
-  const width = isSideways ? stream.height : displayWidth;
-  const height = isSideways ? displayWidth : stream.height;
+  const isTransposed = Math.abs(getRotation(stream)) % 180 === 90;
+  const width = isTransposed ? stream.height : displayWidth;
+  const height = isTransposed ? displayWidth : stream.height;
   const scale = Math.min(
     1,
     profile.shortSide / Math.min(width, height),
