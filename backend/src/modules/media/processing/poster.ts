@@ -1,13 +1,16 @@
 import sharp from 'sharp';
 import { runFfmpeg, toArguments, type TimeRange } from './ffmpeg';
 import { writeImageRenditions } from './imageRenditions';
-import { MediaRejection, type Conversion, type Size } from './types';
+import type { ProbedStream } from './probe';
+import { MediaRejection, type Conversion } from './types';
+import { buildVideoFilters, getOutputSize, type VideoProfile } from './videoFilters';
 
 // The first frame is preferred, because playback then starts without a visible jump.
 const CANDIDATE_POSITIONS = [0, 0.1, 0.3, 0.5, 0.7, 0.9];
 const MIN_MEAN_BRIGHTNESS = 24;
 // Not a multiple of 3, so that the samples cover all RGB channels.
 const BRIGHTNESS_SAMPLE_STRIDE = 31;
+const BT709_TO_RGB_FILTER = 'scale=in_color_matrix=bt709:in_range=tv,format=rgb24';
 
 function measureBrightness(pixels: Buffer): number {
   let sum = 0;
@@ -17,20 +20,31 @@ function measureBrightness(pixels: Buffer): number {
   return (sum * BRIGHTNESS_SAMPLE_STRIDE) / pixels.length;
 }
 
-/** Returns the RGB pixels of the first frame in `range`, or no bytes if it has no frame. */
-async function readFrame(conversion: Conversion, range: TimeRange): Promise<Buffer> {
-  const frameArguments = toArguments({ 'frames:v': 1, pix_fmt: 'rgb24', f: 'rawvideo' });
-  return (await runFfmpeg(conversion, range, [...frameArguments, 'pipe:1'])).stdout;
+/** Builds the arguments that print the RGB pixels of one frame, or no bytes if there is none. */
+function buildFrameArguments(video: ProbedStream, profile: VideoProfile): string[] {
+  const frameArguments = toArguments({
+    map: `0:${video.index}`,
+    vf: `${buildVideoFilters(video, profile)},${BT709_TO_RGB_FILTER}`,
+    'frames:v': 1,
+    f: 'rawvideo',
+  });
+  return [...frameArguments, 'pipe:1'];
 }
 
-/** Returns the first candidate frame that is not dark, or else the brightest one. */
-async function choosePosterFrame(conversion: Conversion, durationSec: number): Promise<Buffer> {
+/** Returns the first candidate frame of `clip` that is not dark, or else the brightest one. */
+async function choosePosterFrame(
+  conversion: Conversion,
+  clip: TimeRange,
+  frameArguments: string[],
+): Promise<Buffer> {
   let brightest: { pixels: Buffer; brightness: number } | undefined;
   for (const position of CANDIDATE_POSITIONS) {
-    const pixels = await readFrame(conversion, {
-      startSec: durationSec * position,
-      durationSec: 10,
-    });
+    const offsetSec = clip.durationSec * position;
+    const range = {
+      startSec: clip.startSec + offsetSec,
+      durationSec: clip.durationSec - offsetSec,
+    };
+    const { stdout: pixels } = await runFfmpeg(conversion, range, frameArguments);
     if (pixels.length === 0) continue;
     const brightness = measureBrightness(pixels);
     if (brightness >= MIN_MEAN_BRIGHTNESS) return pixels;
@@ -40,15 +54,16 @@ async function choosePosterFrame(conversion: Conversion, durationSec: number): P
   return brightest.pixels;
 }
 
-/** Writes the image renditions of a converted video. */
+/** Writes the image renditions of `clip`. It reads the source, so it can run during the encode. */
 export async function writePoster(
   conversion: Conversion,
-  { width, height }: Size,
-  durationSec: number,
+  clip: TimeRange,
+  video: ProbedStream,
+  profile: VideoProfile,
 ): ReturnType<typeof writeImageRenditions> {
-  const pixels = await choosePosterFrame(conversion, durationSec);
+  const pixels = await choosePosterFrame(conversion, clip, buildFrameArguments(video, profile));
   return writeImageRenditions(
-    sharp(pixels, { raw: { width, height, channels: 3 } }),
+    sharp(pixels, { raw: { ...getOutputSize(video, profile), channels: 3 } }),
     conversion.workDirectory,
   );
 }

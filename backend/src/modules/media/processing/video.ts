@@ -10,7 +10,7 @@ import {
   type MediaProperties,
 } from './types';
 import {
-  buildPictureFilters,
+  buildVideoFilters,
   getOutputFrameRate,
   getOutputSize,
   getRotation,
@@ -39,6 +39,12 @@ const MAX_VIDEO_PIXELS = 8192 * 4320;
 const PLAYABLE_H264_PROFILES = ['Constrained Baseline', 'Baseline', 'Main', 'High'];
 // SEI units are free-form, and some cameras store their position in them.
 const REMOVE_SEI_FILTER = 'filter_units=remove_types=6';
+const X264_PARAMETERS = [
+  // With macroblock-tree rate control, superfast at CRF 22 has the SSIM of veryfast at CRF 23.
+  'mbtree=1:rc-lookahead=10',
+  // These analyses cost encoding time without raising the SSIM of camera video.
+  'b-adapt=0:weightp=0:partitions=none',
+].join(':');
 
 /** A phone trims without encoding, by an edit list that only hides the frames it cuts. */
 function hasHiddenFrames(video: ProbedStream): boolean {
@@ -65,20 +71,16 @@ function canCopyVideo(clip: Clip, video: ProbedStream): boolean {
 }
 
 function buildVideoEncodeArguments(video: ProbedStream, profile: VideoProfile): string[] {
-  const frameRate = getOutputFrameRate(video, profile);
-  const pictureFilters = buildPictureFilters(video, getOutputSize(video, profile));
   return toArguments({
     map: `0:${video.index}`,
-    // Without the fps filter, a variable-rate source comes out shorter than it is.
-    vf: `fps=${frameRate},${pictureFilters}`,
+    vf: buildVideoFilters(video, profile),
     'c:v': 'libx264',
-    // With macroblock-tree rate control, superfast at CRF 22 has the SSIM of veryfast at CRF 23.
     preset: 'superfast',
-    'x264-params': 'mbtree=1:rc-lookahead=10:b-adapt=0',
+    'x264-params': X264_PARAMETERS,
     crf: profile.crf,
     maxrate: profile.maxBitRate,
     bufsize: profile.maxBitRate * 2,
-    g: Math.ceil(frameRate * 2),
+    g: Math.ceil(getOutputFrameRate(video, profile) * 2),
     colorspace: 'bt709',
     color_primaries: 'bt709',
     color_trc: 'bt709',
@@ -115,6 +117,17 @@ function buildMainStreamArguments(clip: Clip, video: ProbedStream): string[] {
   return [...videoArguments, ...audioArguments];
 }
 
+/** Writes the `video` rendition and returns its duration in seconds. */
+async function writeMainVideo(
+  conversion: Conversion,
+  clip: Clip,
+  video: ProbedStream,
+): Promise<number> {
+  const outputPath = join(conversion.workDirectory, 'video');
+  await writeClip(conversion, clip, buildMainStreamArguments(clip, video), outputPath);
+  return verifyClipDuration({ ...conversion, inputPath: outputPath }, clip);
+}
+
 export async function convertVideo(
   conversion: Conversion,
   clip: Clip,
@@ -122,14 +135,13 @@ export async function convertVideo(
 ): Promise<ConversionResult> {
   if (video.width * video.height > MAX_VIDEO_PIXELS)
     throw new MediaRejection('media_too_many_pixels');
-  const outputPath = join(conversion.workDirectory, 'video');
-  await writeClip(conversion, clip, buildMainStreamArguments(clip, video), outputPath);
 
-  const writtenFile = { ...conversion, inputPath: outputPath };
-  const [durationSec, picture] = await Promise.all([
-    verifyClipDuration(writtenFile, clip),
-    writePoster(writtenFile, getOutputSize(video, MAIN_PROFILE), clip.durationSec),
-  ]);
+  const videoTask = writeMainVideo(conversion, clip, video);
+  const posterTask = writePoster(conversion, clip, video, MAIN_PROFILE);
+  // If one task fails, the other must end before the caller deletes `workDirectory`.
+  await Promise.allSettled([videoTask, posterTask]);
+  const durationSec = await videoTask;
+  const picture = await posterTask;
   const hasAudio = clip.source.audio !== undefined;
   return {
     ...picture,

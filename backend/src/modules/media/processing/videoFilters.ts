@@ -48,7 +48,7 @@ export function getOutputFrameRate(stream: ProbedStream, profile: VideoProfile):
 }
 
 /** Builds the filters that produce 8-bit BT.709 frames of `size`. */
-export function buildPictureFilters(stream: ProbedStream, { width, height }: Size): string {
+function buildPictureFilters(stream: ProbedStream, { width, height }: Size): string {
   if (isHdr(stream)) {
     return [
       // Tone mapping is the expensive step, so the first filter also scales the picture down.
@@ -72,4 +72,10 @@ export function buildPictureFilters(stream: ProbedStream, { width, height }: Siz
     !stream.color_space && Math.min(stream.width, stream.height) >= MIN_HD_SHORT_SIDE;
   const inputMatrix = isUntaggedHd ? 'bt709' : 'auto';
   return `scale=${width}:${height}:in_color_matrix=${inputMatrix}:out_color_matrix=bt709:out_range=tv,format=yuv420p,setsar=1`;
+}
+
+export function buildVideoFilters(stream: ProbedStream, profile: VideoProfile): string {
+  const pictureFilters = buildPictureFilters(stream, getOutputSize(stream, profile));
+  // Without the fps filter, a variable-rate source comes out shorter than it is.
+  return `fps=${getOutputFrameRate(stream, profile)},${pictureFilters}`;
 }
