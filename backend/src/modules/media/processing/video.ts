@@ -39,12 +39,8 @@ const MAX_VIDEO_PIXELS = 8192 * 4320;
 const PLAYABLE_H264_PROFILES = ['Constrained Baseline', 'Baseline', 'Main', 'High'];
 // SEI units are free-form, and some cameras store their position in them.
 const REMOVE_SEI_FILTER = 'filter_units=remove_types=6';
-const X264_PARAMETERS = [
-  // With macroblock-tree rate control, superfast at CRF 22 has the SSIM of veryfast at CRF 23.
-  'mbtree=1:rc-lookahead=10',
-  // These analyses cost encoding time without raising the SSIM of camera video.
-  'b-adapt=0:weightp=0:partitions=none',
-].join(':');
+// With macroblock-tree rate control, superfast at CRF 22 has the SSIM of veryfast at CRF 23.
+const X264_PARAMETERS = 'mbtree=1:rc-lookahead=10:b-adapt=0';
 
 /** A phone trims without encoding, by an edit list that only hides the frames it cuts. */
 function hasHiddenFrames(video: ProbedStream): boolean {
