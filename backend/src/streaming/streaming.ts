@@ -110,7 +110,7 @@ export function createStreaming({ settings, clock, logger, rooms }: StreamingOpt
     },
 
     async listPublisherIds(roomId) {
-      if ((await listActivePublisherIds(roomId)).length === 0) return [];
+      if (!(await rooms.findRelayUrl(roomId))) return [];
       await sleep(PRESENCE_WINDOW_MS);
       return listActivePublisherIds(roomId);
     },
