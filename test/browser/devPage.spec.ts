@@ -14,7 +14,6 @@ test('a sample account signs in on one phone only', async ({ page, server }) => 
   );
   await page.goto(server.url);
   await page.getByRole('switch', { name: 'Second phone' }).check();
-  await getWelcomeButton(getPhoneFrame(page, 'Phone 2')).waitFor();
   await page.getByRole('button', { name: `Sign in as ${displayName} on Phone 2` }).click();
   await expect(getPhoneFrame(page, 'Phone 2').getByRole('tab', { name: 'Home' })).toBeVisible();
 

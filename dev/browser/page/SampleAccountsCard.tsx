@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { listSampleAccounts } from '../devApi';
-import { getPhoneControls, type Phone } from './phones';
+import { waitForPhoneControls, type Phone } from './phones';
 
 export function SampleAccountsCard({ phones }: { phones: Phone[] }) {
   // The sample community is created in the background on the first run.
@@ -11,7 +11,7 @@ export function SampleAccountsCard({ phones }: { phones: Phone[] }) {
   });
   const signIn = useMutation({
     mutationFn: async ({ phone, email }: { phone: Phone; email: string }) =>
-      getPhoneControls(phone).signInWithInboxCode(email),
+      (await waitForPhoneControls(phone)).signInWithInboxCode(email),
   });
 
   return (
