@@ -8,6 +8,7 @@ const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const MAINTENANCE_DATABASE_NAME = 'postgres';
 const DEV_DATABASE_NAME = 'afterglow_dev';
 const UNDEFINED_DATABASE_SQL_STATE = '3D000';
+const INSUFFICIENT_PRIVILEGE_SQL_STATE = '42501';
 // Not parsed with URL, which rejects the valid form postgres://user@/database.
 const DATABASE_URL_PATTERN = /^(postgres(?:ql)?:\/\/[^/?]*)\/?([^?]*)/;
 
@@ -52,9 +53,14 @@ export function createDatabase(
   return runStatement(buildDatabaseUrl(MAINTENANCE_DATABASE_NAME), statement);
 }
 
-export function dropDatabase(databaseName: string): Promise<void> {
-  const statement = `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`;
-  return runStatement(buildDatabaseUrl(MAINTENANCE_DATABASE_NAME), statement);
+export async function dropDatabase(databaseName: string): Promise<void> {
+  const maintenanceUrl = buildDatabaseUrl(MAINTENANCE_DATABASE_NAME);
+  const statement = `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`;
+  await runStatement(maintenanceUrl, `${statement} WITH (FORCE)`).catch((error: Error) => {
+    if ((error.cause as pg.DatabaseError).code !== INSUFFICIENT_PRIVILEGE_SQL_STATE) throw error;
+    // Only a superuser's FORCE may terminate an autovacuum worker. A plain DROP stops it itself.
+    return runStatement(maintenanceUrl, statement);
+  });
 }
 
 /** Returns the URL of the database that DATABASE_URL names, or of afterglow_dev. Creates it if absent. */
