@@ -69,11 +69,15 @@ export async function startUpload(
 }
 
 /** Resolves once the media is ready or has failed. */
-export async function waitForProcessing(client: ApiClient, mediaId: string): Promise<Media> {
+export async function waitForProcessing(
+  client: ApiClient,
+  mediaId: string,
+  pollIntervalMs = POLL_INTERVAL_MS,
+): Promise<Media> {
   for (;;) {
     const media = await client.call(mediaRoutes.getMedia, { params: { id: mediaId } });
     if (media.status === 'ready' || media.status === 'failed') return media;
-    await sleep(POLL_INTERVAL_MS);
+    await sleep(pollIntervalMs);
   }
 }
 

@@ -50,13 +50,19 @@ async function listFrameColors(video) {
 }
 
 /** Writes the track header's matrix directly, since ffmpeg's option for it differs by version. */
-async function createRotatedVideo() {
-  const video = await createVideo();
+async function createOrientedVideo([xToX, xToY, yToX, yToY]) {
+  const video = await createVideo({ outputOptions: '-vf geq=lum=30+60*X/W+120*Y/H:cb=128' });
   const matrixOffset = video.indexOf('tkhd') + 44;
-  [0, 1, 0, -1, 0].forEach((value, index) =>
+  [xToX, xToY, 0, yToX, yToY].forEach((value, index) =>
     video.writeInt32BE(value << 16, matrixOffset + index * 4),
   );
   return video;
+}
+
+/** Orders the quadrants of the first frame, after ffmpeg has applied any display matrix. */
+async function listQuadrantsByBrightness(video) {
+  const pixels = await runFfmpeg('-i input -frames:v 1 -s 2x2 -pix_fmt gray -f rawvideo', video);
+  return [0, 1, 2, 3].sort((first, second) => pixels[first] - pixels[second]);
 }
 
 function truncateFile(file) {
@@ -181,9 +187,25 @@ describe('videos', () => {
     expect(output.toString('latin1')).not.toMatch(/48\.8577|loci/);
   });
 
-  test('turns a rotated video upright', async () => {
-    const { media } = await convertFile(await createRotatedVideo());
+  test('reports the upright size of a rotated video', async () => {
+    const { media } = await convertFile(await createOrientedVideo([0, 1, -1, 0]));
     expect(media).toMatchObject({ width: 160, height: 90 });
+  });
+
+  test.each([
+    ['a rotation by 90°', [0, 1, -1, 0]],
+    ['a rotation by 180°', [-1, 0, 0, -1]],
+    ['a rotation by 270°', [0, -1, 1, 0]],
+    ['a horizontal flip', [-1, 0, 0, 1]],
+    ['a vertical flip', [1, 0, 0, -1]],
+    ['a transposition', [0, 1, 1, 0]],
+    ['an anti-transposition', [0, -1, -1, 0]],
+  ])('keeps the orientation given by %s', async (_name, matrix) => {
+    const source = await createOrientedVideo(matrix);
+    const { output } = await convertFile(source);
+    expect(await listQuadrantsByBrightness(output)).toEqual(
+      await listQuadrantsByBrightness(source),
+    );
   });
 
   test('tone-maps 10-bit HDR to 8-bit BT.709 without fading its colours', async () => {

@@ -29,8 +29,7 @@ export async function convertAudio(
   });
   await writeClip(conversion, clip, streamArguments, outputPath);
 
-  const writtenFile = { ...conversion, inputPath: outputPath };
-  const durationSec = await verifyClipDuration(writtenFile, clip);
-  const waveform = await readWaveform(writtenFile, durationSec);
+  const durationSec = await verifyClipDuration(outputPath, clip);
+  const waveform = await readWaveform({ ...conversion, inputPath: outputPath }, durationSec);
   return { kind: 'audio', hasAudio: true, durationSec, waveform, renditions: ['audio'] };
 }

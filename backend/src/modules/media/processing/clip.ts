@@ -1,6 +1,7 @@
 import { exceedsDurationLimit } from '@afterglow/contract/media';
 import { MP4_OUTPUT_ARGUMENTS, runFfmpeg, type TimeRange } from './ffmpeg';
-import { probeFile, type Probe } from './probe';
+import { readMp4DurationSec } from './mp4Duration';
+import type { Probe } from './probe';
 import { MediaRejection, type InputFile, type UploadConversion } from './types';
 
 const MIN_TRIMMED_DURATION_SEC = 0.1;
@@ -54,8 +55,8 @@ export async function writeClip(
 }
 
 /** Returns the duration of a written clip, and rejects it if most of its content is missing. */
-export async function verifyClipDuration(writtenFile: InputFile, clip: Clip): Promise<number> {
-  const { durationSec } = await probeFile(writtenFile);
+export async function verifyClipDuration(outputPath: string, clip: Clip): Promise<number> {
+  const durationSec = await readMp4DurationSec(outputPath);
   if (durationSec < clip.durationSec / 2) throw new MediaRejection('media_damaged');
   return durationSec;
 }

@@ -1,4 +1,5 @@
 import { execFile, type ExecFileException } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { promisify } from 'node:util';
 import { MINUTE_MS, SECOND_MS } from '../../../clock';
 import { MediaRejection, type InputFile } from './types';
@@ -7,6 +8,8 @@ import { MediaRejection, type InputFile } from './types';
 const ALLOWED_FORMATS = 'mov,matroska,avi,mpegts,ogg,mp3,aac,wav,flac,caf,amr';
 const BASE_TIMEOUT_MS = 2 * MINUTE_MS;
 const TIMEOUT_MS_PER_OUTPUT_SECOND = 6 * SECOND_MS;
+// Decoder threads wait for each other's reference frames, so one a core leaves cores idle.
+const DECODER_THREAD_COUNT = Math.min(16, availableParallelism() * 2);
 const MAX_OUTPUT_BYTES = 32 * 1024 * 1024;
 // ffmpeg could not load, or was interrupted. Its codes for bad input differ between versions.
 const HOST_FAILURE_EXIT_CODES = [123, 126, 127, 255];
@@ -84,6 +87,7 @@ export function runFfmpeg(
     'ffmpeg',
     [
       '-nostdin',
+      ...toArguments({ threads: DECODER_THREAD_COUNT }),
       ...seekArguments,
       ...buildInputArguments(inputPath),
       '-t',

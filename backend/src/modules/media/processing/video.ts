@@ -11,6 +11,7 @@ import {
 } from './types';
 import {
   buildVideoFilters,
+  getFilterThreadCount,
   getOutputFrameRate,
   getOutputSize,
   getRotation,
@@ -70,6 +71,7 @@ function buildVideoEncodeArguments(video: ProbedStream, profile: VideoProfile): 
   return toArguments({
     map: `0:${video.index}`,
     vf: buildVideoFilters(video, profile),
+    filter_threads: getFilterThreadCount(video),
     'c:v': 'libx264',
     preset: 'superfast',
     'x264-params': X264_PARAMETERS,
@@ -121,7 +123,7 @@ async function writeMainVideo(
 ): Promise<number> {
   const outputPath = join(conversion.workDirectory, 'video');
   await writeClip(conversion, clip, buildMainStreamArguments(clip, video), outputPath);
-  return verifyClipDuration({ ...conversion, inputPath: outputPath }, clip);
+  return verifyClipDuration(outputPath, clip);
 }
 
 export async function convertVideo(

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import type { ProbedStream } from './probe';
 import type { Size } from './types';
 
@@ -13,6 +14,8 @@ export interface VideoProfile {
 const HDR_TRANSFERS = ['arib-std-b67', 'smpte2084'];
 const DEFAULT_FRAME_RATE = 30;
 const MIN_HD_SHORT_SIDE = 720;
+const FULL_HD_PIXEL_COUNT = 1920 * 1080;
+const CORES_PER_SCALING_THREAD = 4;
 
 export function isHdr(stream: ProbedStream): boolean {
   return HDR_TRANSFERS.includes(stream.color_transfer);
@@ -51,8 +54,9 @@ export function getOutputFrameRate(stream: ProbedStream, profile: VideoProfile):
 function buildPictureFilters(stream: ProbedStream, { width, height }: Size): string {
   if (isHdr(stream)) {
     return [
-      // Tone mapping is the expensive step, so the first filter also scales the picture down.
-      `zscale=w=${width}:h=${height}:f=bicubic:min=2020_ncl:pin=2020:t=linear:npl=100:p=bt709`,
+      // Scaling comes first, on integer samples, because the floating-point steps are expensive.
+      `zscale=w=${width}:h=${height}:f=bicubic:min=2020_ncl:m=2020_ncl:pin=2020:p=2020`,
+      'zscale=t=linear:npl=100:p=bt709',
       'format=gbrpf32le',
       'tonemap=hable:desat=0',
       'zscale=t=bt709:m=bt709:r=tv',
@@ -72,6 +76,13 @@ function buildPictureFilters(stream: ProbedStream, { width, height }: Size): str
     !stream.color_space && Math.min(stream.width, stream.height) >= MIN_HD_SHORT_SIDE;
   const inputMatrix = isUntaggedHd ? 'bt709' : 'auto';
   return `scale=${width}:${height}:in_color_matrix=${inputMatrix}:out_color_matrix=bt709:out_range=tv,format=yuv420p,setsar=1`;
+}
+
+/** Scaling 1080p is a tenth of an encode, and surplus threads only wait for each other. */
+export function getFilterThreadCount(stream: ProbedStream): number {
+  const coreCount = availableParallelism();
+  const isExpensive = isHdr(stream) || stream.width * stream.height > FULL_HD_PIXEL_COUNT;
+  return isExpensive ? coreCount : Math.ceil(coreCount / CORES_PER_SCALING_THREAD);
 }
 
 export function buildVideoFilters(stream: ProbedStream, profile: VideoProfile): string {
