@@ -1,9 +1,15 @@
 import { MemoryStore, type Store } from 'express-rate-limit';
 import { Redis } from 'ioredis';
-import { RedisStore, type RedisReply } from 'rate-limit-redis';
+import type { RedisReply } from 'rate-limit-redis';
 import { ConfigurationError, type Settings } from '../config';
 import type { Logger } from '../logger';
-import { PostgresTransport, RedisTransport, type BusTransport } from './busTransport';
+import {
+  FailoverTransport,
+  PostgresTransport,
+  RedisTransport,
+  type BusTransport,
+} from './busTransport';
+import { FailoverRateLimitStore } from './failoverRateLimitStore';
 
 const REDIS_COMMAND_TIMEOUT_MS = 2000;
 const REDIS_RECONNECT_DELAY_MS = 500;
@@ -20,9 +26,10 @@ export async function connectCoordination(
   settings: Settings,
   logger: Logger,
 ): Promise<Coordination> {
+  const postgresTransport = new PostgresTransport(settings.DATABASE_URL, logger);
   if (!settings.REDIS_URL) {
     return {
-      busTransport: new PostgresTransport(settings.DATABASE_URL, logger),
+      busTransport: postgresTransport,
       createRateLimitStore: () => new MemoryStore(),
       close: () => {},
     };
@@ -36,6 +43,8 @@ export async function connectCoordination(
     autoResendUnfulfilledCommands: false,
     keepAlive: REDIS_KEEP_ALIVE_DELAY_MS,
     commandTimeout: REDIS_COMMAND_TIMEOUT_MS,
+    // Closes the connection to a Redis that has stopped answering, which starts the failover.
+    socketTimeout: REDIS_COMMAND_TIMEOUT_MS,
     retryStrategy: () => REDIS_RECONNECT_DELAY_MS,
   });
   redis.on('error', error => logger.warn('Redis connection failed', { error }));
@@ -44,9 +53,13 @@ export async function connectCoordination(
     throw new ConfigurationError('Cannot connect to Redis: check REDIS_URL.');
   });
   return {
-    busTransport: new RedisTransport(redis, logger),
+    busTransport: new FailoverTransport(
+      new RedisTransport(redis, logger),
+      postgresTransport,
+      logger,
+    ),
     createRateLimitStore: limitName =>
-      new RedisStore({
+      new FailoverRateLimitStore({
         prefix: `afterglow:limit:${limitName}:`,
         sendCommand: (command: string, ...commandArguments) =>
           redis.call(command, ...commandArguments) as Promise<RedisReply>,

@@ -28,19 +28,13 @@ export function createRateLimiters(
   { adapters, logger }: ServerContext,
   limits: RateLimits,
 ): RateLimiters {
-  // During a Redis outage the store fails on every request.
-  let nextFailureLogAtMs = 0;
   function logFailure(error: unknown): void {
-    if (performance.now() < nextFailureLogAtMs) return;
-    nextFailureLogAtMs = performance.now() + MINUTE_MS;
     logger.warn('Rate limiter failed', { error });
   }
 
   function createLimiter(limitName: string, options: Partial<Options>): RequestHandler {
     return rateLimit({
       store: adapters.coordination.createRateLimitStore(limitName),
-      // A Redis outage must not stop the API. The limits on sign-in codes are in PostgreSQL.
-      passOnStoreError: true,
       standardHeaders: true,
       legacyHeaders: false,
       logger: { warn: logFailure, error: logFailure },

@@ -16,6 +16,10 @@ export class RedisTransport implements BusTransport {
     this.channelName = `afterglow:events:${publisher.options.db}`;
   }
 
+  get isConnected(): boolean {
+    return this.publisher.status === 'ready' && this.subscriber.status === 'ready';
+  }
+
   async listen(listener: BusListener): Promise<void> {
     this.subscriber.on('message', (_channelName, text) => listener.onMessage(text));
     await this.subscriber.connect();
