@@ -3,6 +3,7 @@ import express, { Router, type Request, type RequestHandler } from 'express';
 import { AppError, parseInput } from '../errors';
 import type { RateLimiters } from '../middlewares/rateLimits';
 import type { Identity, RouteHandler } from './routeHandler';
+import { SerializedJson } from './serializedJson';
 
 /** Each function throws an AppError unless the request has that access level. */
 export type Authenticators = Record<
@@ -43,7 +44,8 @@ function createResponder({ route, handle }: RouteHandler): RequestHandler {
       response,
     });
     response.setHeader('Cache-Control', 'no-store');
-    if (route.response) response.json(result);
+    if (result instanceof SerializedJson) response.type('json').send(result.bytes);
+    else if (route.response) response.json(result);
     else response.status(204).end();
   };
 }

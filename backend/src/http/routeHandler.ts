@@ -1,5 +1,6 @@
 import type { ParsedRouteInput, Route, RouteResponse } from '@afterglow/contract/core';
 import type { Request, Response } from 'express';
+import type { SerializedJson } from './serializedJson';
 
 export interface Identity {
   userId: string;
@@ -17,7 +18,7 @@ export interface RouteHandler {
 /** Binds a contract route to its implementation, which receives authenticated, validated input. */
 export function handleRoute<R extends Route>(
   route: R,
-  handle: (input: HandlerInput<R>) => Promise<RouteResponse<R>>,
+  handle: (input: HandlerInput<R>) => Promise<RouteResponse<R> | SerializedJson<RouteResponse<R>>>,
 ): RouteHandler {
   return { route, handle };
 }

@@ -10,7 +10,7 @@ export { deleteMedia, deleteMediaOfOwner, releaseMedia } from './deletion.servic
 export * from './media.events';
 export { setMediaHidden } from './media.queries';
 export { attachMedia, listMediaFilesOfOwner, listStaffMedia } from './media.service';
-export { selectMedia, toMedia, type MediaRow } from './mediaRecord';
+export { isAwaitingLowVideo, selectMedia, toMedia, type MediaRow } from './mediaRecord';
 export { buildMediaUrl } from './signedUrls';
 export { sendStoredFile } from './storedFiles';
 

@@ -1,6 +1,7 @@
 import { mediaFailures, type Media } from '@afterglow/contract/media';
 import type { ServerContext } from '../../context';
 import { sql, type Sql } from '../../db';
+import { needsLowVideo } from './processing/video';
 import { MAIN_RENDITIONS } from './renditions';
 import { createUrlBuilder, type UrlScope } from './signedUrls';
 
@@ -31,4 +32,8 @@ export function toMedia(context: ServerContext, row: MediaRow, scope: UrlScope =
     thumbnailUrl: kind === 'video' || kind === 'photo' ? buildUrl('thumbnail') : null,
     error: errorCode && mediaFailures[errorCode].message,
   };
+}
+
+export function isAwaitingLowVideo(media: Media): boolean {
+  return needsLowVideo(media) && media.lowUrl === null;
 }

@@ -10,7 +10,7 @@ import {
   type Sql,
 } from '../../db';
 import { limitRows, selectFollowedAuthors } from './fragments';
-import { selectPostColumns, type PostRow, type Viewer } from './postView';
+import { selectPostReferenceColumns, type PostReferenceRow, type Viewer } from './postView';
 import { SCAN_WINDOW_MS, selectTopEntries } from './topEntries.queries';
 
 /** Joins `post`, the row for `candidate.post_id`, if the viewer may see it. */
@@ -20,7 +20,7 @@ export function joinVisiblePost({ viewerId, now }: Viewer): Sql {
     SELECT * FROM visible_posts(${viewerId}, ${now}) WHERE id = candidate.post_id LIMIT 1) AS post`;
 }
 
-export function buildPostPage<Row extends PostRow>(rows: Row[], limit: number): Page<Row> {
+export function buildPostPage<Row extends PostReferenceRow>(rows: Row[], limit: number): Page<Row> {
   return buildPage(rows, limit, row => [row.createdAt, row.id]);
 }
 
@@ -28,10 +28,10 @@ export async function listFollowingRows(
   db: Queryable,
   viewer: Viewer,
   { cursor, limit }: PageQuery,
-): Promise<Page<PostRow>> {
+): Promise<Page<PostReferenceRow>> {
   const pageStart = cursor ? decodeTimeCursor(cursor).timestamp : viewer.now;
   const candidates = selectTopEntries({
-    authors: selectFollowedAuthors(viewer.viewerId),
+    authorIds: sql`ARRAY(${selectFollowedAuthors(viewer.viewerId)})`,
     condition: sql`
       entry.audience <> 'none' AND entry.valid_until = 'infinity'
       AND ${buildBeforeCursorCondition(sql`entry.created_at, entry.post_id`, cursor)}`,
@@ -40,8 +40,8 @@ export async function listFollowingRows(
     minSortKey: sql`'-infinity'`,
     rowCount: limit + 1,
   });
-  const rows = await db.queryRows<PostRow>(sql`
-    SELECT ${selectPostColumns(viewer.viewerId)}
+  const rows = await db.queryRows<PostReferenceRow>(sql`
+    SELECT ${selectPostReferenceColumns(viewer.viewerId)}
     FROM (${candidates}) AS candidate ${joinVisiblePost(viewer)}
     ORDER BY candidate.sort_key DESC, candidate.post_id DESC`);
   return buildPostPage(rows, limit);
@@ -52,7 +52,7 @@ export async function listUserPostRows(
   { viewerId, now }: Viewer,
   authorId: string,
   { kind, cursor, limit }: PageQuery & { kind?: ListedPostKind },
-): Promise<Page<PostRow>> {
+): Promise<Page<PostReferenceRow>> {
   const readablePosts =
     authorId === viewerId ? sql`posts` : sql`visible_posts(${viewerId}, ${now})`;
   const orderedPosts = sql`
@@ -61,8 +61,8 @@ export async function listUserPostRows(
       AND ${kind ? sql`kind = ${kind}` : sql`kind <> 'story'`}
       AND ${buildBeforeCursorCondition(sql`created_at, id`, cursor)}
     ORDER BY created_at DESC, id DESC`;
-  const rows = await db.queryRows<PostRow>(sql`
-    SELECT ${selectPostColumns(viewerId)} FROM (${limitRows(orderedPosts, limit + 1)}) AS post
+  const rows = await db.queryRows<PostReferenceRow>(sql`
+    SELECT ${selectPostReferenceColumns(viewerId)} FROM (${limitRows(orderedPosts, limit + 1)}) AS post
     ORDER BY post.created_at DESC, post.id DESC`);
   return buildPostPage(rows, limit);
 }
@@ -72,10 +72,10 @@ export async function listTagPostRows(
   viewer: Viewer,
   tag: string,
   { cursor, limit }: PageQuery,
-): Promise<Page<PostRow>> {
+): Promise<Page<PostReferenceRow>> {
   // Planned for each execution, because tags differ too much in size to share a generic plan.
-  const rows = await db.queryRows<PostRow>(sql`
-    SELECT ${selectPostColumns(viewer.viewerId)}
+  const rows = await db.queryRows<PostReferenceRow>(sql`
+    SELECT ${selectPostReferenceColumns(viewer.viewerId)}
     FROM post_tags AS candidate ${joinVisiblePost(viewer)}
     WHERE candidate.tag = ${tag}
       AND ${buildBeforeCursorCondition(sql`candidate.created_at, candidate.post_id`, cursor)}

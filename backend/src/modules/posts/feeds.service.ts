@@ -1,7 +1,6 @@
-import type { Page, PageQuery } from '@afterglow/contract/core';
-import type { ListedPostKind, Post } from '@afterglow/contract/posts';
+import type { PageQuery } from '@afterglow/contract/core';
+import type { ListedPostKind } from '@afterglow/contract/posts';
 import type { ServerContext } from '../../context';
-import { mapPage } from '../../db';
 import { AppError } from '../../errors';
 import {
   isUserVisible,
@@ -9,34 +8,42 @@ import {
   listTagPostRows,
   listUserPostRows,
 } from './feeds.queries';
-import { createViewer, toPost } from './postView';
+import type { PostJsonCache } from './postJsonCache';
+import { serializePostPage, type PostPage } from './postPage';
+import { createViewer } from './postView';
 
 export async function getFollowingFeed(
   context: ServerContext,
+  cache: PostJsonCache,
   viewerId: string,
   query: PageQuery,
-): Promise<Page<Post>> {
-  const page = await listFollowingRows(context.db, createViewer(context, viewerId), query);
-  return mapPage(page, row => toPost(context, row));
+): Promise<PostPage> {
+  const viewer = createViewer(context, viewerId);
+  const page = await listFollowingRows(context.db, viewer, query);
+  return serializePostPage(cache, viewer, page);
 }
 
 export async function listUserPosts(
   context: ServerContext,
+  cache: PostJsonCache,
   viewerId: string,
   authorId: string,
   query: PageQuery & { kind?: ListedPostKind },
-): Promise<Page<Post>> {
+): Promise<PostPage> {
   if (!(await isUserVisible(context.db, viewerId, authorId))) throw new AppError('not_found');
-  const page = await listUserPostRows(context.db, createViewer(context, viewerId), authorId, query);
-  return mapPage(page, row => toPost(context, row));
+  const viewer = createViewer(context, viewerId);
+  const page = await listUserPostRows(context.db, viewer, authorId, query);
+  return serializePostPage(cache, viewer, page);
 }
 
 export async function listTagPosts(
   context: ServerContext,
+  cache: PostJsonCache,
   viewerId: string,
   tag: string,
   query: PageQuery,
-): Promise<Page<Post>> {
-  const page = await listTagPostRows(context.db, createViewer(context, viewerId), tag, query);
-  return mapPage(page, row => toPost(context, row));
+): Promise<PostPage> {
+  const viewer = createViewer(context, viewerId);
+  const page = await listTagPostRows(context.db, viewer, tag, query);
+  return serializePostPage(cache, viewer, page);
 }

@@ -1,8 +1,8 @@
-import { join } from 'sql-template-tag';
+import { raw } from 'sql-template-tag';
 import { emptySql, sql, type Queryable, type Sql } from '../../db';
 import { joinVisiblePost } from './feeds.queries';
 import { limitRows } from './fragments';
-import { selectPostColumns, type PostRow, type Viewer } from './postView';
+import { selectPostReferenceColumns, type PostReferenceRow, type Viewer } from './postView';
 import {
   FOLLOW_BONUS_MS,
   MAX_SCORED_INTEREST_COUNT,
@@ -27,35 +27,60 @@ export interface RankingQuery {
   rowCount: number;
 }
 
-export interface RankedPostRow extends PostRow, RankingSignals {
+export interface RankedPostRow extends PostReferenceRow, RankingSignals {
   score: number;
   viewerInterestMask: number;
 }
 
-const VIEWER_INTEREST_MASK = sql`(SELECT interest_mask FROM viewer)`;
+const MIN_SCORE = sql`${Number.MIN_SAFE_INTEGER}::bigint`;
+// A literal, so that the generic plan knows the length of the series.
+const MAX_SHARED_COUNT = raw(String(MAX_SCORED_INTEREST_COUNT));
+
+/** Selects one row, with the viewer's interests and follows as of the first page. */
+function selectViewer(viewerId: string, { rankedAt, viewerInterestMask }: RankingCursor): Sql {
+  // OFFSET stops PostgreSQL from copying these subqueries to each place that uses their column.
+  return sql`
+    SELECT users.id, ${rankedAt}::timestamptz AS ranked_at,
+      coalesce(${viewerInterestMask}, ${selectInterestMask(sql`interests`)}) AS interest_mask,
+      blocked.ids AS blocked_ids, ended.unfollowed_ids,
+      ended.followee_ids || ARRAY(
+        SELECT followee_id FROM follows
+        WHERE follower_id = users.id AND state = 'active' AND created_at <= ${rankedAt}
+      ) AS followee_ids
+    FROM users,
+      LATERAL (SELECT ARRAY(SELECT user_id FROM blocked_user_ids(users.id)) AS ids OFFSET 0) AS blocked,
+      LATERAL (
+        SELECT array_agg(followee_id) AS followee_ids,
+          coalesce(array_agg(followee_id) FILTER (
+            WHERE NOT EXISTS (SELECT FROM follower_access(users.id, followee_id))), '{}'
+          ) AS unfollowed_ids
+        FROM ended_follows
+        WHERE follower_id = users.id AND ended_at > ${rankedAt} AND created_at <= ${rankedAt}
+          AND followee_id <> ALL (blocked.ids)) AS ended
+    WHERE users.id = ${viewerId} OFFSET 0`;
+}
 
 /** Entries as of `rankedAt` that come after the cursor when they receive `bonusMs`. */
-function buildEntryCondition({ cursor, isReelsOnly }: RankingQuery, bonusMs: number): Sql {
+function buildEntryCondition({ cursor, isReelsOnly }: RankingQuery, bonusMs: Sql | number): Sql {
   return sql`
-    (entry.base_score, entry.post_id) < (${cursor.score - bonusMs}::bigint, ${cursor.postId}::uuid)
-    AND entry.valid_until > ${cursor.rankedAt} AND entry.valid_from <= ${cursor.rankedAt}
+    (entry.base_score, entry.post_id) < (${cursor.score}::bigint - ${bonusMs}, ${cursor.postId}::uuid)
+    AND entry.valid_until > viewer.ranked_at AND entry.valid_from <= viewer.ranked_at
     ${isReelsOnly ? sql`AND entry.is_reel` : emptySql}`;
 }
 
 function selectFollowedCandidates(query: RankingQuery): Sql {
   const { score, rankedAt } = query.cursor;
   const startBaseScore = Math.min(score - FOLLOW_BONUS_MS, Date.parse(rankedAt));
-  const isFollowed = sql`entry.author_id NOT IN (
-    SELECT author_id FROM followees WHERE NOT is_followed)`;
+  const isFollowed = sql`entry.author_id <> ALL (viewer.unfollowed_ids)`;
   const topEntries = selectTopEntries({
-    authors: sql`SELECT author_id FROM followees`,
+    authorIds: sql`viewer.followee_ids`,
     extraColumns: sql`, entry.interest_mask, entry.engagement_level, entry.author_id`,
     condition: sql`
       ${buildEntryCondition(query, FOLLOW_BONUS_MS)}
       AND (entry.audience = 'public' OR (entry.audience = 'followers' AND ${isFollowed}))`,
     sortColumn: sql`entry.base_score`,
     windowSortKey: sql`${startBaseScore - SCAN_WINDOW_MS}::bigint`,
-    minSortKey: sql`${Number.MIN_SAFE_INTEGER}::bigint`,
+    minSortKey: MIN_SCORE,
     rowCount: query.rowCount,
   });
   return sql`
@@ -65,24 +90,38 @@ function selectFollowedCandidates(query: RankingQuery): Sql {
 }
 
 /**
- * Selects public entries that share at least `minSharedCount` interests, by base score. One that
- * shares exactly that many and is not selected here is outranked by all that are.
+ * For each `min_shared_count`, selects the public entries that share at least that many interests,
+ * by base score. One that shares exactly that many and is not selected is outranked by all that are.
  */
-function selectPublicCandidates(query: RankingQuery, minSharedCount: number): Sql {
+function selectPublicCandidates(query: RankingQuery, minScore: Sql): Sql {
   const { cursor, rowCount } = query;
-  const sharedCount = sql`bit_count((entry.interest_mask & ${VIEWER_INTEREST_MASK})::bit(32))`;
+  const sharedCount = sql`bit_count((entry.interest_mask & viewer.interest_mask)::bit(32))`;
+  const minBonusMs = sql`min_shared_count * ${SHARED_INTEREST_BONUS_MS}`;
   const score = sql`entry.base_score
     + ${SHARED_INTEREST_BONUS_MS} * least(${sharedCount}, ${MAX_SCORED_INTEREST_COUNT})`;
   const orderedEntries = sql`
     SELECT post_id, ${score} AS score, interest_mask, engagement_level, false AS is_followed
     FROM feed_entries AS entry
-    WHERE audience = 'public'
-      AND ${buildEntryCondition(query, minSharedCount * SHARED_INTEREST_BONUS_MS)}
-      AND CASE WHEN ${sharedCount} >= ${minSharedCount} THEN
+    WHERE audience = 'public' AND ${buildEntryCondition(query, minBonusMs)}
+      AND base_score >= ${minScore} - ${minBonusMs}
+      AND CASE WHEN ${sharedCount} >= min_shared_count THEN
         (${score}, post_id) < (${cursor.score}::bigint, ${cursor.postId}::uuid)
-        AND author_id NOT IN (SELECT author_id FROM excluded_authors) END
+        AND author_id <> viewer.id AND author_id <> ALL (viewer.blocked_ids)
+        AND author_id <> ALL (viewer.followee_ids) END
     ORDER BY base_score DESC, post_id DESC`;
-  return sql`(${limitRows(orderedEntries, rowCount)})`;
+  return sql`
+    SELECT entry.* FROM generate_series(0, ${MAX_SHARED_COUNT}) AS min_shared_count
+    CROSS JOIN LATERAL (${limitRows(orderedEntries, rowCount)}) AS entry`;
+}
+
+function selectCandidates(query: RankingQuery): Sql {
+  // When followed entries fill the page, a public entry has to outrank the last of them.
+  const minScore = sql`(
+    SELECT CASE WHEN count(*) = ${query.rowCount} THEN min(score) ELSE ${MIN_SCORE} END FROM followed)`;
+  return sql`
+    WITH followed AS (${selectFollowedCandidates(query)})
+    SELECT * FROM followed UNION ${selectPublicCandidates(query, minScore)}
+    ORDER BY score DESC, post_id DESC`;
 }
 
 export function listRankedRows(
@@ -91,33 +130,13 @@ export function listRankedRows(
   query: RankingQuery,
 ): Promise<RankedPostRow[]> {
   const { viewerId } = viewer;
-  const { rankedAt, viewerInterestMask } = query.cursor;
-  const candidateQueries = [selectFollowedCandidates(query)];
-  for (let sharedCount = 0; sharedCount <= MAX_SCORED_INTEREST_COUNT; sharedCount++) {
-    candidateQueries.push(selectPublicCandidates(query, sharedCount));
-  }
-  const candidates = sql`${join(candidateQueries, ' UNION ')} ORDER BY score DESC, post_id DESC`;
-
   return db.queryRows(sql`
-    WITH viewer AS MATERIALIZED (
-      SELECT coalesce(${viewerInterestMask}, ${selectInterestMask(sql`interests`)}) AS interest_mask
-      FROM users WHERE id = ${viewerId}),
-    followees AS MATERIALIZED (
-      SELECT followee_id AS author_id, true AS is_followed FROM follows
-      WHERE follower_id = ${viewerId} AND state = 'active' AND created_at <= ${rankedAt}
-      UNION ALL
-      SELECT followee_id, EXISTS (SELECT FROM follower_access(${viewerId}, ended.followee_id))
-      FROM ended_follows AS ended
-      WHERE follower_id = ${viewerId} AND ended_at > ${rankedAt} AND created_at <= ${rankedAt}
-        AND followee_id NOT IN (SELECT user_id FROM blocked_user_ids(${viewerId}))),
-    excluded_authors AS MATERIALIZED (
-      SELECT author_id FROM followees
-      UNION ALL SELECT user_id FROM blocked_user_ids(${viewerId})
-      UNION ALL SELECT ${viewerId}::uuid)
-    SELECT ${selectPostColumns(viewerId)},
+    SELECT ${selectPostReferenceColumns(viewerId)},
       candidate.score, candidate.engagement_level, candidate.is_followed,
-      candidate.interest_mask & ${VIEWER_INTEREST_MASK} AS shared_interest_mask,
-      ${VIEWER_INTEREST_MASK} AS viewer_interest_mask
-    FROM (${limitRows(candidates, query.rowCount)}) AS candidate ${joinVisiblePost(viewer)}
+      candidate.interest_mask & viewer.interest_mask AS shared_interest_mask,
+      viewer.interest_mask AS viewer_interest_mask
+    FROM (${selectViewer(viewerId, query.cursor)}) AS viewer
+    CROSS JOIN LATERAL (${limitRows(selectCandidates(query), query.rowCount)}) AS candidate
+    ${joinVisiblePost(viewer)}
     ORDER BY candidate.score DESC, candidate.post_id DESC`);
 }

@@ -1,10 +1,12 @@
-import { idSchema, timestampSchema, type Page, type PageQuery } from '@afterglow/contract/core';
+import { idSchema, timestampSchema, type PageQuery } from '@afterglow/contract/core';
 import type { RankedPost } from '@afterglow/contract/posts';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import { buildPage, decodeCursor } from '../../db';
 import { listRankedRows, type RankingCursor } from './forYou.queries';
-import { createViewer, toPost } from './postView';
+import type { PostJsonCache } from './postJsonCache';
+import { serializePostPage, type PostPage } from './postPage';
+import { createViewer } from './postView';
 import { getFeedReason, interleaveAuthors } from './ranking';
 
 const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
@@ -27,9 +29,10 @@ function createFirstCursor(now: Date): RankingCursor {
 
 export async function getRankedFeed(
   context: ServerContext,
+  cache: PostJsonCache,
   viewerId: string,
   query: PageQuery & { isReelsOnly: boolean },
-): Promise<Page<RankedPost>> {
+): Promise<PostPage<RankedPost>> {
   const { limit, isReelsOnly } = query;
   const viewer = createViewer(context, viewerId);
   const cursor = query.cursor
@@ -47,8 +50,6 @@ export async function getRankedFeed(
     rankedAt: cursor.rankedAt,
     viewerInterestMask: lastRow.viewerInterestMask,
   }));
-  const posts = items.map(row =>
-    Object.assign(toPost(context, row), { reason: getFeedReason(row) }),
-  );
-  return { items: interleaveAuthors(posts), nextCursor };
+  const page = { items: interleaveAuthors(items), nextCursor };
+  return serializePostPage(cache, viewer, page, row => ({ reason: getFeedReason(row) }));
 }

@@ -3,7 +3,6 @@ import type { ServerContext } from '../../context';
 import { sql, type Sql } from '../../db';
 import { selectUserSummary, toUserSummary, type UserSummaryRow } from '../accounts';
 import { selectMedia, toMedia, type MediaRow } from '../media';
-import { createSignedJsonParser } from './signedJsonParser';
 
 /** Who reads and when, the two arguments of visible_posts(). */
 export interface Viewer {
@@ -15,52 +14,23 @@ export function createViewer({ clock }: ServerContext, viewerId: string): Viewer
   return { viewerId, now: clock.now() };
 }
 
-type ContentFields = Pick<
-  Post,
-  'kind' | 'caption' | 'tags' | 'visibility' | 'failureCode' | 'hiddenReason'
->;
+type ViewerFields = Pick<Post, 'likeCount' | 'commentCount' | 'isLiked'>;
 
 /** The part of a post that is the same for every viewer and rarely changes. */
-interface PostContentRow extends ContentFields {
+type PostContent = Omit<Post, keyof ViewerFields>;
+
+/** What a list reads of a post whose content may be cached. */
+export interface PostReferenceRow
+  extends ViewerFields, Pick<Post, 'id' | 'authorId' | 'createdAt'> {
+  /** Changes with the post's editable columns and with its author's row. */
+  contentVersion: number;
+}
+
+export interface PostRow
+  extends PostReferenceRow, Omit<PostContent, 'author' | 'media' | 'mediaUrls' | 'durationSec'> {
   author: UserSummaryRow;
   media: MediaRow[] | null;
 }
-
-export interface PostRow extends Pick<
-  Post,
-  | 'id'
-  | 'authorId'
-  | 'status'
-  | 'createdAt'
-  | 'expiresAt'
-  | 'likeCount'
-  | 'commentCount'
-  | 'isLiked'
-> {
-  /** A PostContentRow as JSON text. */
-  contentJson: string;
-}
-
-// Many viewers read the same recent posts, and signing their URLs is the costliest part of a page.
-const parseContent = createSignedJsonParser((context, row: PostContentRow) => {
-  const media = (row.media ?? []).map(mediaRow => toMedia(context, mediaRow));
-  const durationsSec = media.map(item => item.durationSec).filter(duration => duration !== null);
-  return {
-    ...row,
-    author: toUserSummary(context, row.author),
-    media,
-    mediaUrls: media.map(item => item.url).filter(url => url !== null),
-    durationSec: durationsSec.length > 0 ? Math.round(Math.max(...durationsSec)) : null,
-  };
-});
-
-const POST_CONTENT = sql`
-  SELECT post.kind, post.caption, post.tags, post.visibility,
-    post.failure_code AS "failureCode", post.hidden_reason AS "hiddenReason",
-    (SELECT ${selectUserSummary(sql`users`)} FROM users WHERE id = post.author_id) AS author,
-    CASE WHEN post.status = 'ready' THEN ARRAY(
-      SELECT (SELECT ${selectMedia(sql`media`)} FROM media WHERE id = media_id)
-      FROM unnest(post.media_ids) AS media_id) END AS media`;
 
 /** Counts the rows of `table` for `post` that a block hides from the viewer. */
 export function selectBlockedRowCount(table: Sql, userColumn: Sql, viewerId: string | null): Sql {
@@ -73,11 +43,12 @@ export function selectBlockedRowCount(table: Sql, userColumn: Sql, viewerId: str
       SELECT DISTINCT user_id FROM blocked_user_ids(${viewerId}))) AS blocked_user_id)`;
 }
 
-/** Selects the columns of a PostRow from the posts row that is aliased `post`. */
-export function selectPostColumns(viewerId: string | null): Sql {
+/** Selects the columns of a PostReferenceRow from the posts row that is aliased `post`. */
+export function selectPostReferenceColumns(viewerId: string | null): Sql {
   return sql`
-    post.id, post.author_id, post.status, post.created_at, post.expires_at,
-    (SELECT row_to_json(content)::text FROM (${POST_CONTENT}) AS content) AS content_json,
+    post.id, post.author_id, post.created_at,
+    (SELECT hashtextextended(post.status || post.visibility || post.caption, xmin::text::bigint)
+      FROM users WHERE id = post.author_id) AS content_version,
     post.like_count - ${selectBlockedRowCount(sql`likes`, sql`user_id`, viewerId)} AS like_count,
     post.comment_count - ${selectBlockedRowCount(sql`comments`, sql`author_id`, viewerId)}
       AS comment_count,
@@ -85,26 +56,47 @@ export function selectPostColumns(viewerId: string | null): Sql {
       AS is_liked`;
 }
 
-export function toPost(context: ServerContext, row: PostRow): Post {
-  const content = parseContent(context, row.contentJson);
+/** Selects the columns of a PostRow from the posts row that is aliased `post`. */
+export function selectPostColumns(viewerId: string | null): Sql {
+  return sql`
+    ${selectPostReferenceColumns(viewerId)}, post.kind, post.caption, post.tags, post.visibility,
+    post.status, post.failure_code, post.hidden_reason, post.expires_at,
+    (SELECT ${selectUserSummary(sql`users`)} FROM users WHERE id = post.author_id) AS author,
+    CASE WHEN post.status = 'ready' THEN to_json(ARRAY(
+      SELECT (SELECT ${selectMedia(sql`media`)} FROM media WHERE id = media_id)
+      FROM unnest(post.media_ids) AS media_id)) END AS media`;
+}
+
+export function toPostContent(context: ServerContext, row: PostRow): PostContent {
+  const media = (row.media ?? []).map(mediaRow => toMedia(context, mediaRow));
+  const durationsSec = media.map(item => item.durationSec).filter(duration => duration !== null);
   return {
     id: row.id,
     authorId: row.authorId,
-    author: content.author,
-    kind: content.kind,
-    media: content.media,
-    mediaUrls: content.mediaUrls,
-    durationSec: content.durationSec,
-    caption: content.caption,
-    tags: content.tags,
-    visibility: content.visibility,
+    author: toUserSummary(context, row.author),
+    kind: row.kind,
+    media,
+    mediaUrls: media.map(item => item.url).filter(url => url !== null),
+    durationSec: durationsSec.length > 0 ? Math.round(Math.max(...durationsSec)) : null,
+    caption: row.caption,
+    tags: row.tags,
+    visibility: row.visibility,
     status: row.status,
-    failureCode: content.failureCode,
-    hiddenReason: content.hiddenReason,
-    likeCount: row.likeCount,
-    commentCount: row.commentCount,
-    isLiked: row.isLiked,
+    failureCode: row.failureCode,
+    hiddenReason: row.hiddenReason,
     createdAt: row.createdAt,
     expiresAt: row.expiresAt,
   };
+}
+
+export function toViewerFields({
+  likeCount,
+  commentCount,
+  isLiked,
+}: PostReferenceRow): ViewerFields {
+  return { likeCount, commentCount, isLiked };
+}
+
+export function toPost(context: ServerContext, row: PostRow): Post {
+  return { ...toPostContent(context, row), ...toViewerFields(row) };
 }

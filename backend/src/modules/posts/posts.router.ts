@@ -5,6 +5,7 @@ import { createComment, deleteComment, listComments } from './comments.service';
 import { getFollowingFeed, listTagPosts, listUserPosts } from './feeds.service';
 import { getRankedFeed } from './forYou.service';
 import { likePost, listLikers, unlikePost } from './likes.service';
+import { PostJsonCache } from './postJsonCache';
 import { deletePost, getPost, updatePost } from './posts.service';
 import { createPost } from './publishing.service';
 import {
@@ -18,25 +19,26 @@ import {
 import { countTagPosts } from './tags.queries';
 
 export function createPostRoutes(context: ServerContext): RouteHandler[] {
+  const cache = new PostJsonCache(context);
   return [
     handleRoute(postRoutes.getFollowingFeed, ({ userId, query }) =>
-      getFollowingFeed(context, userId, query),
+      getFollowingFeed(context, cache, userId, query),
     ),
     handleRoute(postRoutes.getForYouFeed, ({ userId, query }) =>
-      getRankedFeed(context, userId, { ...query, isReelsOnly: false }),
+      getRankedFeed(context, cache, userId, { ...query, isReelsOnly: false }),
     ),
     handleRoute(postRoutes.getReelsFeed, ({ userId, query }) =>
-      getRankedFeed(context, userId, { ...query, isReelsOnly: true }),
+      getRankedFeed(context, cache, userId, { ...query, isReelsOnly: true }),
     ),
     handleRoute(postRoutes.listUserPosts, ({ userId, params, query }) =>
-      listUserPosts(context, userId, params.id, query),
+      listUserPosts(context, cache, userId, params.id, query),
     ),
     handleRoute(postRoutes.getTag, async ({ userId, params }) => ({
       name: params.tag,
       postCount: await countTagPosts(context.db, userId, params.tag),
     })),
     handleRoute(postRoutes.listTagPosts, ({ userId, params, query }) =>
-      listTagPosts(context, userId, params.tag, query),
+      listTagPosts(context, cache, userId, params.tag, query),
     ),
 
     handleRoute(postRoutes.createPost, ({ userId, body }) => createPost(context, userId, body)),

@@ -6,8 +6,8 @@ import { limitRows } from './fragments';
 export const SCAN_WINDOW_MS = 48 * HOUR_MS;
 
 interface TopEntriesOptions {
-  /** A query whose only column is `author_id`. */
-  authors: Sql;
+  /** An expression of type uuid[]. */
+  authorIds: Sql;
   /** Columns of `entry` to select beside `post_id` and `sort_key`, after a comma. */
   extraColumns?: Sql;
   condition: Sql;
@@ -32,10 +32,10 @@ function selectOrderedEntries(options: TopEntriesOptions, rangeCondition: Sql): 
  * authors with the best first entry can contribute, and only down to the worst of those entries.
  */
 function selectEntriesBelowWindow(options: TopEntriesOptions): Sql {
-  const { authors, sortColumn, windowSortKey, minSortKey, rowCount } = options;
+  const { authorIds, sortColumn, windowSortKey, minSortKey, rowCount } = options;
   const authorRange = sql`entry.author_id = author.author_id AND ${sortColumn} < ${windowSortKey}`;
   const topAuthors = sql`
-    SELECT author.author_id, first_entry.sort_key FROM (${authors}) AS author
+    SELECT author.author_id, first_entry.sort_key FROM unnest(${authorIds}) AS author (author_id)
     CROSS JOIN LATERAL (${selectOrderedEntries(options, authorRange)} LIMIT 1) AS first_entry
     ORDER BY first_entry.sort_key DESC, first_entry.post_id DESC`;
   const boundedEntries = selectOrderedEntries(
@@ -55,10 +55,10 @@ function selectEntriesBelowWindow(options: TopEntriesOptions): Sql {
  * page, and PostgreSQL runs the slower probes below the window only when it does not.
  */
 export function selectTopEntries(options: TopEntriesOptions): Sql {
-  const { authors, sortColumn, windowSortKey, rowCount } = options;
+  const { authorIds, sortColumn, windowSortKey, rowCount } = options;
   const windowEntries = selectOrderedEntries(
     options,
-    sql`entry.author_id = ANY (ARRAY(${authors})) AND ${sortColumn} >= ${windowSortKey}`,
+    sql`entry.author_id = ANY (${authorIds}) AND ${sortColumn} >= ${windowSortKey}`,
   );
   return limitRows(
     sql`

@@ -1,14 +1,10 @@
 import { join } from 'node:path';
+import type { Media } from '@afterglow/contract/media';
 import { verifyClipDuration, writeClip, type Clip } from './clip';
 import { toArguments } from './ffmpeg';
 import { writePoster } from './poster';
 import { probeFile, type ProbedStream } from './probe';
-import {
-  MediaRejection,
-  type Conversion,
-  type ConversionResult,
-  type MediaProperties,
-} from './types';
+import { MediaRejection, type Conversion, type ConversionResult } from './types';
 import {
   buildVideoFilters,
   getFilterThreadCount,
@@ -150,8 +146,12 @@ export async function convertVideo(
   };
 }
 
-export function needsLowVideo({ kind, width = 0, height = 0 }: MediaProperties): boolean {
-  return kind === 'video' && Math.min(width, height) > LOW_PROFILE.shortSide;
+export function needsLowVideo({
+  kind,
+  width,
+  height,
+}: Partial<Pick<Media, 'kind' | 'width' | 'height'>>): boolean {
+  return kind === 'video' && Math.min(width ?? 0, height ?? 0) > LOW_PROFILE.shortSide;
 }
 
 export async function encodeLowVideo(conversion: Conversion): Promise<void> {
