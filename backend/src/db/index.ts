@@ -1,7 +1,7 @@
 export { default as sql, empty as emptySql, type Sql } from 'sql-template-tag';
 export { Database, type Queryable, type Transaction } from './database';
 export { isConnectionError, isUniqueViolation } from './databaseErrors';
-export { escapeLikePattern } from './likePattern';
+export { buildContainsCondition, escapeLikePattern } from './likePattern';
 export { migrateDatabase } from './migrate';
 export {
   buildAfterCursorCondition,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { coinRoutes } from '@afterglow/contract/coins';
 import { liveRoutes } from '@afterglow/contract/live';
 import { setUpTestServer, sql, type TestUser } from '../../../test/support';
@@ -176,6 +177,16 @@ describe("a session's gifts", () => {
         { user: { id: sender.id }, giftCount: 2, coinTotal: 15 },
       ],
     });
+  });
+
+  test('keep the totals that precede the gift_room_totals migration', async () => {
+    await sendGift(sender, live, 'comet');
+    await server.db.pool.query('DROP TABLE gift_room_totals; DROP INDEX gift_totals_ranking');
+    const migrationUrl = new URL('../../migrations/015_gift_room_totals.sql', import.meta.url);
+
+    await server.db.pool.query(await readFile(migrationUrl, 'utf8'));
+
+    expect(await getSessionGifts(host)).toMatchObject({ giftCount: 1, coinTotal: 50 });
   });
 
   test('omit a supporter whom the viewer blocked', async () => {

@@ -5,6 +5,7 @@ import { USER_COLUMNS } from '../../src/modules/privacy/userColumns';
 const NON_USER_COLUMNS = [
   'ai_messages.request_id',
   'conversations.visibility_salt',
+  'gift_room_totals.session_id',
   'gift_sends.session_id',
   'gift_totals.session_id',
   'live_participants.lease_ids',

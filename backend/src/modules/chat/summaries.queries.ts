@@ -5,7 +5,14 @@ import {
 } from '@afterglow/contract/chat';
 import type { PageQuery } from '@afterglow/contract/core';
 import type { ServerContext } from '../../context';
-import { buildBeforeCursorCondition, emptySql, sql, type Queryable, type Sql } from '../../db';
+import {
+  buildBeforeCursorCondition,
+  buildContainsCondition,
+  emptySql,
+  sql,
+  type Queryable,
+  type Sql,
+} from '../../db';
 import { selectUserSummary, type UserSummaryRow } from '../accounts';
 import type { ConversationAccess } from './access';
 import {
@@ -116,9 +123,7 @@ export function listDirectSummaries(
   { q: searchText, cursor, limit }: PageQuery & { q: string },
 ): Promise<(ConversationSummaryRow & { peer: UserSummaryRow; lastMessageAt: string })[]> {
   const searchCondition = searchText
-    ? sql`AND strpos(
-        fold_search_text(peer.display_name || ' @' || peer.handle COLLATE "default"),
-        fold_search_text(${searchText})) > 0`
+    ? sql`AND ${buildContainsCondition(sql`peer.search_text`, searchText.replace(/^@/, ''))}`
     : emptySql;
   return db.queryRows(sql`
     SELECT ${selectSummaryColumns(userId)}, member.last_message_at,

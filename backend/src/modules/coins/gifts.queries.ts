@@ -26,9 +26,13 @@ type SessionGiftsRow = Omit<SessionGifts, 'supporters'> & {
   supporters: (Omit<Supporter, 'user'> & { user: UserSummaryRow })[];
 };
 
+const ADD_GIFT_TO_TOTAL = sql`
+  SET gift_count = total.gift_count + 1, coin_total = total.coin_total + excluded.coin_total`;
+
 /**
- * Checks access and balance, debits, and records the gift in one statement, which locks only the
- * sender's rows. Returns null, with nothing written, if a check fails or the id exists.
+ * Checks access and balance, debits, and records the gift in one statement, which locks the
+ * sender's rows and one of the room's 256 totals. Returns null, with nothing written, if a check
+ * fails or the id exists.
  */
 export async function chargeGift(
   db: Database,
@@ -53,8 +57,11 @@ export async function chargeGift(
       ), gift_total AS (
         INSERT INTO gift_totals AS total (session_id, sender_id, gift_count, coin_total)
         SELECT session_id, sender_id, 1, coins FROM debit, gift_send
-        ON CONFLICT (session_id, sender_id) DO UPDATE
-        SET gift_count = total.gift_count + 1, coin_total = total.coin_total + excluded.coin_total
+        ON CONFLICT (session_id, sender_id) DO UPDATE ${ADD_GIFT_TO_TOTAL}
+      ), room_total AS (
+        INSERT INTO gift_room_totals AS total (session_id, shard, gift_count, coin_total)
+        SELECT session_id, get_byte(uuid_send(sender_id), 0), 1, coins FROM debit, gift_send
+        ON CONFLICT (session_id, shard) DO UPDATE ${ADD_GIFT_TO_TOTAL}
       ), ledger_entry AS (
         INSERT INTO coin_ledger (user_id, kind, amount, balance_after, gift_send_id, created_at)
         SELECT sender_id, 'gift', -coins, coin_balance, id, created_at FROM debit, gift_send
@@ -85,12 +92,11 @@ export function aggregateSessionGifts(
   sessionId: string,
 ): Promise<SessionGiftsRow> {
   return db.queryOne(sql`
-    WITH sender_totals AS (
-      SELECT sender_id, gift_count, coin_total FROM gift_totals WHERE session_id = ${sessionId}
-    ), top_senders AS (
-      SELECT sender.*, gift_count, coin_total
-      FROM sender_totals JOIN visible_users(${viewerId}) AS sender ON sender.id = sender_id
-      ORDER BY coin_total DESC, sender.id LIMIT ${MAX_TOP_SUPPORTERS}
+    WITH top_senders AS (
+      SELECT sender.*, gift_count, coin_total FROM gift_totals
+      CROSS JOIN LATERAL (SELECT * FROM visible_users(${viewerId}) WHERE id = sender_id LIMIT 1) AS sender
+      WHERE session_id = ${sessionId}
+      ORDER BY coin_total DESC, sender_id LIMIT ${MAX_TOP_SUPPORTERS}
     )
     SELECT coalesce(sum(gift_count), 0)::bigint AS gift_count,
       coalesce(sum(coin_total), 0)::bigint AS coin_total,
@@ -98,5 +104,5 @@ export function aggregateSessionGifts(
         SELECT json_build_object('user', ${selectUserSummary(sql`top_senders`)},
           'giftCount', top_senders.gift_count, 'coinTotal', top_senders.coin_total)
         FROM top_senders ORDER BY top_senders.coin_total DESC, top_senders.id)) AS supporters
-    FROM sender_totals`);
+    FROM gift_room_totals WHERE session_id = ${sessionId}`);
 }

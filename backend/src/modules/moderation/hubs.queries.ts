@@ -1,9 +1,15 @@
 import type { Page } from '@afterglow/contract/core';
 import type { HubListing, HubListingQuery } from '@afterglow/contract/moderation';
 import type { ServerContext } from '../../context';
-import { buildBeforeCursorCondition, buildPage, emptySql, mapPage, sql } from '../../db';
+import {
+  buildBeforeCursorCondition,
+  buildContainsCondition,
+  buildPage,
+  emptySql,
+  mapPage,
+  sql,
+} from '../../db';
 import { selectUserSummary, toUserSummary, type UserSummaryRow } from '../accounts';
-import { buildContainsCondition } from './searchCondition';
 
 type HubListingRow = Omit<HubListing, 'owner'> & { owner: UserSummaryRow };
 

@@ -3,6 +3,7 @@ import { idSchema, type Page } from '@afterglow/contract/core';
 import type { MemberListing, MemberQuery, MemberRecord } from '@afterglow/contract/moderation';
 import {
   buildBeforeCursorCondition,
+  buildContainsCondition,
   buildPage,
   emptySql,
   sql,
@@ -11,7 +12,6 @@ import {
   type Transaction,
 } from '../../db';
 import { selectUserSummary, type UserSummaryRow } from '../accounts';
-import { buildContainsCondition } from './searchCondition';
 
 type MemberRow<Member> = Omit<Member, 'id' | 'handle' | 'displayName' | 'avatarUrl'> & {
   summary: UserSummaryRow;
@@ -30,7 +30,7 @@ const SCOPE_CONDITIONS: Record<MemberQuery['scope'], Sql> = {
   staff: IS_STAFF,
 };
 
-/** An exact handle, e-mail address or id comes first, then partial matches, newest first. */
+/** An exact e-mail address or id finds only its account. An exact handle precedes partial matches. */
 export async function searchMemberRows(
   db: Queryable,
   { q, scope, cursor, limit }: MemberQuery,
@@ -41,16 +41,18 @@ export async function searchMemberRows(
   const selectMembers = sql`
     SELECT ${LISTING_COLUMNS} FROM users WHERE handle IS NOT NULL AND ${SCOPE_CONDITIONS[scope]}`;
 
+  const exactRows =
+    term && !cursor
+      ? await db.queryRows<MemberRow<MemberListing>>(sql`${selectMembers} AND ${isExactMatch}`)
+      : [];
+  if (exactRows.some(row => row.summary.handle !== term))
+    return { items: exactRows, nextCursor: null };
+
   const rows = await db.queryRows<MemberRow<MemberListing>>(sql`
     ${selectMembers} AND ${buildBeforeCursorCondition(sql`created_at, id`, cursor)}
       ${term ? sql`AND ${buildContainsCondition(SEARCH_TEXT, term)} AND ${isExactMatch} IS NOT TRUE` : emptySql}
     ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`);
   const page = buildPage(rows, limit, row => [row.createdAt, row.summary.id]);
-  if (!term || cursor) return page;
-
-  const exactRows = await db.queryRows<MemberRow<MemberListing>>(
-    sql`${selectMembers} AND ${isExactMatch}`,
-  );
   return { ...page, items: [...exactRows, ...page.items] };
 }
 
