@@ -28,7 +28,7 @@ export class Room {
   readonly viewers = new Set<Viewer>();
   readonly publishersBySeat = new Map<number, Publisher>();
   private readonly instanceId = randomBytes(6).toString('hex');
-  private readonly fanOut = new FanOut(this.viewers);
+  private readonly fanOut = new FanOut(this.viewers, layer => this.selectVideo(layer));
   private replacedSessionIds: string[] = [];
 
   constructor(private readonly endpoint: MediaEndpoint) {}

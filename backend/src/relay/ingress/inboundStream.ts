@@ -1,6 +1,7 @@
-import { RtcpReceiverInfo, type RtcpSenderInfo, type RtpPacket, unwrapRtx } from 'werift-rtp';
+import { RtcpReceiverInfo, type RtcpSenderInfo } from 'werift-rtp';
 import { preparePayload } from '../rtp/payloads';
 import { writeKeyframeRequest, writeNack } from '../rtp/rtcpWriter';
+import type { ParsedRtpPacket } from '../rtp/rtpParser';
 import { RtpTemplate } from '../rtp/rtpTemplate';
 import { getClockRate } from '../sdp/answer';
 import type { OfferedCodec } from '../sdp/offer';
@@ -57,25 +58,25 @@ export class InboundStream {
   }
 
   /** Returns the packet to forward, if any. Throws if its payload is truncated. */
-  receivePacket(received: RtpPacket, nowMs: number): MediaPacket | undefined {
-    const isRtx = received.header.ssrc !== this.ssrc;
+  receivePacket(received: ParsedRtpPacket, nowMs: number): MediaPacket | undefined {
+    const isRtx = received.ssrc !== this.ssrc;
     if (isRtx && received.payload.length === 0) return undefined;
-    const { header, payload: rawPayload } = isRtx
-      ? unwrapRtx(received, this.codec.payloadType, this.ssrc)
-      : received;
-    const { payload, isEntryPoint } = preparePayload(this.codec.name, rawPayload);
-    const arrival = this.lossTracker.recordPacket(header.sequenceNumber, nowMs);
+    // A retransmission's payload starts with the original sequence number.
+    const sequenceNumber = isRtx ? received.payload.readUInt16BE() : received.sequenceNumber;
+    const originalPayload = isRtx ? received.payload.subarray(2) : received.payload;
+    const { payload, isEntryPoint } = preparePayload(this.codec.name, originalPayload);
+    const arrival = this.lossTracker.recordPacket(sequenceNumber, nowMs);
     if (!arrival) return undefined;
 
     const packet: MediaPacket = {
       source: this,
       index: arrival.index,
       isLate: arrival.isLate,
-      timestamp: header.timestamp,
+      timestamp: received.timestamp,
       // The rest of a late keyframe has already been forwarded.
       isEntryPoint: isEntryPoint && !arrival.isLate,
       receivedAtMs: nowMs,
-      template: new RtpTemplate(payload, header.marker),
+      template: new RtpTemplate(payload, received.marker),
     };
     if (payload.length > 0) this.lastPacketAtMs = nowMs;
     this.interval.byteCount += payload.length;

@@ -1,7 +1,7 @@
 import type { StreamMode } from '@afterglow/contract/streaming';
-import { RtpPacket } from 'werift-rtp';
 import type { RtcpMessage } from '../rtp/rtcpParser';
 import { writeReceiverReport } from '../rtp/rtcpWriter';
+import { parseRtp, readUInt16Extension } from '../rtp/rtpParser';
 import { TRANSPORT_CC_URI } from '../sdp/answer';
 import { InvalidOfferError, type Offer, type OfferedSection } from '../sdp/offer';
 import { Session } from '../session';
@@ -137,14 +137,19 @@ export class Publisher extends Session {
     return stream;
   }
 
+  private recordArrival(extensionBlock: Buffer, nowMs: number): void {
+    if (this.transportCcId === undefined) return;
+    const sequenceNumber = readUInt16Extension(extensionBlock, this.transportCcId);
+    if (sequenceNumber !== undefined) this.transportFeedback.recordArrival(sequenceNumber, nowMs);
+  }
+
   private readPacket(buffer: Buffer, nowMs: number): MediaPacket | undefined {
     try {
-      const packet = RtpPacket.deSerialize(buffer);
-      const extension = packet.header.extensions.find(({ id }) => id === this.transportCcId);
-      if (extension) this.transportFeedback.recordArrival(extension.payload.readUInt16BE(), nowMs);
-      return this.streamsBySsrc.get(packet.header.ssrc)?.receivePacket(packet, nowMs);
+      const packet = parseRtp(buffer);
+      if (packet.extensionBlock) this.recordArrival(packet.extensionBlock, nowMs);
+      return this.streamsBySsrc.get(packet.ssrc)?.receivePacket(packet, nowMs);
     } catch {
-      // werift throws on a truncated header or payload.
+      // The parsers throw on a truncated header or payload.
       return undefined;
     }
   }

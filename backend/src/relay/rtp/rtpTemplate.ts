@@ -1,8 +1,8 @@
 import { ExtensionProfiles } from 'werift-rtp';
+import { MARKER_BIT } from './rtpParser';
 import { toSequenceNumber } from './sequenceNumbers';
 
 const VERSION_AND_EXTENSION_BITS = 0x90;
-const MARKER_BIT = 0x80;
 const HEADER_SIZE = 20;
 
 /** An extension block of zeros is padding. */
