@@ -6,7 +6,6 @@ import { followChangedEvent } from '../people';
 import {
   commentCreatedEvent,
   commentDeletingEvent,
-  findPosts,
   postDeletingEvent,
   postLikedEvent,
   postMentionEvent,
@@ -48,10 +47,9 @@ export function subscribeToNotifiableEvents(context: ServerContext): void {
 
   events.subscribe(
     postMentionEvent,
-    async (transaction, { userIds, postId, commentId, authorId }) => {
+    async (transaction, { userIds, postId, postAuthorId, commentId, authorId }) => {
       // The post's author is already notified of the comment itself.
-      const [post] = await findPosts(context, transaction, authorId, [postId]);
-      const recipientIds = userIds.filter(userId => userId !== post?.authorId);
+      const recipientIds = userIds.filter(userId => userId !== postAuthorId);
       await sendNotification(context, transaction, recipientIds, {
         kind: 'mention',
         subjectId: commentId ?? postId,

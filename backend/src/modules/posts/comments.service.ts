@@ -33,8 +33,8 @@ function storeComment(
     const { authorId: postAuthorId } = await lockEngageablePost(transaction, viewer, postId);
     if (!(await insertComment(transaction, viewer, postId, newComment))) return;
 
-    const source = { postId, commentId: newComment.id, authorId };
-    await context.events.emit(transaction, commentCreatedEvent, { ...source, postAuthorId });
+    const source = { postId, postAuthorId, commentId: newComment.id, authorId };
+    await context.events.emit(transaction, commentCreatedEvent, source);
     await announceText(context, transaction, source, newComment.text);
     await raiseEngagementLevel(transaction, postId, context.clock.now());
   });

@@ -35,6 +35,7 @@ export const commentDeletingEvent = defineDomainEvent<CommentReference>('comment
 
 export interface MentionSource {
   postId: string;
+  postAuthorId: string;
   /** Null for a mention in the caption. */
   commentId: string | null;
   authorId: string;

@@ -79,7 +79,7 @@ export async function updatePost(
     await updatePostContent(transaction, updated, context.clock.now());
     await announcePostChange(context, transaction, updated);
     if (updated.status === 'ready') {
-      const source = { postId, commentId: null, authorId };
+      const source = { postId, postAuthorId: authorId, commentId: null, authorId };
       await announceText(context, transaction, source, updated.caption, previous.caption);
     }
   });

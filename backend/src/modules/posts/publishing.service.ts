@@ -31,7 +31,8 @@ async function publishPost(
   await markPostReady(transaction, postId, now, expiresAt);
   if (kind !== 'story') await insertFeedEntry(transaction, postId);
   await announcePostChange(context, transaction, { ...post, status: 'ready' });
-  await announceText(context, transaction, { postId, commentId: null, authorId }, caption);
+  const source = { postId, postAuthorId: authorId, commentId: null, authorId };
+  await announceText(context, transaction, source, caption);
 }
 
 /** Publishes a waiting post when all its media is ready, and fails it when any item has failed. */
