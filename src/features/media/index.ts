@@ -5,6 +5,7 @@ import { PermissionExplanationScreen } from './screens/PermissionExplanationScre
 export { LoadFailureOverlay } from './components/LoadFailureOverlay';
 export { MediaImage } from './components/MediaImage';
 export { RecordingWaveform } from './components/RecordingWaveform';
+export { SeekTrack } from './components/SeekTrack';
 export { buildTimeSliderProps } from './components/timeSliderProps';
 export { VideoPlayer } from './components/VideoPlayer';
 export { VoiceNotePlayer } from './components/VoiceNotePlayer';

@@ -16,9 +16,11 @@ export function LoadFailureOverlay({ message, onRetry }: LoadFailureOverlayProps
       pointerEvents="box-none"
       className="absolute inset-0 items-center justify-center gap-2 bg-scrim px-gutter"
     >
-      <Text variant="label" className="text-center">
-        {message}
-      </Text>
+      <View pointerEvents="none">
+        <Text variant="label" className="text-center">
+          {message}
+        </Text>
+      </View>
       {onRetry && (
         <Button
           label={t('actions.retry')}

@@ -47,6 +47,7 @@ export function MediaImage({
 
   return (
     <View
+      pointerEvents="none"
       accessible={label !== undefined}
       role={label ? 'img' : undefined}
       aria-label={label}

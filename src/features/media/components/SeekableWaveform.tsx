@@ -1,13 +1,10 @@
 import { computePeaks } from '@afterglow/contract/media';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
-import { buildTimeSliderProps } from './timeSliderProps';
+import { SeekTrack } from './SeekTrack';
 import { countBars, Waveform } from './Waveform';
-
-const SEEK_STEP_SEC = 5;
 
 interface SeekableWaveformProps {
   waveform: number[];
@@ -36,24 +33,19 @@ export function SeekableWaveform({
   );
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        {...buildTimeSliderProps({
-          label: t('voice.position'),
-          positionSec,
-          durationSec,
-          stepSec: SEEK_STEP_SEC,
-          onChange: seekToPosition,
-        })}
-        className="min-h-touch flex-1 justify-center"
-        onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      >
-        <Waveform
-          peaks={computePeaks(waveform, barCount)}
-          highlightedCount={Math.ceil((positionSec / durationSec) * barCount)}
-          height={height}
-        />
-      </View>
-    </GestureDetector>
+    <SeekTrack
+      label={t('voice.position')}
+      positionSec={positionSec}
+      durationSec={durationSec}
+      gesture={gesture}
+      onChange={seekToPosition}
+      onWidthChange={setWidth}
+    >
+      <Waveform
+        peaks={computePeaks(waveform, barCount)}
+        highlightedCount={Math.ceil((positionSec / durationSec) * barCount)}
+        height={height}
+      />
+    </SeekTrack>
   );
 }

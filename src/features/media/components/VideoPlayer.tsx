@@ -86,7 +86,10 @@ function VideoSurface({
   );
 }
 
-/** Fills its parent. The parent draws the controls. */
+/**
+ * Fills its parent, and passes touches to a sibling beneath it. Inside a Pressable, its retry
+ * button would be unreachable for VoiceOver.
+ */
 export function VideoPlayer({ shouldPreload = false, ...props }: VideoPlayerProps): ReactElement {
   const { media, isActive, fit } = props;
   return (

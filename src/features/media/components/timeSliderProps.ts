@@ -1,7 +1,7 @@
 import type { ViewProps } from 'react-native';
 import { formatDuration } from '#shared/format';
 
-interface TimeSliderOptions {
+export interface TimeSliderOptions {
   label: string;
   positionSec: number;
   durationSec: number;

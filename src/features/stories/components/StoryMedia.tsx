@@ -87,7 +87,11 @@ function PhotoPlayback({
         onLoad={() => setLoadState('loaded')}
         onFailure={() => setLoadState('failed')}
       />
-      {isActive && loadState === 'loading' && <Spinner size="large" color="white" />}
+      {isActive && loadState === 'loading' && (
+        <View pointerEvents="none">
+          <Spinner size="large" color="white" />
+        </View>
+      )}
       {isActive && loadState === 'failed' && (
         <LoadFailureOverlay message={t('viewer.photoFailed')} onRetry={retryLoad} />
       )}
@@ -137,7 +141,7 @@ export function StoryMedia(props: StoryMediaProps): ReactElement {
   return (
     <View
       aria-hidden={!isActive}
-      pointerEvents={isActive ? 'auto' : 'none'}
+      pointerEvents={isActive ? 'box-none' : 'none'}
       className="absolute inset-0 items-center justify-center"
       // Android's video surface ignores opacity, and a preloaded one would cover the active one.
       style={{ opacity: isActive ? 1 : 0, transform: [{ translateX: isActive ? 0 : 2 * width }] }}

@@ -77,23 +77,24 @@ export function StoryPlayer({
     <View className="flex-1 select-none overflow-hidden bg-background-deep">
       <Animated.View style={[styles.frame, dragStyle]}>
         <GestureDetector gesture={panGesture}>
-          <Pressable
-            {...pressableProps}
-            accessibilityRole="adjustable"
-            aria-label={t('viewer.position', {
-              name: story.author.displayName,
-              position: index + 1,
-              total: stories.length,
-            })}
-            aria-valuemin={1}
-            aria-valuemax={stories.length}
-            aria-valuenow={index + 1}
-            accessibilityActions={ADJUST_ACTIONS}
-            onAccessibilityAction={({ nativeEvent }) =>
-              changeStory(nativeEvent.actionName === 'increment' ? 1 : -1)
-            }
-            className="flex-1"
-          >
+          <View collapsable={false} className="flex-1">
+            <Pressable
+              {...pressableProps}
+              accessibilityRole="adjustable"
+              aria-label={t('viewer.position', {
+                name: story.author.displayName,
+                position: index + 1,
+                total: stories.length,
+              })}
+              aria-valuemin={1}
+              aria-valuemax={stories.length}
+              aria-valuenow={index + 1}
+              accessibilityActions={ADJUST_ACTIONS}
+              onAccessibilityAction={({ nativeEvent }) =>
+                changeStory(nativeEvent.actionName === 'increment' ? 1 : -1)
+              }
+              className="flex-1"
+            />
             {mountedMedia.map(media => (
               <StoryMedia
                 key={`${media.id}:${restartCount}`}
@@ -104,7 +105,7 @@ export function StoryPlayer({
                 onEnd={() => changeStory(1)}
               />
             ))}
-          </Pressable>
+          </View>
         </GestureDetector>
         <View
           pointerEvents="box-none"

@@ -19,7 +19,7 @@ interface StoryGestureHandlers {
 
 interface StoryGestures {
   panGesture: PanGesture;
-  /** Taps go through a Pressable, so that a button inside the story takes its own presses. */
+  /** Taps go through a Pressable, so that a button above the story takes its own presses. */
   pressableProps: PressableProps;
   dragStyle: ReturnType<typeof useAnimatedStyle<ViewStyle>>;
   /** A finger rests on the story or drags it. */

@@ -70,15 +70,14 @@ function VideoSlide({ post, media, fit, isActive, onDoubleTap }: SlideContentPro
         aria-label={formatSlideLabel(post, media)}
         className="flex-1"
         onPress={handlePress}
-      >
-        <VideoPlayer
-          media={media}
-          fit={fit}
-          isActive={isActive}
-          muted={isMuted || !media.hasAudio}
-          loop
-        />
-      </Pressable>
+      />
+      <VideoPlayer
+        media={media}
+        fit={fit}
+        isActive={isActive}
+        muted={isMuted || !media.hasAudio}
+        loop
+      />
       <MediaBadge
         icon="play"
         label={isReel ? `${t('kinds.reel')} · ${duration}` : duration}

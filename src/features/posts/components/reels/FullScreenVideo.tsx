@@ -62,26 +62,27 @@ export const FullScreenVideo = memo(function FullScreenVideo({
       <Pressable
         role="button"
         aria-label={t(isPaused ? 'media.play' : 'media.pause')}
-        className="flex-1 select-none items-center justify-center"
+        className="flex-1 select-none"
         onPress={handlePress}
-      >
-        <VideoPlayer
-          ref={playerRef}
-          media={media}
-          fit={fit}
-          isActive={isActive}
-          isPaused={isPaused}
-          shouldPreload={shouldPreload}
-          muted={isMuted}
-          loop
-          onProgress={positionSec => seekBarRef.current?.setPositionSec(positionSec)}
-        />
-        {isPaused && (
+      />
+      <VideoPlayer
+        ref={playerRef}
+        media={media}
+        fit={fit}
+        isActive={isActive}
+        isPaused={isPaused}
+        shouldPreload={shouldPreload}
+        muted={isMuted}
+        loop
+        onProgress={positionSec => seekBarRef.current?.setPositionSec(positionSec)}
+      />
+      {isPaused && (
+        <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
           <View className="size-20 items-center justify-center rounded-full bg-scrim pl-1">
             <Icon name="play" size={38} color="white" />
           </View>
-        )}
-      </Pressable>
+        </View>
+      )}
       <HeartBurst ref={heartBurstRef} />
       <EdgeOverlay edge="bottom" className="px-4">
         <View pointerEvents="box-none" className="gap-2 pr-14">

@@ -1,13 +1,11 @@
 import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
-import { buildTimeSliderProps } from '#features/media';
+import { SeekTrack } from '#features/media';
 import { Text } from '#shared/components';
 import { formatDuration } from '#shared/format';
-
-const SEEK_STEP_SEC = 5;
 
 /** The position arrives through a handle, so that playback re-renders only the bar. */
 export interface SeekBarHandle {
@@ -50,29 +48,24 @@ export function SeekBar({ ref, durationSec, onSeek }: SeekBarProps): ReactElemen
 
   return (
     <View className="select-none flex-row items-center gap-3">
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+      <SeekTrack
+        label={t('media.seek')}
+        positionSec={positionSec}
+        durationSec={durationSec}
+        gesture={gesture}
+        onChange={seekToPosition}
+        onWidthChange={setWidth}
+      >
         <View
-          {...buildTimeSliderProps({
-            label: t('media.seek'),
-            positionSec,
-            durationSec,
-            stepSec: SEEK_STEP_SEC,
-            onChange: seekToPosition,
-          })}
-          className="min-h-touch flex-1 justify-center"
-          onLayout={event => setWidth(event.nativeEvent.layout.width)}
+          className="overflow-hidden rounded-full bg-white/30"
+          style={{ height: draggedSec === null ? 3 : 8 }}
         >
           <View
-            className="overflow-hidden rounded-full bg-white/30"
-            style={{ height: draggedSec === null ? 3 : 8 }}
-          >
-            <View
-              className="h-full bg-white"
-              style={{ width: `${(positionSec / durationSec) * 100}%` }}
-            />
-          </View>
+            className="h-full bg-white"
+            style={{ width: `${(positionSec / durationSec) * 100}%` }}
+          />
         </View>
-      </GestureDetector>
+      </SeekTrack>
       <Text aria-hidden variant="small" color="white" style={{ fontVariant: ['tabular-nums'] }}>
         {formatDuration(positionSec)} / {formatDuration(Math.round(durationSec))}
       </Text>
