@@ -128,9 +128,20 @@ async function isRateLimitShared(): Promise<boolean> {
   return (await sendWriteAndGetRemainingCount(user)) === remainingCount - 2;
 }
 
-describe('while Redis is down', () => {
-  beforeAll(() => redis.stop('SIGKILL'));
+describe.each([
+  ['is down', 'SIGKILL'],
+  ['does not answer', 'SIGSTOP'],
+])('while Redis %s', (_state, signal) => {
+  beforeAll(async () => {
+    const users = [await firstServer.createUser(), await secondServer.createUser()];
+    const channels = await Promise.all(users.map(user => user.join(`user:${user.id}`)));
+    redis.sendSignal(signal);
+    // A server notices at its next command, and then makes its sockets reconnect.
+    await Promise.all(users.map(sendWriteAndGetRemainingCount));
+    await Promise.all(channels.map(channel => channel.waitForEvent('phx_error')));
+  });
   afterAll(async () => {
+    await redis.stop('SIGKILL');
     await redis.start();
     await waitUntil(isRateLimitShared);
   });
@@ -157,6 +168,15 @@ describe('after a Redis outage', () => {
     await operation().finally(() => redis.start());
     await waitUntil(isRateLimitShared);
   }
+
+  test('rate limits are shared again', async () => {
+    await runDuringOutage(() => sendWriteAndGetRemainingCount(firstUser));
+
+    expect([
+      await sendWriteAndGetRemainingCount(firstUser),
+      await sendWriteAndGetRemainingCount(firstUser.switchServer(secondServer)),
+    ]).toEqual([WRITE_LIMIT - 1, WRITE_LIMIT - 2]);
+  });
 
   test('an idle reader receives the message that was sent during it', async () => {
     const hub = await createHub(firstUser, [secondUser]);

@@ -37,9 +37,13 @@ export class ServiceProcess {
     return this;
   }
 
+  sendSignal(signal: NodeJS.Signals): void {
+    this.child.kill(signal);
+  }
+
   /** Resolves with the exit code once the process and the children that share its output ended. */
   async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
-    this.child.kill(signal);
+    this.sendSignal(signal);
     const [exitCode] = await this.closed;
     return exitCode;
   }

@@ -1,6 +1,5 @@
 import { MemoryStore, type Store } from 'express-rate-limit';
 import { Redis } from 'ioredis';
-import type { RedisReply } from 'rate-limit-redis';
 import { ConfigurationError, type Settings } from '../config';
 import type { Logger } from '../logger';
 import {
@@ -12,6 +11,7 @@ import {
 import { FailoverRateLimitStore } from './failoverRateLimitStore';
 
 const REDIS_COMMAND_TIMEOUT_MS = 2000;
+const REDIS_SOCKET_TIMEOUT_MS = 6000;
 const REDIS_RECONNECT_DELAY_MS = 500;
 const REDIS_KEEP_ALIVE_DELAY_MS = 10_000;
 
@@ -26,10 +26,9 @@ export async function connectCoordination(
   settings: Settings,
   logger: Logger,
 ): Promise<Coordination> {
-  const postgresTransport = new PostgresTransport(settings.DATABASE_URL, logger);
   if (!settings.REDIS_URL) {
     return {
-      busTransport: postgresTransport,
+      busTransport: new PostgresTransport(settings.DATABASE_URL, logger),
       createRateLimitStore: () => new MemoryStore(),
       close: () => {},
     };
@@ -44,7 +43,7 @@ export async function connectCoordination(
     keepAlive: REDIS_KEEP_ALIVE_DELAY_MS,
     commandTimeout: REDIS_COMMAND_TIMEOUT_MS,
     // Closes the connection to a Redis that has stopped answering, which starts the failover.
-    socketTimeout: REDIS_COMMAND_TIMEOUT_MS,
+    socketTimeout: REDIS_SOCKET_TIMEOUT_MS,
     retryStrategy: () => REDIS_RECONNECT_DELAY_MS,
   });
   redis.on('error', error => logger.warn('Redis connection failed', { error }));
@@ -55,15 +54,9 @@ export async function connectCoordination(
   return {
     busTransport: new FailoverTransport(
       new RedisTransport(redis, logger),
-      postgresTransport,
-      logger,
+      new PostgresTransport(settings.DATABASE_URL, logger, 'afterglow_failover'),
     ),
-    createRateLimitStore: limitName =>
-      new FailoverRateLimitStore({
-        prefix: `afterglow:limit:${limitName}:`,
-        sendCommand: (command: string, ...commandArguments) =>
-          redis.call(command, ...commandArguments) as Promise<RedisReply>,
-      }),
+    createRateLimitStore: limitName => new FailoverRateLimitStore(redis, limitName, logger),
     close: () => redis.disconnect(),
   };
 }

@@ -1,7 +1,6 @@
 import { EventEmitter } from 'node:events';
-import { waitUntil } from '../../../test/support/waitUntil';
+import { jest } from '@jest/globals';
 import { FailoverTransport } from '../../src/adapters/busTransport';
-import { createLogger } from '../../src/logger';
 
 let primaryBroker, standbyBroker, sender, receiver;
 
@@ -18,11 +17,7 @@ function createTransport(broker: EventEmitter) {
 
 async function startProcess() {
   const primary = createTransport(primaryBroker);
-  const transport = new FailoverTransport(
-    primary,
-    createTransport(standbyBroker),
-    createLogger('silent'),
-  );
+  const transport = new FailoverTransport(primary, createTransport(standbyBroker));
   const state = { primary, transport, messages: [], gapCount: 0 };
   await transport.listen({
     onMessage: text => state.messages.push(text),
@@ -32,13 +27,15 @@ async function startProcess() {
 }
 
 beforeEach(async () => {
+  jest.useFakeTimers();
   primaryBroker = new EventEmitter();
   standbyBroker = new EventEmitter();
   sender = await startProcess();
   receiver = await startProcess();
+  await jest.advanceTimersByTimeAsync(1000);
 });
 
-afterEach(() => Promise.all([sender.transport.close(), receiver.transport.close()]));
+afterEach(() => jest.useRealTimers());
 
 test('leaves the standby unused while every process is connected', async () => {
   standbyBroker.removeAllListeners();
@@ -57,11 +54,29 @@ test('delivers the message of a disconnected sender', async () => {
   expect(receiver.messages).toEqual(['hello']);
 });
 
-test('delivers to a disconnected receiver once it has reported a gap', async () => {
-  receiver.primary.isConnected = false;
-  await waitUntil(() => receiver.gapCount === 1);
+describe('while only the receiver is disconnected', () => {
+  beforeEach(async () => {
+    receiver.primary.isConnected = false;
+    await jest.advanceTimersByTimeAsync(60_000);
+  });
 
-  await sender.transport.send('hello');
+  test('it receives messages', async () => {
+    await sender.transport.send('hello');
 
-  expect(receiver.messages).toEqual(['hello']);
+    expect(receiver.messages).toEqual(['hello']);
+  });
+
+  test('it alone reports one gap', () => {
+    expect([sender.gapCount, receiver.gapCount]).toEqual([0, 1]);
+  });
+
+  test('its reconnection ends the failover', async () => {
+    receiver.primary.isConnected = true;
+    await jest.advanceTimersByTimeAsync(60_000);
+    standbyBroker.removeAllListeners();
+
+    await sender.transport.send('hello');
+
+    expect(receiver.messages).toEqual(['hello']);
+  });
 });

@@ -1,4 +1,3 @@
-import type { Logger } from '../../logger';
 import type { BusListener, BusTransport } from './busTransport';
 import type { RedisTransport } from './redisTransport';
 
@@ -9,32 +8,34 @@ const FAILOVER_LEASE_MS = 5000;
 /**
  * Sends through `primary`, and through `standby` while any process is disconnected from `primary`.
  * That process keeps requesting the failover through `standby`, on which every process listens.
+ * The two messages on either side of a switch can arrive in either order.
  */
 export class FailoverTransport implements BusTransport {
   private failoverEndsAtMs = 0;
   private hasRequestedFailover = false;
-  private requestTimer?: NodeJS.Timeout;
+  private isClosed = false;
+  private checkTimer?: NodeJS.Timeout;
 
   constructor(
     private readonly primary: RedisTransport,
     private readonly standby: BusTransport,
-    private readonly logger: Logger,
   ) {}
 
   async listen(listener: BusListener): Promise<void> {
     await this.primary.listen(listener);
     await this.standby.listen({
-      ...listener,
       onMessage: text => {
-        if (text === FAILOVER_REQUEST)
-          this.failoverEndsAtMs = performance.now() + FAILOVER_LEASE_MS;
+        if (text === FAILOVER_REQUEST) this.extendFailover(FAILOVER_LEASE_MS);
         else listener.onMessage(text);
       },
+      onReconnect: () => {
+        this.extendFailover(FAILOVER_LEASE_MS);
+        listener.onReconnect();
+      },
     });
-    this.requestTimer = setInterval(() => {
-      if (this.primary.isConnected) this.hasRequestedFailover = false;
-      else void this.requestFailover(listener);
-    }, FAILOVER_REQUEST_INTERVAL_MS);
+    // A failover may be in progress whose next request has not arrived yet.
+    this.extendFailover(2 * FAILOVER_REQUEST_INTERVAL_MS);
+    await this.checkPrimary(listener);
   }
 
   /** A failed send is not repeated on the other transport, because it may have been delivered. */
@@ -44,19 +45,32 @@ export class FailoverTransport implements BusTransport {
   }
 
   async close(): Promise<void> {
-    clearInterval(this.requestTimer);
+    this.isClosed = true;
+    clearTimeout(this.checkTimer);
     await Promise.all([this.primary.close(), this.standby.close()]);
   }
 
-  private async requestFailover(listener: BusListener): Promise<void> {
-    try {
-      await this.standby.send(FAILOVER_REQUEST);
-    } catch (error) {
-      this.logger.warn('Event bus failover failed', { error });
-      return;
-    }
+  private extendFailover(durationMs: number): void {
+    this.failoverEndsAtMs = Math.max(this.failoverEndsAtMs, performance.now() + durationMs);
+  }
+
+  /** Returns false if `standby` is down too, which it logs itself. */
+  private requestFailover(): Promise<boolean> {
+    return this.standby.send(FAILOVER_REQUEST).then(
+      () => true,
+      () => false,
+    );
+  }
+
+  private async checkPrimary(listener: BusListener): Promise<void> {
+    const isFailoverRequested = !this.primary.isConnected && (await this.requestFailover());
+    if (this.isClosed) return;
     // Messages sent between the disconnection and the first request were missed.
-    if (!this.hasRequestedFailover) listener.onReconnect();
-    this.hasRequestedFailover = true;
+    if (isFailoverRequested && !this.hasRequestedFailover) listener.onReconnect();
+    this.hasRequestedFailover = isFailoverRequested;
+    this.checkTimer = setTimeout(
+      () => void this.checkPrimary(listener),
+      FAILOVER_REQUEST_INTERVAL_MS,
+    );
   }
 }

@@ -2,7 +2,6 @@ import pg from 'pg';
 import type { Logger } from '../../logger';
 import type { BusListener, BusTransport } from './busTransport';
 
-const CHANNEL_NAME = 'afterglow_events';
 const RECONNECT_DELAY_MS = 500;
 const TIMEOUT_MS = 10_000;
 // A NOTIFY payload must be shorter than 8,000 bytes.
@@ -22,12 +21,13 @@ export class PostgresTransport implements BusTransport {
   constructor(
     private readonly databaseUrl: string,
     private readonly logger: Logger,
+    private readonly channelName = 'afterglow_events',
   ) {}
 
   async listen(listener: BusListener): Promise<void> {
     const client = new pg.Client({
       connectionString: this.databaseUrl,
-      application_name: CHANNEL_NAME,
+      application_name: this.channelName,
       connectionTimeoutMillis: TIMEOUT_MS,
       query_timeout: TIMEOUT_MS,
       keepAlive: true,
@@ -49,7 +49,7 @@ export class PostgresTransport implements BusTransport {
 
     try {
       await client.connect();
-      await client.query(`LISTEN ${CHANNEL_NAME}`);
+      await client.query(`LISTEN ${this.channelName}`);
     } catch (error) {
       await client.end();
       throw error;
@@ -60,7 +60,7 @@ export class PostgresTransport implements BusTransport {
     // PostgreSQL delivers the notifications of one statement together and in order.
     await this.client?.query({
       name: 'publish_events',
-      text: `SELECT pg_notify('${CHANNEL_NAME}', chunk) FROM unnest($1::text[]) AS chunk`,
+      text: `SELECT pg_notify('${this.channelName}', chunk) FROM unnest($1::text[]) AS chunk`,
       values: [splitIntoChunks(text)],
     });
   }

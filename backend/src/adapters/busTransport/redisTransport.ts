@@ -12,6 +12,10 @@ export class RedisTransport implements BusTransport {
   ) {
     this.subscriber = publisher.duplicate({ autoResubscribe: false });
     this.subscriber.on('error', error => logger.warn('Event bus connection failed', { error }));
+    // The subscriber sends no commands, so it cannot detect that Redis has stopped answering.
+    publisher.on('close', () => {
+      if (this.subscriber.status === 'ready') this.subscriber.disconnect(true);
+    });
     // Redis channels ignore the database number, which separates deployments on one server.
     this.channelName = `afterglow:events:${publisher.options.db}`;
   }
