@@ -1,7 +1,7 @@
 import { sql, type Queryable } from '../db';
 
-/** Long-running jobs have their own workers, so that a transcode never delays a push. */
-export type WorkerPoolName = 'default' | 'longRunning';
+/** Each pool has its own workers: a transcode never delays a push, nor an export an upload. */
+export type WorkerPoolName = 'default' | 'uploads' | 'background';
 
 export interface Job<Payload> {
   name: string;

@@ -31,7 +31,8 @@ export async function startJobRunner(
 ): Promise<JobRunner> {
   const concurrencyByPool: Record<WorkerPoolName, number> = {
     default: DEFAULT_POOL_CONCURRENCY,
-    longRunning: settings.LONG_JOB_CONCURRENCY,
+    uploads: settings.LONG_JOB_CONCURRENCY,
+    background: Math.ceil(settings.LONG_JOB_CONCURRENCY / 2),
   };
   const workerLogger = new WorkerLogger(() => (level, message) => {
     logger.log(level === 'error' ? 'error' : 'debug', message);

@@ -1,14 +1,14 @@
 import { defineJob } from '../../jobs';
 
-const TRANSCODING_OPTIONS = { pool: 'longRunning', maxAttempts: 4 } as const;
+const MAX_TRANSCODING_ATTEMPTS = 4;
 
-export const processUploadJob = defineJob<{ mediaId: string }>(
-  'media.processUpload',
-  TRANSCODING_OPTIONS,
-);
-export const createLowVideoJob = defineJob<{ mediaId: string }>(
-  'media.createLowVideo',
-  TRANSCODING_OPTIONS,
-);
+export const processUploadJob = defineJob<{ mediaId: string }>('media.processUpload', {
+  pool: 'uploads',
+  maxAttempts: MAX_TRANSCODING_ATTEMPTS,
+});
+export const createLowVideoJob = defineJob<{ mediaId: string }>('media.createLowVideo', {
+  pool: 'background',
+  maxAttempts: MAX_TRANSCODING_ATTEMPTS,
+});
 export const deleteOriginalJob = defineJob<{ mediaId: string }>('media.deleteOriginal');
 export const deleteFilesJob = defineJob<{ mediaIds: string[] }>('media.deleteFiles');

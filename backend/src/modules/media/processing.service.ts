@@ -15,9 +15,6 @@ import { addRenditionSizes, findProcessingRequest, markReady } from './uploads.q
 import { failUpload } from './uploads.service';
 import { runInWorkDirectory } from './workDirectories';
 
-// Larger numbers run later, so a waiting upload is processed before any 360p copy.
-const LOW_VIDEO_PRIORITY = 10;
-
 async function storeRenditions(
   { adapters }: ServerContext,
   mediaId: string,
@@ -46,14 +43,7 @@ function publishMedia(
     if (!(await markReady(transaction, mediaId, result))) return;
     await addRenditionSizes(transaction, mediaId, sizes);
     await enqueueJob(transaction, deleteOriginalJob, { mediaId });
-    if (needsLowVideo(result)) {
-      await enqueueJob(
-        transaction,
-        createLowVideoJob,
-        { mediaId },
-        { priority: LOW_VIDEO_PRIORITY },
-      );
-    }
+    if (needsLowVideo(result)) await enqueueJob(transaction, createLowVideoJob, { mediaId });
     await events.emit(transaction, mediaReadyEvent, { mediaId });
   });
 }

@@ -22,12 +22,12 @@ import {
 } from './exports.queries';
 
 export const buildExportJob = defineJob<ExportReference>('privacy.buildExport', {
-  pool: 'longRunning',
+  pool: 'background',
   maxAttempts: 8,
 });
 export const deleteArchiveJob = defineJob<{ exportId: string }>('privacy.deleteArchive');
 
-/** A higher value runs later: a waiting media conversion goes before an export. */
+/** A higher value runs later: a waiting 360p encode goes before an export. */
 const EXPORT_JOB_PRIORITY = 100;
 
 export function getArchiveKey(exportId: string): string {
