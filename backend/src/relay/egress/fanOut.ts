@@ -37,13 +37,17 @@ export class FanOut {
     // A frame is useless before its last packet, and sending it in one batch keeps each viewer's
     // state in the CPU cache.
     if (packet.template.marker && packet.source === this.selectVideo('large')) this.flushQueue();
-    else this.batchTimer ??= setTimeout(() => this.flushQueue(), this.getBatchDelayMs());
+    else
+      this.batchTimer ??= setTimeout(
+        () => this.flushQueue(),
+        this.getBatchDelayMs(packet.receivedAtMs),
+      );
   }
 
-  private getBatchDelayMs(): number {
-    const maxDelayMs = this.selectVideo('large')
-      ? MAX_VIDEO_BATCH_DELAY_MS
-      : MAX_AUDIO_BATCH_DELAY_MS;
+  private getBatchDelayMs(nowMs: number): number {
+    const lastVideoAtMs = this.selectVideo('large')?.lastPacketAtMs ?? -Infinity;
+    const isFrameExpected = nowMs - lastVideoAtMs < MAX_VIDEO_BATCH_DELAY_MS;
+    const maxDelayMs = isFrameExpected ? MAX_VIDEO_BATCH_DELAY_MS : MAX_AUDIO_BATCH_DELAY_MS;
     return Math.min(maxDelayMs, this.viewers.size * BATCH_DELAY_MS_PER_VIEWER);
   }
 
