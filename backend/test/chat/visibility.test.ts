@@ -73,6 +73,20 @@ describe('direct conversations', () => {
     ]);
   });
 
+  test.each([
+    ['@ana', 'ana.one'],
+    ['＠ana', 'ana.two'],
+    ['Lima @ana', 'ana.three'],
+  ])('a search for "%s" finds the handle %s', async (q, handle) => {
+    const peers = [
+      await server.createUser({ displayName: 'Lima', handle }),
+      await server.createUser({ displayName: 'Dana' }),
+    ];
+    for (const peer of peers)
+      await sendText(peer, (await openDirectConversation(peer, recipient)).id, 'hi');
+    expect(await listConversations(recipient, { q })).toMatchObject([{ peer: { handle } }]);
+  });
+
   test('dmPolicy is checked on each message of an open channel', async () => {
     const channel = await sender.join(getConversationTopic(conversationId));
     await setDmPolicy('none');

@@ -122,8 +122,10 @@ export function listDirectSummaries(
   userId: string,
   { q: searchText, cursor, limit }: PageQuery & { q: string },
 ): Promise<(ConversationSummaryRow & { peer: UserSummaryRow; lastMessageAt: string })[]> {
+  // In search_text, the handle follows a space instead of an @.
+  const term = searchText.normalize('NFKC').replace(/ ?@/, ' ');
   const searchCondition = searchText
-    ? sql`AND ${buildContainsCondition(sql`peer.search_text`, searchText.replace(/^@/, ''))}`
+    ? sql`AND ${buildContainsCondition(sql`peer.search_text`, term)}`
     : emptySql;
   return db.queryRows(sql`
     SELECT ${selectSummaryColumns(userId)}, member.last_message_at,
