@@ -64,6 +64,19 @@ test('a video that stalls continues at 360p', async ({ server, openPhone }) => {
   );
 });
 
+test('a failed video has a retry button outside its link, where VoiceOver can reach it', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone({ user: await server.createUser() });
+  const { page } = phone;
+  await page.route(/\/video\?/, route => route.fulfill({ status: 404 }));
+  await phone.openLink(await publishFile(server, 'post', await createVideo()));
+
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await expect(page.getByRole('link').getByRole('button')).toHaveCount(0);
+});
+
 test('a voice note plays from the tapped point of its waveform', async ({ server, openPhone }) => {
   const link = await publishFile(server, 'voice', await createAudio({ durationSec: 80 }));
   const { page } = await openPhone({ user: await server.createUser(), link });

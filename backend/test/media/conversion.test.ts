@@ -224,6 +224,14 @@ describe('videos', () => {
     expect(green / red).toBeLessThan(0.2);
   });
 
+  test('keeps every frame of HDR video that tags only its transfer function', async () => {
+    const source = await createVideo({
+      outputOptions: '-pix_fmt yuv420p10le -color_trc smpte2084',
+    });
+    const { output } = await convertFile(source);
+    expect((await probeMedia(output)).video.nb_frames).toBe('10');
+  });
+
   test('keeps the duration of a variable-rate video', async () => {
     const source = await createVideo({
       durationSec: 4,

@@ -56,7 +56,7 @@ function buildPictureFilters(stream: ProbedStream, { width, height }: Size): str
     return [
       // Scaling comes first, on integer samples, because the floating-point steps are expensive.
       `zscale=w=${width}:h=${height}:f=bicubic:min=2020_ncl:m=2020_ncl:pin=2020:p=2020`,
-      'zscale=t=linear:npl=100:p=bt709',
+      'zscale=min=2020_ncl:pin=2020:t=linear:npl=100:p=bt709',
       'format=gbrpf32le',
       'tonemap=hable:desat=0',
       'zscale=t=bt709:m=bt709:r=tv',
