@@ -71,5 +71,7 @@ export class TestSocket {
 
   disconnect(): void {
     this.socket.disconnect();
+    // Cancels the timeout of a pending rejoin, which would keep the test process alive.
+    for (const channel of [...this.socket.channels]) channel.leave();
   }
 }
