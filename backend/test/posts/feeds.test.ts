@@ -305,15 +305,27 @@ describe('tags', () => {
 describe.each([
   ['Following', listFollowing],
   ['For you', listForYou],
-])('%s across the scan window', (_feedName, listFeed) => {
+])('%s across the scan window and the recent period', (_feedName, listFeed) => {
   test.each([1, 3, 20])('lists followed posts newest first in pages of %i', async limit => {
     const authors = [author, await createUnrelatedUser()];
     await Promise.all(authors.map(followee => followUser(viewer, followee)));
     const expectedPosts = [];
-    for (const [index, windowCount] of [0.6, 2, 1, 0.6, 0.1].entries()) {
+    for (const [index, windowCount] of [0.4, 0.6, 0.6, 2, 1, 0.6, 0.1].entries()) {
       expectedPosts.unshift(await createPost(server, authors[index % authors.length]));
       await server.advanceClock((windowCount * SCAN_WINDOW_MS) / 1000);
     }
     expect(getIds(await listFeed({ query: { limit } }))).toEqual(getIds(expectedPosts));
   });
+});
+
+test('the sweep removes only old entries from the recent indexes', async () => {
+  await createPost(server, author);
+  await server.advanceClock(48 * HOUR_SEC);
+  const newerPost = await createPost(server, author);
+
+  await server.advanceClock(7 * 24 * HOUR_SEC);
+
+  expect(await server.db.queryRows(sql`SELECT post_id FROM feed_entries WHERE is_recent`)).toEqual([
+    { postId: newerPost.id },
+  ]);
 });

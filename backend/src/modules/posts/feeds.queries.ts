@@ -11,6 +11,7 @@ import {
 } from '../../db';
 import { limitRows, selectFollowedAuthors } from './fragments';
 import { selectPostReferenceColumns, type PostReferenceRow, type Viewer } from './postView';
+import { isWithinRecentPeriod } from './recentEntries.queries';
 import { SCAN_WINDOW_MS, selectTopEntries } from './topEntries.queries';
 
 /** Joins `post`, the row for `candidate.post_id`, if the viewer may see it. */
@@ -30,13 +31,15 @@ export async function listFollowingRows(
   { cursor, limit }: PageQuery,
 ): Promise<Page<PostReferenceRow>> {
   const pageStart = cursor ? decodeTimeCursor(cursor).timestamp : viewer.now;
+  const windowStart = addMilliseconds(pageStart, -SCAN_WINDOW_MS);
   const candidates = selectTopEntries({
     authorIds: sql`ARRAY(${selectFollowedAuthors(viewer.viewerId)})`,
     condition: sql`
       entry.audience <> 'none' AND entry.valid_until = 'infinity'
       AND ${buildBeforeCursorCondition(sql`entry.created_at, entry.post_id`, cursor)}`,
     sortColumn: sql`entry.created_at`,
-    windowSortKey: sql`${addMilliseconds(pageStart, -SCAN_WINDOW_MS)}`,
+    windowSortKey: sql`${windowStart}`,
+    isWindowRecent: isWithinRecentPeriod(windowStart.getTime(), viewer.now),
     minSortKey: sql`'-infinity'`,
     rowCount: limit + 1,
   });

@@ -10,6 +10,7 @@ import {
   SHARED_INTEREST_BONUS_MS,
   type RankingSignals,
 } from './ranking';
+import { isWithinRecentPeriod } from './recentEntries.queries';
 import { SCAN_WINDOW_MS, selectTopEntries } from './topEntries.queries';
 
 /** A position in the ranking, with the inputs that must stay the same for all its pages. */
@@ -68,9 +69,9 @@ function buildEntryCondition({ cursor, isReelsOnly }: RankingQuery, bonusMs: Sql
     ${isReelsOnly ? sql`AND entry.is_reel` : emptySql}`;
 }
 
-function selectFollowedCandidates(query: RankingQuery): Sql {
+function selectFollowedCandidates(query: RankingQuery, now: Date): Sql {
   const { score, rankedAt } = query.cursor;
-  const startBaseScore = Math.min(score - FOLLOW_BONUS_MS, Date.parse(rankedAt));
+  const windowBaseScore = Math.min(score - FOLLOW_BONUS_MS, Date.parse(rankedAt)) - SCAN_WINDOW_MS;
   const isFollowed = sql`entry.author_id <> ALL (viewer.unfollowed_ids)`;
   const topEntries = selectTopEntries({
     authorIds: sql`viewer.followee_ids`,
@@ -79,7 +80,8 @@ function selectFollowedCandidates(query: RankingQuery): Sql {
       ${buildEntryCondition(query, FOLLOW_BONUS_MS)}
       AND (entry.audience = 'public' OR (entry.audience = 'followers' AND ${isFollowed}))`,
     sortColumn: sql`entry.base_score`,
-    windowSortKey: sql`${startBaseScore - SCAN_WINDOW_MS}::bigint`,
+    windowSortKey: sql`${windowBaseScore}::bigint`,
+    isWindowRecent: isWithinRecentPeriod(windowBaseScore, now),
     minSortKey: MIN_SCORE,
     rowCount: query.rowCount,
   });
@@ -114,12 +116,12 @@ function selectPublicCandidates(query: RankingQuery, minScore: Sql): Sql {
     CROSS JOIN LATERAL (${limitRows(orderedEntries, rowCount)}) AS entry`;
 }
 
-function selectCandidates(query: RankingQuery): Sql {
+function selectCandidates(query: RankingQuery, now: Date): Sql {
   // When followed entries fill the page, a public entry has to outrank the last of them.
   const minScore = sql`(
     SELECT CASE WHEN count(*) = ${query.rowCount} THEN min(score) ELSE ${MIN_SCORE} END FROM followed)`;
   return sql`
-    WITH followed AS (${selectFollowedCandidates(query)})
+    WITH followed AS (${selectFollowedCandidates(query, now)})
     SELECT * FROM followed UNION ${selectPublicCandidates(query, minScore)}
     ORDER BY score DESC, post_id DESC`;
 }
@@ -136,7 +138,7 @@ export function listRankedRows(
       candidate.interest_mask & viewer.interest_mask AS shared_interest_mask,
       viewer.interest_mask AS viewer_interest_mask
     FROM (${selectViewer(viewerId, query.cursor)}) AS viewer
-    CROSS JOIN LATERAL (${limitRows(selectCandidates(query), query.rowCount)}) AS candidate
+    CROSS JOIN LATERAL (${limitRows(selectCandidates(query, viewer.now), query.rowCount)}) AS candidate
     ${joinVisiblePost(viewer)}
     ORDER BY candidate.score DESC, candidate.post_id DESC`);
 }

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../clock';
 import type { ServerContext, ServerModule } from '../../context';
 import type { Transaction } from '../../db';
 import { accountDeactivatedEvent, accountReactivatedEvent, privacyChangedEvent } from '../accounts';
@@ -6,6 +7,7 @@ import { setEngagementActive } from './engagement.queries';
 import { syncListings } from './listings.queries';
 import { createPostRoutes } from './posts.router';
 import { handleMediaProcessed } from './publishing.service';
+import { clearExpiredRecentFlags } from './recentEntries.queries';
 
 export { hideComment, restoreComment } from './comments.queries';
 export * from './posts.events';
@@ -39,5 +41,14 @@ export function createPostsModule(context: ServerContext): ServerModule {
   events.subscribe(accountReactivatedEvent, (transaction, { userId }) =>
     handleAccountStatusChange(transaction, userId, true),
   );
-  return { routes: createPostRoutes(context) };
+  return {
+    routes: createPostRoutes(context),
+    sweeps: [
+      {
+        name: 'posts.clearExpiredRecentFlags',
+        intervalMs: 10 * MINUTE_MS,
+        run: () => clearExpiredRecentFlags(context.db, clock.now()),
+      },
+    ],
+  };
 }

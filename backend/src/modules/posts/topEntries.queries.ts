@@ -14,6 +14,8 @@ interface TopEntriesOptions {
   sortColumn: Sql;
   /** The value of the sort column that is SCAN_WINDOW_MS below the page's start. */
   windowSortKey: Sql;
+  /** Every entry in the window has `is_recent`, so the scan can use a much smaller index. */
+  isWindowRecent: boolean;
   /** A value of the sort column's type that is below every stored value. */
   minSortKey: Sql;
   rowCount: number;
@@ -55,10 +57,11 @@ function selectEntriesBelowWindow(options: TopEntriesOptions): Sql {
  * page, and PostgreSQL runs the slower probes below the window only when it does not.
  */
 export function selectTopEntries(options: TopEntriesOptions): Sql {
-  const { authorIds, sortColumn, windowSortKey, rowCount } = options;
+  const { authorIds, sortColumn, windowSortKey, isWindowRecent, rowCount } = options;
   const windowEntries = selectOrderedEntries(
     options,
-    sql`entry.author_id = ANY (${authorIds}) AND ${sortColumn} >= ${windowSortKey}`,
+    sql`entry.author_id = ANY (${authorIds}) AND ${sortColumn} >= ${windowSortKey}
+      ${isWindowRecent ? sql`AND entry.is_recent` : emptySql}`,
   );
   return limitRows(
     sql`
