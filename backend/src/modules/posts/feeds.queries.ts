@@ -14,6 +14,8 @@ import { selectPostReferenceColumns, type PostReferenceRow, type Viewer } from '
 import { isWithinRecentPeriod } from './recentEntries.queries';
 import { SCAN_WINDOW_MS, selectTopEntries } from './topEntries.queries';
 
+type DatedPostRow = PostReferenceRow & { createdAt: string };
+
 /** Joins `post`, the row for `candidate.post_id`, if the viewer may see it. */
 export function joinVisiblePost({ viewerId, now }: Viewer): Sql {
   // LIMIT keeps this a primary key lookup for each candidate, whatever the planner estimates.
@@ -21,7 +23,7 @@ export function joinVisiblePost({ viewerId, now }: Viewer): Sql {
     SELECT * FROM visible_posts(${viewerId}, ${now}) WHERE id = candidate.post_id LIMIT 1) AS post`;
 }
 
-export function buildPostPage<Row extends PostReferenceRow>(rows: Row[], limit: number): Page<Row> {
+export function buildPostPage<Row extends DatedPostRow>(rows: Row[], limit: number): Page<Row> {
   return buildPage(rows, limit, row => [row.createdAt, row.id]);
 }
 
@@ -29,7 +31,7 @@ export async function listFollowingRows(
   db: Queryable,
   viewer: Viewer,
   { cursor, limit }: PageQuery,
-): Promise<Page<PostReferenceRow>> {
+): Promise<Page<DatedPostRow>> {
   const pageStart = cursor ? decodeTimeCursor(cursor).timestamp : viewer.now;
   const windowStart = addMilliseconds(pageStart, -SCAN_WINDOW_MS);
   const candidates = selectTopEntries({
@@ -43,8 +45,8 @@ export async function listFollowingRows(
     minSortKey: sql`'-infinity'`,
     rowCount: limit + 1,
   });
-  const rows = await db.queryRows<PostReferenceRow>(sql`
-    SELECT ${selectPostReferenceColumns(viewer.viewerId)}
+  const rows = await db.queryRows<DatedPostRow>(sql`
+    SELECT ${selectPostReferenceColumns(viewer.viewerId)}, post.created_at
     FROM (${candidates}) AS candidate ${joinVisiblePost(viewer)}
     ORDER BY candidate.sort_key DESC, candidate.post_id DESC`);
   return buildPostPage(rows, limit);
@@ -55,7 +57,7 @@ export async function listUserPostRows(
   { viewerId, now }: Viewer,
   authorId: string,
   { kind, cursor, limit }: PageQuery & { kind?: ListedPostKind },
-): Promise<Page<PostReferenceRow>> {
+): Promise<Page<DatedPostRow>> {
   const readablePosts =
     authorId === viewerId ? sql`posts` : sql`visible_posts(${viewerId}, ${now})`;
   const orderedPosts = sql`
@@ -64,8 +66,9 @@ export async function listUserPostRows(
       AND ${kind ? sql`kind = ${kind}` : sql`kind <> 'story'`}
       AND ${buildBeforeCursorCondition(sql`created_at, id`, cursor)}
     ORDER BY created_at DESC, id DESC`;
-  const rows = await db.queryRows<PostReferenceRow>(sql`
-    SELECT ${selectPostReferenceColumns(viewerId)} FROM (${limitRows(orderedPosts, limit + 1)}) AS post
+  const rows = await db.queryRows<DatedPostRow>(sql`
+    SELECT ${selectPostReferenceColumns(viewerId)}, post.created_at
+    FROM (${limitRows(orderedPosts, limit + 1)}) AS post
     ORDER BY post.created_at DESC, post.id DESC`);
   return buildPostPage(rows, limit);
 }
@@ -75,10 +78,10 @@ export async function listTagPostRows(
   viewer: Viewer,
   tag: string,
   { cursor, limit }: PageQuery,
-): Promise<Page<PostReferenceRow>> {
+): Promise<Page<DatedPostRow>> {
   // Planned for each execution, because tags differ too much in size to share a generic plan.
-  const rows = await db.queryRows<PostReferenceRow>(sql`
-    SELECT ${selectPostReferenceColumns(viewer.viewerId)}
+  const rows = await db.queryRows<DatedPostRow>(sql`
+    SELECT ${selectPostReferenceColumns(viewer.viewerId)}, post.created_at
     FROM post_tags AS candidate ${joinVisiblePost(viewer)}
     WHERE candidate.tag = ${tag}
       AND ${buildBeforeCursorCondition(sql`candidate.created_at, candidate.post_id`, cursor)}

@@ -1,7 +1,6 @@
-import { raw } from 'sql-template-tag';
 import { emptySql, sql, type Queryable, type Sql } from '../../db';
 import { joinVisiblePost } from './feeds.queries';
-import { limitRows } from './fragments';
+import { limitRows, toSqlLiteral } from './fragments';
 import { selectPostReferenceColumns, type PostReferenceRow, type Viewer } from './postView';
 import {
   FOLLOW_BONUS_MS,
@@ -29,13 +28,15 @@ export interface RankingQuery {
 }
 
 export interface RankedPostRow extends PostReferenceRow, RankingSignals {
+  authorId: string;
   score: number;
   viewerInterestMask: number;
 }
 
-const MIN_SCORE = sql`${Number.MIN_SAFE_INTEGER}::bigint`;
-// A literal, so that the generic plan knows the length of the series.
-const MAX_SHARED_COUNT = raw(String(MAX_SCORED_INTEREST_COUNT));
+const MIN_SCORE = toSqlLiteral(Number.MIN_SAFE_INTEGER);
+const MAX_SHARED_COUNT = toSqlLiteral(MAX_SCORED_INTEREST_COUNT);
+const FOLLOW_BONUS = toSqlLiteral(FOLLOW_BONUS_MS);
+const SHARED_INTEREST_BONUS = toSqlLiteral(SHARED_INTEREST_BONUS_MS);
 
 /** Selects one row, with the viewer's interests and follows as of the first page. */
 function selectViewer(viewerId: string, { rankedAt, viewerInterestMask }: RankingCursor): Sql {
@@ -62,7 +63,7 @@ function selectViewer(viewerId: string, { rankedAt, viewerInterestMask }: Rankin
 }
 
 /** Entries as of `rankedAt` that come after the cursor when they receive `bonusMs`. */
-function buildEntryCondition({ cursor, isReelsOnly }: RankingQuery, bonusMs: Sql | number): Sql {
+function buildEntryCondition({ cursor, isReelsOnly }: RankingQuery, bonusMs: Sql): Sql {
   return sql`
     (entry.base_score, entry.post_id) < (${cursor.score}::bigint - ${bonusMs}, ${cursor.postId}::uuid)
     AND entry.valid_until > viewer.ranked_at AND entry.valid_from <= viewer.ranked_at
@@ -77,7 +78,7 @@ function selectFollowedCandidates(query: RankingQuery, now: Date): Sql {
     authorIds: sql`viewer.followee_ids`,
     extraColumns: sql`, entry.interest_mask, entry.engagement_level, entry.author_id`,
     condition: sql`
-      ${buildEntryCondition(query, FOLLOW_BONUS_MS)}
+      ${buildEntryCondition(query, FOLLOW_BONUS)}
       AND (entry.audience = 'public' OR (entry.audience = 'followers' AND ${isFollowed}))`,
     sortColumn: sql`entry.base_score`,
     windowSortKey: sql`${windowBaseScore}::bigint`,
@@ -86,7 +87,7 @@ function selectFollowedCandidates(query: RankingQuery, now: Date): Sql {
     rowCount: query.rowCount,
   });
   return sql`
-    SELECT post_id, sort_key + ${FOLLOW_BONUS_MS} AS score, interest_mask, engagement_level,
+    SELECT post_id, sort_key + ${FOLLOW_BONUS} AS score, interest_mask, engagement_level,
       ${isFollowed} AS is_followed
     FROM (${topEntries}) AS entry`;
 }
@@ -98,9 +99,9 @@ function selectFollowedCandidates(query: RankingQuery, now: Date): Sql {
 function selectPublicCandidates(query: RankingQuery, minScore: Sql): Sql {
   const { cursor, rowCount } = query;
   const sharedCount = sql`bit_count((entry.interest_mask & viewer.interest_mask)::bit(32))`;
-  const minBonusMs = sql`min_shared_count * ${SHARED_INTEREST_BONUS_MS}`;
+  const minBonusMs = sql`min_shared_count * ${SHARED_INTEREST_BONUS}`;
   const score = sql`entry.base_score
-    + ${SHARED_INTEREST_BONUS_MS} * least(${sharedCount}, ${MAX_SCORED_INTEREST_COUNT})`;
+    + ${SHARED_INTEREST_BONUS} * least(${sharedCount}, ${MAX_SHARED_COUNT})`;
   const orderedEntries = sql`
     SELECT post_id, ${score} AS score, interest_mask, engagement_level, false AS is_followed
     FROM feed_entries AS entry
@@ -126,19 +127,21 @@ function selectCandidates(query: RankingQuery, now: Date): Sql {
     ORDER BY score DESC, post_id DESC`;
 }
 
-export function listRankedRows(
+export async function listRankedRows(
   db: Queryable,
   viewer: Viewer,
   query: RankingQuery,
 ): Promise<RankedPostRow[]> {
-  const { viewerId } = viewer;
-  return db.queryRows(sql`
-    SELECT ${selectPostReferenceColumns(viewerId)},
-      candidate.score, candidate.engagement_level, candidate.is_followed,
-      candidate.interest_mask & viewer.interest_mask AS shared_interest_mask,
-      viewer.interest_mask AS viewer_interest_mask
-    FROM (${selectViewer(viewerId, query.cursor)}) AS viewer
-    CROSS JOIN LATERAL (${limitRows(selectCandidates(query, viewer.now), query.rowCount)}) AS candidate
-    ${joinVisiblePost(viewer)}
-    ORDER BY candidate.score DESC, candidate.post_id DESC`);
+  const { viewerId, now } = viewer;
+  // One JSON value, which Node parses much faster than pg parses this many small fields.
+  const { rows } = await db.queryOne<{ rows: RankedPostRow[] | null }>(sql`
+    SELECT json_agg(ranked ORDER BY score DESC, id DESC) AS rows FROM (
+      SELECT ${selectPostReferenceColumns(viewerId)}, post.author_id AS "authorId", candidate.score,
+        candidate.engagement_level AS "engagementLevel", candidate.is_followed AS "isFollowed",
+        candidate.interest_mask & viewer.interest_mask AS "sharedInterestMask",
+        viewer.interest_mask AS "viewerInterestMask"
+      FROM (${selectViewer(viewerId, query.cursor)}) AS viewer
+      CROSS JOIN LATERAL (${limitRows(selectCandidates(query, now), query.rowCount)}) AS candidate
+      ${joinVisiblePost(viewer)}) AS ranked`);
+  return rows ?? [];
 }

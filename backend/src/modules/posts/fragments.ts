@@ -2,7 +2,12 @@ import { MAX_PAGE_SIZE } from '@afterglow/contract/core';
 import { raw } from 'sql-template-tag';
 import { sql, type Sql } from '../../db';
 
-const MAX_ROW_COUNT = raw(String(MAX_PAGE_SIZE + 1));
+/** For constants only. Unlike a parameter, it is known to a generic plan and needs no binding. */
+export function toSqlLiteral(constant: number): Sql {
+  return raw(`(${constant})`);
+}
+
+const MAX_ROW_COUNT = toSqlLiteral(MAX_PAGE_SIZE + 1);
 
 /**
  * Selects the first `rowCount` rows. PostgreSQL assumes that a LIMIT parameter keeps a tenth of all

@@ -20,8 +20,8 @@ type ViewerFields = Pick<Post, 'likeCount' | 'commentCount' | 'isLiked'>;
 type PostContent = Omit<Post, keyof ViewerFields>;
 
 /** What a list reads of a post whose content may be cached. */
-export interface PostReferenceRow
-  extends ViewerFields, Pick<Post, 'id' | 'authorId' | 'createdAt'> {
+export interface PostReferenceRow extends ViewerFields {
+  id: string;
   /** Changes with the post's editable columns and with its author's row. */
   contentVersion: number;
 }
@@ -46,21 +46,21 @@ export function selectBlockedRowCount(table: Sql, userColumn: Sql, viewerId: str
 /** Selects the columns of a PostReferenceRow from the posts row that is aliased `post`. */
 export function selectPostReferenceColumns(viewerId: string | null): Sql {
   return sql`
-    post.id, post.author_id, post.created_at,
+    post.id,
     (SELECT hashtextextended(post.status || post.visibility || post.caption, xmin::text::bigint)
-      FROM users WHERE id = post.author_id) AS content_version,
-    post.like_count - ${selectBlockedRowCount(sql`likes`, sql`user_id`, viewerId)} AS like_count,
+      FROM users WHERE id = post.author_id) AS "contentVersion",
+    post.like_count - ${selectBlockedRowCount(sql`likes`, sql`user_id`, viewerId)} AS "likeCount",
     post.comment_count - ${selectBlockedRowCount(sql`comments`, sql`author_id`, viewerId)}
-      AS comment_count,
+      AS "commentCount",
     (SELECT true FROM likes WHERE user_id = ${viewerId} AND post_id = post.id) IS NOT NULL
-      AS is_liked`;
+      AS "isLiked"`;
 }
 
 /** Selects the columns of a PostRow from the posts row that is aliased `post`. */
 export function selectPostColumns(viewerId: string | null): Sql {
   return sql`
     ${selectPostReferenceColumns(viewerId)}, post.kind, post.caption, post.tags, post.visibility,
-    post.status, post.failure_code, post.hidden_reason, post.expires_at,
+    post.status, post.failure_code, post.hidden_reason, post.created_at, post.expires_at, post.author_id,
     (SELECT ${selectUserSummary(sql`users`)} FROM users WHERE id = post.author_id) AS author,
     CASE WHEN post.status = 'ready' THEN to_json(ARRAY(
       SELECT (SELECT ${selectMedia(sql`media`)} FROM media WHERE id = media_id)

@@ -14,11 +14,13 @@ export const ENGAGEMENT_BONUS_MS = 6 * HOUR_MS;
 export const REPEAT_AUTHOR_PENALTY_MS = 8 * HOUR_MS;
 
 const POPULAR_ENGAGEMENT_LEVEL = 2;
+// pg would escape an array parameter again for every query.
+const INTEREST_ARRAY_TEXT = `{${INTERESTS.join(',')}}`;
 
 /** Bit n of the mask stands for INTERESTS[n]. Masks are stored, so INTERESTS may only be appended to. */
 export function selectInterestMask(names: Sql): Sql {
   return sql`(
-    SELECT coalesce(bit_or(1 << (array_position(${INTERESTS}::text[], name) - 1)), 0)
+    SELECT coalesce(bit_or(1 << (array_position(${INTEREST_ARRAY_TEXT}::text[], name) - 1)), 0)
     FROM unnest(${names}) AS name)`;
 }
 
