@@ -5,6 +5,8 @@ import type { RateLimiters } from '../middlewares/rateLimits';
 import type { Identity, RouteHandler } from './routeHandler';
 import { SerializedJson } from './serializedJson';
 
+const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
+
 /** Each function throws an AppError unless the request has that access level. */
 export type Authenticators = Record<
   Exclude<AccessLevel, 'public'>,
@@ -35,8 +37,10 @@ const rejectNonJsonBody: RequestHandler = (request, _response, next) => {
 
 function createResponder({ route, handle }: RouteHandler): RequestHandler {
   return async (request, response) => {
+    const identity = response.locals.identity as Identity | undefined;
     const result = await handle({
-      ...(response.locals.identity as Identity | undefined),
+      userId: identity?.userId,
+      sessionId: identity?.sessionId,
       params: route.params && parseInput(route.params, request.params),
       query: route.query && parseInput(route.query, request.query),
       body: route.body && parseInput(route.body, request.body ?? {}),
@@ -44,18 +48,24 @@ function createResponder({ route, handle }: RouteHandler): RequestHandler {
       response,
     });
     response.setHeader('Cache-Control', 'no-store');
-    if (result instanceof SerializedJson) response.type('json').send(result.bytes);
+    if (result instanceof SerializedJson)
+      response.setHeader('Content-Type', JSON_CONTENT_TYPE).end(result.bytes);
     else if (route.response) response.json(result);
     else response.status(204).end();
   };
+}
+
+function getFirstSegment(path: string): string | undefined {
+  return path.split('/', 2)[1]?.toLowerCase();
 }
 
 export function createContractRouter(
   handlers: RouteHandler[],
   authenticators: Authenticators,
   rateLimiters: RateLimiters,
-): Router {
-  const router = Router();
+): RequestHandler {
+  // A router tries its routes one by one, so each first path segment has its own.
+  const routersBySegment = new Map<string | undefined, Router>();
   const parseJsonBody = express.json({ limit: MAX_JSON_BODY_BYTES });
 
   for (const handler of handlers) {
@@ -67,7 +77,14 @@ export function createContractRouter(
       middlewares.push(createAuthenticationMiddleware(authenticators[access]));
     if (access !== 'public' && method !== 'get') middlewares.push(rateLimiters.writes);
     if (body) middlewares.push(rejectNonJsonBody, parseJsonBody);
+    const router = routersBySegment.get(getFirstSegment(path)) ?? Router();
+    routersBySegment.set(getFirstSegment(path), router);
     router[method](path, ...middlewares, createResponder(handler));
   }
-  return router;
+
+  return (request, response, next) => {
+    const router = routersBySegment.get(getFirstSegment(request.path));
+    if (router) router(request, response, next);
+    else next();
+  };
 }

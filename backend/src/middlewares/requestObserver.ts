@@ -1,5 +1,6 @@
 import type { RequestHandler } from 'express';
 import { Histogram } from 'prom-client';
+import { SECOND_MS } from '../clock';
 import type { ServerContext } from '../context';
 
 /** Records the route pattern, never the URL, which can hold search text or a media signature. */
@@ -13,11 +14,12 @@ export function createRequestObserver({ metrics, logger }: ServerContext): Reque
   const isLogEnabled = logger.isLevelEnabled('http');
 
   return (request, response, next) => {
-    const stopTimer = durationHistogram.startTimer();
+    const startedAtMs = performance.now();
     response.on('finish', () => {
       const route = String(request.route?.path ?? 'other');
       const labels = { method: request.method, route, status: response.statusCode };
-      const durationSeconds = stopTimer(labels);
+      const durationSeconds = (performance.now() - startedAtMs) / SECOND_MS;
+      durationHistogram.observe(labels, durationSeconds);
       if (isLogEnabled) logger.http('Request finished', { ...labels, durationSeconds });
     });
     next();
