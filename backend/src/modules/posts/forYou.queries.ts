@@ -1,6 +1,6 @@
 import { emptySql, sql, type Queryable, type Sql } from '../../db';
 import { joinVisiblePost } from './feeds.queries';
-import { limitRows, toSqlLiteral } from './fragments';
+import { limitRows, selectBlockedIds, toSqlLiteral } from './fragments';
 import { selectPostReferenceColumns, type PostReferenceRow, type Viewer } from './postView';
 import {
   FOLLOW_BONUS_MS,
@@ -50,7 +50,7 @@ function selectViewer(viewerId: string, { rankedAt, viewerInterestMask }: Rankin
         WHERE follower_id = users.id AND state = 'active' AND created_at <= ${rankedAt}
       ) AS followee_ids
     FROM users,
-      LATERAL (SELECT ARRAY(SELECT user_id FROM blocked_user_ids(users.id)) AS ids OFFSET 0) AS blocked,
+      LATERAL (SELECT ${selectBlockedIds(sql`users.id`)} AS ids OFFSET 0) AS blocked,
       LATERAL (
         SELECT array_agg(followee_id) AS followee_ids,
           coalesce(array_agg(followee_id) FILTER (
@@ -136,7 +136,8 @@ export async function listRankedRows(
   // One JSON value, which Node parses much faster than pg parses this many small fields.
   const { rows } = await db.queryOne<{ rows: RankedPostRow[] | null }>(sql`
     SELECT json_agg(ranked ORDER BY score DESC, id DESC) AS rows FROM (
-      SELECT ${selectPostReferenceColumns(viewerId)}, post.author_id AS "authorId", candidate.score,
+      SELECT ${selectPostReferenceColumns(viewerId, sql`viewer.blocked_ids`)},
+        post.author_id AS "authorId", candidate.score,
         candidate.engagement_level AS "engagementLevel", candidate.is_followed AS "isFollowed",
         candidate.interest_mask & viewer.interest_mask AS "sharedInterestMask",
         viewer.interest_mask AS "viewerInterestMask"

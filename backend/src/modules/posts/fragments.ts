@@ -25,3 +25,8 @@ export function selectFollowedAuthors(viewerId: string): Sql {
     UNION ALL
     SELECT ${viewerId}::uuid`;
 }
+
+/** Selects the users whom a block hides from the viewer, as one uuid[] value without duplicates. */
+export function selectBlockedIds(viewerId: Sql | string | null): Sql {
+  return sql`ARRAY(SELECT DISTINCT user_id FROM blocked_user_ids(${viewerId}))`;
+}

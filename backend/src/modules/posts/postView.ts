@@ -3,6 +3,7 @@ import type { ServerContext } from '../../context';
 import { sql, type Sql } from '../../db';
 import { selectUserSummary, toUserSummary, type UserSummaryRow } from '../accounts';
 import { selectMedia, toMedia, type MediaRow } from '../media';
+import { selectBlockedIds } from './fragments';
 
 /** Who reads and when, the two arguments of visible_posts(). */
 export interface Viewer {
@@ -32,25 +33,27 @@ export interface PostRow
   media: MediaRow[] | null;
 }
 
-/** Counts the rows of `table` for `post` that a block hides from the viewer. */
-export function selectBlockedRowCount(table: Sql, userColumn: Sql, viewerId: string | null): Sql {
+/** Counts the rows of `table` for `post` whose `userColumn` is in the array `blockedIds`. */
+export function selectBlockedRowCount(table: Sql, userColumn: Sql, blockedIds: Sql): Sql {
   // One lookup for each blocked user. As a join, PostgreSQL may scan all rows of a popular post.
   return sql`(
     SELECT coalesce(sum((
       SELECT count(*) FROM ${table}
       WHERE ${userColumn} = blocked_user_id AND post_id = post.id AND is_counted)::integer), 0)
-    FROM unnest(ARRAY(
-      SELECT DISTINCT user_id FROM blocked_user_ids(${viewerId}))) AS blocked_user_id)`;
+    FROM (SELECT unnest(${blockedIds}) AS blocked_user_id) AS blocked)`;
 }
 
 /** Selects the columns of a PostReferenceRow from the posts row that is aliased `post`. */
-export function selectPostReferenceColumns(viewerId: string | null): Sql {
+export function selectPostReferenceColumns(
+  viewerId: string | null,
+  blockedIds = selectBlockedIds(viewerId),
+): Sql {
   return sql`
     post.id,
     (SELECT hashtextextended(post.status || post.visibility || post.caption, xmin::text::bigint)
       FROM users WHERE id = post.author_id) AS "contentVersion",
-    post.like_count - ${selectBlockedRowCount(sql`likes`, sql`user_id`, viewerId)} AS "likeCount",
-    post.comment_count - ${selectBlockedRowCount(sql`comments`, sql`author_id`, viewerId)}
+    post.like_count - ${selectBlockedRowCount(sql`likes`, sql`user_id`, blockedIds)} AS "likeCount",
+    post.comment_count - ${selectBlockedRowCount(sql`comments`, sql`author_id`, blockedIds)}
       AS "commentCount",
     (SELECT true FROM likes WHERE user_id = ${viewerId} AND post_id = post.id) IS NOT NULL
       AS "isLiked"`;

@@ -12,7 +12,7 @@ import {
 import { selectUserSummary, type UserSummaryRow } from '../accounts';
 import { selectIsUserActive } from './engagement.queries';
 import { buildPostPage } from './feeds.queries';
-import { limitRows, selectFollowedAuthors } from './fragments';
+import { limitRows, selectBlockedIds, selectFollowedAuthors } from './fragments';
 import { selectReadablePosts } from './posts.queries';
 import { selectBlockedRowCount, selectPostColumns, type PostRow, type Viewer } from './postView';
 
@@ -91,7 +91,7 @@ async function listStoryRows(
       EXISTS (SELECT FROM story_views WHERE viewer_id = ${viewerId} AND post_id = post.id)
         AS is_seen,
       CASE WHEN post.author_id = ${viewerId} THEN
-        post.view_count - ${selectBlockedRowCount(sql`story_views`, sql`viewer_id`, viewerId)}
+        post.view_count - ${selectBlockedRowCount(sql`story_views`, sql`viewer_id`, selectBlockedIds(viewerId))}
       END AS view_count
     FROM (${stories}) AS post
     WHERE post.kind = 'story'
