@@ -1,6 +1,5 @@
 import type { RequestHandler } from 'express';
 import { Histogram } from 'prom-client';
-import { SECOND_MS } from '../clock';
 import type { ServerContext } from '../context';
 
 /** Records the route pattern, never the URL, which can hold search text or a media signature. */
@@ -14,12 +13,11 @@ export function createRequestObserver({ metrics, logger }: ServerContext): Reque
   const isLogEnabled = logger.isLevelEnabled('http');
 
   return (request, response, next) => {
-    const startedAtMs = performance.now();
+    const stopTimer = durationHistogram.startTimer();
     response.on('finish', () => {
       const route = String(request.route?.path ?? 'other');
       const labels = { method: request.method, route, status: response.statusCode };
-      const durationSeconds = (performance.now() - startedAtMs) / SECOND_MS;
-      durationHistogram.observe(labels, durationSeconds);
+      const durationSeconds = stopTimer(labels);
       if (isLogEnabled) logger.http('Request finished', { ...labels, durationSeconds });
     });
     next();
