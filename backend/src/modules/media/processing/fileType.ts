@@ -1,5 +1,4 @@
-import { createReadStream } from 'node:fs';
-import { buffer } from 'node:stream/consumers';
+import { readFileHeader } from './fileHeader';
 
 /** `image` is a format that sharp decodes. `container` is MP4, QuickTime or Matroska. */
 export type FileType = 'image' | 'heic' | 'container' | 'unknown';
@@ -15,8 +14,6 @@ const SIGNATURES: [RegExp, FileType][] = [
 ];
 
 export async function detectFileType(path: string): Promise<FileType> {
-  const header = (await buffer(createReadStream(path, { end: HEADER_BYTES - 1 }))).toString(
-    'latin1',
-  );
+  const header = (await readFileHeader(path, HEADER_BYTES)).toString('latin1');
   return SIGNATURES.find(([pattern]) => pattern.test(header))?.[1] ?? 'unknown';
 }

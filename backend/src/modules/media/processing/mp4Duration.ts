@@ -1,5 +1,4 @@
-import { createReadStream } from 'node:fs';
-import { buffer } from 'node:stream/consumers';
+import { readFileHeader } from './fileHeader';
 
 const HEADER_BYTES = 128;
 // From the type field of a version 0 `mvhd` box, which ffmpeg writes for any clip under 24 days.
@@ -8,7 +7,7 @@ const DURATION_OFFSET = 20;
 
 /** For a fast-start MP4 that ffmpeg wrote. Starting ffprobe would delay each upload by 0.1 s. */
 export async function readMp4DurationSec(path: string): Promise<number> {
-  const header = await buffer(createReadStream(path, { end: HEADER_BYTES - 1 }));
+  const header = await readFileHeader(path, HEADER_BYTES);
   const typeOffset = header.indexOf('mvhd');
   if (typeOffset === -1) return 0;
   return (
