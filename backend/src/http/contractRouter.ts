@@ -77,8 +77,9 @@ export function createContractRouter(
       middlewares.push(createAuthenticationMiddleware(authenticators[access]));
     if (access !== 'public' && method !== 'get') middlewares.push(rateLimiters.writes);
     if (body) middlewares.push(rejectNonJsonBody, parseJsonBody);
-    const router = routersBySegment.get(getFirstSegment(path)) ?? Router();
-    routersBySegment.set(getFirstSegment(path), router);
+    const segment = getFirstSegment(path);
+    const router = routersBySegment.get(segment) ?? Router();
+    routersBySegment.set(segment, router);
     router[method](path, ...middlewares, createResponder(handler));
   }
 
